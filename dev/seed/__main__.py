@@ -1,0 +1,34 @@
+"""Fills an empty database with the demo company: `python -m dev.seed` from the project's root."""
+
+import asyncio
+
+from sqlalchemy import select
+
+from crewday.auth.models import Account
+from crewday.core.database import begin_transaction, get_engine
+from crewday.core.domains import import_domain_modules
+from dev.seed.boards import seed_boards
+from dev.seed.clients import seed_clients
+from dev.seed.company import seed_company
+from dev.seed.time_entries import seed_time_entries
+
+# In order: a step may use the records that earlier steps put into `Demo`.
+SEED_STEPS = [
+    seed_clients,
+    seed_boards,
+    seed_time_entries,
+]
+
+
+async def seed_database() -> None:
+    import_domain_modules("models")
+    async with begin_transaction() as session:
+        if await session.scalar(select(Account.id).limit(1)) is None:
+            demo = await seed_company(session)
+            for seed_step in SEED_STEPS:
+                await seed_step(session, demo)
+                await session.flush()
+    await get_engine().dispose()
+
+
+asyncio.run(seed_database())

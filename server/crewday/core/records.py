@@ -1,0 +1,45 @@
+"""Building blocks of the access and create functions of every workspace-scoped resource."""
+
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewday.core.errors import FieldCode, NotFoundError
+from crewday.core.models import Model
+
+ModelT = TypeVar("ModelT", bound=Model)
+
+
+def build_not_found_error(model: type[Model], record_id: UUID, field: str | None = None) -> NotFoundError:
+    return NotFoundError(
+        f"{model.__name__} {record_id} does not exist in this workspace",
+        fields={field: FieldCode.NOT_FOUND} if field else None,
+    )
+
+
+async def get_workspace_record(
+    session: AsyncSession,
+    model: type[ModelT],
+    workspace_id: UUID,
+    record_id: UUID,
+    *conditions: ColumnElement[bool],
+    field: str | None = None,
+    for_update: bool = False,
+) -> ModelT:
+    """Load a record or raise 404. `field` names the request field that held `record_id`, if any."""
+    statement = select(model).filter_by(id=record_id, workspace_id=workspace_id).where(*conditions)
+    if for_update:
+        statement = statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+    record = await session.scalar(statement)
+    if record is None:
+        raise build_not_found_error(model, record_id, field)
+    return record
+
+
+async def insert_once(session: AsyncSession, model: type[ModelT], values: dict[str, Any]) -> ModelT | None:
+    """Insert a record with a client-made id. Return None if that id exists, in any workspace."""
+    statement = insert(model).values(values).on_conflict_do_nothing(index_elements=["id"]).returning(model)
+    return await session.scalar(statement)

@@ -1,0 +1,25 @@
+"""Responses for large reads, which select columns and serialise once instead of validating each row."""
+
+from hashlib import blake2b
+from typing import Any
+
+from fastapi import Request, Response
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import Result
+
+
+def dump_rows(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Return the rows of `result` as dictionaries with camelCase keys."""
+    keys = [to_camel(key) for key in result.keys()]  # noqa: SIM118 - iterating a Result yields rows
+    return [dict(zip(keys, row, strict=True)) for row in result.all()]
+
+
+def build_cacheable_response(request: Request, content: object) -> Response:
+    """Serialise `content` with an ETag, and answer 304 if the request's If-None-Match has it."""
+    body = to_json(content)
+    etag = f'"{blake2b(body, digest_size=16).hexdigest()}"'
+    headers = {"ETag": etag, "Cache-Control": "private, no-cache"}
+    if etag in request.headers.get("if-none-match", ""):
+        return Response(status_code=304, headers=headers)
+    return Response(body, media_type="application/json", headers=headers)

@@ -1,0 +1,29 @@
+"""Matching and sorting of text that give the same result under any database locale."""
+
+import re
+from typing import Annotated, Any
+
+from fastapi import Query
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, or_, true, type_coerce
+
+from crewday.core.schemas import WITHOUT_NUL, Locale
+
+SearchQuery = Annotated[str, Query(max_length=200, pattern=WITHOUT_NUL)]
+
+
+def fold_text(text: SQLColumnExpression[Any] | str) -> ColumnElement[str]:
+    """Lower the case and strip Polish diacritics, with the SQL function from the first migration."""
+    return func.fold_text(text, type_=Text)
+
+
+def match_query(query: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Match rows where each word of `query` occurs in one of `columns`. An empty query matches all rows."""
+    patterns = ["%" + re.sub(r"([\\%_])", r"\\\1", word) + "%" for word in query.split()]
+    word_matches = [
+        or_(*(fold_text(column).like(fold_text(pattern)) for column in columns)) for pattern in patterns
+    ]
+    return and_(true(), *word_matches)
+
+
+def collate_for_locale(column: SQLColumnExpression[str], locale: Locale) -> ColumnElement[str]:
+    return type_coerce(column.collate(f"{locale}-x-icu"), Text)

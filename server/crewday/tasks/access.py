@@ -1,0 +1,56 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewday.auth.caller import Caller
+from crewday.core.errors import ForbiddenError
+from crewday.core.records import build_not_found_error, get_workspace_record
+from crewday.tasks.models import Task
+
+
+def match_editable_tasks(caller: Caller) -> ColumnElement[bool]:
+    if caller.is_manager:
+        return true()
+    return or_(Task.creator_id == caller.member_id, Task.performer_id.is_not_distinct_from(caller.member_id))
+
+
+def match_deletable_tasks(caller: Caller) -> ColumnElement[bool]:
+    return true() if caller.is_manager else Task.creator_id == caller.member_id
+
+
+async def get_task(
+    session: AsyncSession,
+    caller: Caller,
+    task_id: UUID,
+    *,
+    field: str | None = None,
+    include_deleted: bool = False,
+) -> Task:
+    condition = true() if include_deleted else Task.deleted_at.is_(None)
+    return await get_workspace_record(session, Task, caller.workspace_id, task_id, condition, field=field)
+
+
+async def lock_task(
+    session: AsyncSession,
+    caller: Caller,
+    task_id: UUID,
+    *,
+    permission: ColumnElement[bool],
+    include_deleted: bool = False,
+) -> Task:
+    """Load a task for a write. Raise 403 unless it matches `permission`."""
+    result = await session.execute(
+        select(Task, permission)
+        .where(Task.id == task_id, Task.workspace_id == caller.workspace_id)
+        .where(true() if include_deleted else Task.deleted_at.is_(None))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    row = result.first()
+    if row is None:
+        raise build_not_found_error(Task, task_id)
+    task, is_permitted = row
+    if not is_permitted:
+        raise ForbiddenError(f"Member {caller.member_id} may not change task {task_id}")
+    return task

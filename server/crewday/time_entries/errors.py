@@ -1,0 +1,5 @@
+from crewday.core.errors import ConflictError
+
+
+class EntryBilledError(ConflictError):
+    code = "entry_billed"

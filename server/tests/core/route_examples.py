@@ -1,0 +1,1 @@
+PUBLIC_OPERATION_IDS = ["get_health"]

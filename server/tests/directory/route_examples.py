@@ -1,0 +1,5 @@
+from tests.support.route_example import RouteExample
+
+
+async def get_directory(workspace):
+    return RouteExample("/directory")
