@@ -11,12 +11,14 @@ from dev.seed.boards import seed_boards
 from dev.seed.clients import seed_clients
 from dev.seed.company import seed_company
 from dev.seed.time_entries import seed_time_entries
+from dev.seed.wiki import seed_wiki
 
 # In order: a step may use the records that earlier steps put into `Demo`.
 SEED_STEPS = [
     seed_clients,
     seed_boards,
     seed_time_entries,
+    seed_wiki,
 ]
 
 

@@ -1,0 +1,9 @@
+from crewday.core.errors import ConflictError, ForbiddenError
+
+
+class MoveCycleError(ConflictError):
+    code = "move_cycle"
+
+
+class ForeignDescendantsError(ForbiddenError):
+    code = "foreign_descendants"
