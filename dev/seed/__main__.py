@@ -9,7 +9,9 @@ from crewday.core.database import begin_transaction, get_engine
 from crewday.core.domains import import_domain_modules
 from dev.seed.boards import seed_boards
 from dev.seed.clients import seed_clients
+from dev.seed.comments import seed_comments
 from dev.seed.company import seed_company
+from dev.seed.task_templates import seed_task_templates
 from dev.seed.time_entries import seed_time_entries
 from dev.seed.wiki import seed_wiki
 
@@ -17,6 +19,8 @@ from dev.seed.wiki import seed_wiki
 SEED_STEPS = [
     seed_clients,
     seed_boards,
+    seed_comments,
+    seed_task_templates,
     seed_time_entries,
     seed_wiki,
 ]

@@ -4,7 +4,7 @@ from crewday.boards.columns import LAST_COLUMN_KEY, build_default_columns
 from crewday.boards.models import Board
 from crewday.core.schemas import Locale
 from crewday.tasks.models import Task
-from crewday.tasks.service import POSITION_STEP
+from crewday.tasks.ordering import POSITION_STEP
 from dev.seed.demo import Demo
 
 DEPARTMENT_NAMES_BY_BOARD = {

@@ -1,10 +1,11 @@
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
 from crewday.boards.models import Board
-from crewday.core.records import get_workspace_record
+from crewday.core.records import build_not_found_error, get_workspace_record
 
 
 async def get_board(
@@ -18,3 +19,16 @@ async def get_board(
     return await get_workspace_record(
         session, Board, caller.workspace_id, board_id, field=field, for_update=for_update
     )
+
+
+async def get_board_for_insert(session: AsyncSession, caller: Caller, board_id: UUID) -> Board:
+    """Load a board under a shared lock, which blocks column edits but not other inserts."""
+    board = await session.scalar(
+        select(Board)
+        .filter_by(id=board_id, workspace_id=caller.workspace_id)
+        .with_for_update(read=True)
+        .execution_options(populate_existing=True)
+    )
+    if board is None:
+        raise build_not_found_error(Board, board_id, "boardId")
+    return board

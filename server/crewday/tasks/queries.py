@@ -5,6 +5,7 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
+from crewday.comments.models import Comment
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.core.records import build_not_found_error
 from crewday.core.text_search import match_query
@@ -18,6 +19,7 @@ LOGGED_MINUTES = (
     .where(TimeEntry.task_id == Task.id)
     .scalar_subquery()
 )
+COMMENT_COUNT = select(func.count()).where(Comment.task_id == Task.id).scalar_subquery()
 STORED_COLUMNS = [column for column in Task.__table__.columns if column.name in TaskRead.model_fields]
 
 
@@ -26,6 +28,7 @@ def select_tasks(caller: Caller) -> Select[*tuple[Any, ...]]:
     return select(
         *STORED_COLUMNS,
         LOGGED_MINUTES.label("logged_minutes"),
+        COMMENT_COUNT.label("comment_count"),
         match_editable_tasks(caller).label("can_edit"),
         match_deletable_tasks(caller).label("can_delete"),
     ).where(Task.workspace_id == caller.workspace_id, Task.deleted_at.is_(None))

@@ -59,3 +59,8 @@ async def update_task(session: Session, caller: MemberCaller, task_id: UUID, bod
 @router.delete("/tasks/{task_id}", status_code=204)
 async def delete_task(session: Session, caller: MemberCaller, task_id: UUID) -> None:
     await service.delete_task(session, caller, task_id)
+
+
+@router.post("/tasks/{task_id}/restore")
+async def restore_task(session: Session, caller: MemberCaller, task_id: UUID) -> TaskRead:
+    return await service.restore_task(session, caller, task_id)

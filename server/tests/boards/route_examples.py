@@ -11,3 +11,19 @@ async def create_board(workspace):
 
 async def get_board(workspace):
     return RouteExample(f"/boards/{workspace.board_id}")
+
+
+async def update_board(workspace):
+    board = await workspace.admin.fetch_json("GET", f"/boards/{workspace.board_id}")
+    return RouteExample(f"/boards/{workspace.board_id}", {"name": "Shop", "updatedAt": board["updatedAt"]})
+
+
+archive_board = get_board
+
+
+async def get_board_tasks(workspace):
+    return RouteExample(f"/boards/{workspace.board_id}/tasks")
+
+
+async def list_older_done_tasks(workspace):
+    return RouteExample(f"/boards/{workspace.board_id}/older-done-tasks")

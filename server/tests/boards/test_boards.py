@@ -1,3 +1,6 @@
+from tests.boards.factories import patch_board
+
+
 async def test_new_board_runs_from_new_to_done(workspace):
     body = {"departmentId": workspace.department_id, "name": "Campaigns"}
 
@@ -28,3 +31,37 @@ async def test_pages_follow_the_readers_alphabet(workspace):
 
     names = [board["name"] for board in first_page["items"] + second_page["items"]]
     assert names == ["Lena", "Łucja", "Marek", "Website", "Żaneta"]
+
+
+async def test_manager_renames_a_board(workspace):
+    assert (await patch_board(workspace.manager, name="Shop")).json()["name"] == "Shop"
+
+
+async def test_member_cannot_change_a_board(workspace):
+    assert (await patch_board(workspace.member, name="Shop")).status_code == 403
+
+
+async def test_stale_edit_gets_the_server_record(workspace):
+    response = await patch_board(workspace.manager, name="Shop", updatedAt="2020-01-01T00:00:00Z")
+
+    assert (response.status_code, response.json()["serverRecord"]["name"]) == (409, "Website")
+
+
+async def test_department_of_another_workspace_gets_a_field_error(workspace, other_workspace):
+    response = await patch_board(workspace.manager, departmentId=other_workspace.department_id)
+
+    assert response.json()["fields"] == {"departmentId": "not_found"}
+
+
+async def test_archived_board_takes_no_new_task(workspace):
+    await workspace.manager.fetch_json("DELETE", f"/boards/{workspace.board_id}")
+
+    response = await workspace.member.post("/tasks", json={"boardId": workspace.board_id, "title": "Brief"})
+
+    assert response.json()["fields"] == {"boardId": "board_archived"}
+
+
+async def test_archived_board_can_be_restored(workspace):
+    await patch_board(workspace.manager, isArchived=True)
+
+    assert (await patch_board(workspace.manager, isArchived=False)).json()["archivedAt"] is None

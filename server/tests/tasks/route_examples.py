@@ -22,3 +22,9 @@ async def update_task(workspace):
 
 
 delete_task = get_task
+
+
+async def restore_task(workspace):
+    example = await get_task(workspace)
+    await workspace.admin.fetch_json("DELETE", example.path)
+    return RouteExample(f"{example.path}/restore")

@@ -98,3 +98,33 @@ async def test_search_matches_folded_literal_text(workspace, query, expected_tit
     page = await workspace.member.fetch_json("GET", "/tasks", params={"query": query})
 
     assert [task["title"] for task in page["items"]] == [expected_title]
+
+
+async def test_board_of_another_workspace_gets_a_field_error(workspace, other_workspace):
+    task = await create_task(workspace.member)
+
+    response = await patch_task(workspace.member, task, boardId=other_workspace.board_id)
+
+    assert response.json()["fields"] == {"boardId": "not_found"}
+
+
+async def test_refused_edit_changes_nothing(workspace):
+    task = await create_task(workspace.member)
+
+    await patch_task(workspace.member, task, title="New title", status="unknown")
+
+    assert await workspace.member.fetch_json("GET", f"/tasks/{task['id']}") == task
+
+
+async def test_restored_task_is_unchanged(workspace):
+    task = await create_task(workspace.member)
+    await workspace.member.fetch_json("DELETE", f"/tasks/{task['id']}")
+
+    assert await workspace.member.fetch_json("POST", f"/tasks/{task['id']}/restore") == task
+
+
+async def test_performer_cannot_restore_a_task(workspace):
+    task = await create_task(workspace.manager, performerId=workspace.member.id)
+    await workspace.manager.fetch_json("DELETE", f"/tasks/{task['id']}")
+
+    assert (await workspace.member.post(f"/tasks/{task['id']}/restore")).status_code == 403

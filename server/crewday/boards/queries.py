@@ -1,0 +1,77 @@
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ScalarSelect, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewday.auth.caller import Caller
+from crewday.boards.access import get_board
+from crewday.boards.models import Board
+from crewday.boards.schemas import BoardRead, BoardSummary
+from crewday.core.clock import get_now, get_today
+from crewday.core.pagination import Page, PageRequest, fetch_page
+from crewday.core.records import build_not_found_error
+from crewday.core.responses import dump_rows
+from crewday.core.text_search import collate_for_locale
+from crewday.tasks.models import Task
+from crewday.tasks.queries import select_tasks
+from crewday.tasks.schemas import TaskRead
+
+RECENTLY_DONE_PERIOD = timedelta(days=14)
+
+
+def get_done_cutoff() -> datetime:
+    return get_now() - RECENTLY_DONE_PERIOD
+
+
+def count_board_tasks(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+    return (
+        select(func.count())
+        .where(Task.board_id == Board.id, Task.deleted_at.is_(None), *conditions)
+        .scalar_subquery()
+    )
+
+
+async def list_boards(session: AsyncSession, caller: Caller, page: PageRequest) -> Page[BoardSummary]:
+    is_open = Task.done_at.is_(None)
+    statement = select(
+        Board.__table__,
+        count_board_tasks(is_open).label("open_count"),
+        count_board_tasks(is_open, Task.deadline < get_today(caller.time_zone)).label("overdue_count"),
+    ).where(Board.workspace_id == caller.workspace_id)
+    sort_keys = [collate_for_locale(Board.name, caller.locale), Board.id]
+    return await fetch_page(session, statement, BoardSummary, page=page, sort_keys=sort_keys)
+
+
+async def read_board(session: AsyncSession, caller: Caller, board_id: UUID) -> BoardRead:
+    return BoardRead.model_validate(await get_board(session, caller, board_id))
+
+
+async def read_board_tasks(session: AsyncSession, caller: Caller, board_id: UUID) -> dict[str, Any]:
+    """Return the content of `BoardTasksRead`, unvalidated because a board may have thousands of rows."""
+    cutoff = get_done_cutoff()
+    older_done_count = await session.scalar(
+        select(count_board_tasks(Task.done_at < cutoff)).where(
+            Board.id == board_id, Board.workspace_id == caller.workspace_id
+        )
+    )
+    if older_done_count is None:
+        raise build_not_found_error(Board, board_id)
+    rows = await session.execute(
+        select_tasks(caller)
+        .where(Task.board_id == board_id, or_(Task.done_at.is_(None), Task.done_at >= cutoff))
+        .order_by(Task.position, Task.id)
+    )
+    return {"items": dump_rows(rows), "olderDoneCount": older_done_count}
+
+
+async def list_older_done_tasks(
+    session: AsyncSession, caller: Caller, board_id: UUID, page: PageRequest
+) -> Page[TaskRead]:
+    """List the done tasks that `read_board_tasks` omits, most recently done first."""
+    await get_board(session, caller, board_id)
+    statement = select_tasks(caller).where(Task.board_id == board_id, Task.done_at < get_done_cutoff())
+    return await fetch_page(
+        session, statement, TaskRead, page=page, sort_keys=[Task.done_at, Task.id], descending=True
+    )
