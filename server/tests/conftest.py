@@ -21,7 +21,7 @@ hypothesis_settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session", autouse=True)
-def database():
+def database(tmp_path_factory):
     """Create a database for this process, with the C locale so that no test depends on a richer one."""
     server_url = make_url(os.environ["DATABASE_URL"])
     name = f"crewday_test_{secrets.token_hex(4)}"
@@ -29,6 +29,7 @@ def database():
         DATABASE_URL=server_url.set(database=name).render_as_string(hide_password=False),
         SECRET_KEY=secrets.token_hex(32),
         REDIS_PREFIX=name,
+        FILES_DIRECTORY=str(tmp_path_factory.mktemp("files")),
         PASSWORD_HASH_ROUNDS="4",
     )
     maintenance_url = server_url.set(database="postgres").render_as_string(hide_password=False)

@@ -12,7 +12,7 @@ from crewday.auth.tokens import parse_access_token
 from crewday.core.clock import get_now
 from crewday.core.database import begin_transaction
 from crewday.core.errors import UnauthorizedError
-from crewday.realtime.events import get_member_room, get_workspace_room
+from crewday.realtime.events import get_account_room, get_member_room, get_workspace_room
 from crewday.realtime.models import SocketConnection
 from crewday.realtime.server import get_socket_server
 
@@ -45,6 +45,7 @@ def register_connection_handlers(server: socketio.AsyncServer) -> None:
         await server.save_session(sid, {"claims": claims})
         await server.enter_room(sid, get_workspace_room(caller.workspace_id))
         await server.enter_room(sid, get_member_room(caller.member_id))
+        await server.enter_room(sid, get_account_room(caller.account_id))
         expiry_timers[sid] = asyncio.get_running_loop().call_later(
             (claims.expires_at - get_now()).total_seconds(),
             server.start_background_task,

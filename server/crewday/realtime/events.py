@@ -21,6 +21,10 @@ def get_member_room(member_id: UUID) -> str:
     return f"member:{member_id}"
 
 
+def get_account_room(account_id: UUID) -> str:
+    return f"account:{account_id}"
+
+
 def emit_to_rooms(session: AsyncSession, rooms: list[str], event: str, payload: Schema) -> None:
     # Socket.IO reads an empty recipient list as a broadcast to every client.
     if rooms:
@@ -35,6 +39,11 @@ def emit_to_workspace(session: AsyncSession, workspace_id: UUID, event: str, pay
 
 def emit_to_members(session: AsyncSession, member_ids: Iterable[UUID], event: str, payload: Schema) -> None:
     emit_to_rooms(session, [get_member_room(member_id) for member_id in member_ids], event, payload)
+
+
+def emit_to_account(session: AsyncSession, account_id: UUID | None, event: str, payload: Schema) -> None:
+    """Reach the account's phones whichever workspace they have open. A deleted account has none."""
+    emit_to_rooms(session, [get_account_room(account_id)] if account_id else [], event, payload)
 
 
 async def disconnect_sockets(session: AsyncSession, condition: ColumnElement[bool]) -> None:

@@ -1,0 +1,17 @@
+from io import BytesIO
+
+from PIL import Image
+
+
+def build_image(size=(1200, 800), image_format="JPEG", **options):
+    output = BytesIO()
+    Image.new("RGB", size, "orange").save(output, image_format, **options)
+    return output.getvalue()
+
+
+async def upload_file(client, content=b"Minutes of the meeting", name="minutes.txt", mime="text/plain"):
+    return await client.fetch_json("POST", "/files", files={"file": (name, content, mime)})
+
+
+async def upload_image(client):
+    return await upload_file(client, build_image(), "photo.jpg", "image/jpeg")
