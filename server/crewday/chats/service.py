@@ -1,0 +1,190 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewday.auth.caller import Caller
+from crewday.chats.access import get_chat, list_active_chat_member_ids, validate_chat_editable
+from crewday.chats.errors import ClientChatExistsError
+from crewday.chats.events import emit_chat_changed
+from crewday.chats.models import Chat, ChatKind, ChatMember
+from crewday.chats.queries import read_chat
+from crewday.chats.schemas import ChatCreate, ChatMembers, ChatRead, ChatUpdate
+from crewday.clients.access import get_client
+from crewday.core.clock import get_now
+from crewday.core.errors import (
+    FieldCode,
+    ForbiddenError,
+    InvalidInputError,
+    NotFoundError,
+    build_conflict_error,
+)
+from crewday.core.records import build_not_found_error
+from crewday.members.models import Member
+from crewday.messages.models import MessageKind
+from crewday.messages.service import append_message
+
+
+async def validate_active_members(session: AsyncSession, caller: Caller, member_ids: set[UUID]) -> None:
+    active_ids = await session.scalars(
+        select(Member.id).where(
+            Member.id.in_(member_ids), Member.workspace_id == caller.workspace_id, Member.active
+        )
+    )
+    if unknown_ids := member_ids - set(active_ids):
+        raise build_not_found_error(Member, unknown_ids.pop(), "memberIds")
+
+
+async def insert_chat_members(session: AsyncSession, chat: Chat, member_ids: set[UUID]) -> list[UUID]:
+    """Return the ids that were not in `chat` yet. They can read its history, but none of it is unread."""
+    if not member_ids:
+        return []
+    rows = [
+        {"chat_id": chat.id, "member_id": member_id, "read_sequence": chat.last_sequence}
+        for member_id in member_ids
+    ]
+    statement = insert(ChatMember).values(rows).on_conflict_do_nothing().returning(ChatMember.member_id)
+    return list(await session.scalars(statement))
+
+
+async def release_abandoned_chat(session: AsyncSession, caller: Caller, external_id: str) -> None:
+    """Free `external_id` if no active member is left in its chat, because nobody could ever be added."""
+    has_active_member = select(ChatMember).join(Member).where(ChatMember.chat_id == Chat.id, Member.active)
+    await session.execute(
+        update(Chat)
+        .filter_by(workspace_id=caller.workspace_id, external_id=external_id)
+        .where(~has_active_member.exists())
+        .values(external_id=func.concat("abandoned:", Chat.id))
+    )
+
+
+async def build_kind_columns(
+    session: AsyncSession, caller: Caller, body: ChatCreate, member_ids: set[UUID]
+) -> dict[str, Any]:
+    """Check what `body.kind` requires, and return the columns that depend on it."""
+    if body.kind is ChatKind.PERSONAL:
+        if len(member_ids) != 2:
+            raise InvalidInputError(
+                "memberIds of a personal chat must name exactly one other member",
+                fields={"memberIds": FieldCode.INVALID},
+            )
+        return {"external_id": "personal:" + ":".join(sorted(map(str, member_ids)))}
+    if body.kind is ChatKind.TEAM:
+        if body.title is None:
+            raise InvalidInputError("A team chat requires title", fields={"title": FieldCode.REQUIRED})
+        return {"external_id": f"team:{body.id}", "title": body.title}
+    if body.client_id is None:
+        raise InvalidInputError("A client chat requires clientId", fields={"clientId": FieldCode.REQUIRED})
+    client = await get_client(session, caller, body.client_id, field="clientId")
+    return {"external_id": f"client:{client.id}", "title": client.name, "client_id": client.id}
+
+
+async def read_existing_chat(session: AsyncSession, caller: Caller, external_id: str) -> ChatRead:
+    chat = await session.scalar(
+        select(Chat).filter_by(workspace_id=caller.workspace_id, external_id=external_id)
+    )
+    if chat is None:
+        raise InvalidInputError("id belongs to another chat", fields={"id": FieldCode.DUPLICATE})
+    member_ids = await list_active_chat_member_ids(session, chat.id)
+    if chat.kind is ChatKind.CLIENT and caller.member_id not in member_ids:
+        raise ClientChatExistsError(
+            f"Client {chat.client_id} already has a chat", server_record=ChatMembers(member_ids=member_ids)
+        )
+    return await read_chat(session, caller, chat.id)
+
+
+async def create_chat(session: AsyncSession, caller: Caller, body: ChatCreate) -> ChatRead:
+    """Create a chat, or return the one that the two members or the client already have."""
+    member_ids = {caller.member_id, *body.member_ids}
+    await validate_active_members(session, caller, member_ids)
+    columns = await build_kind_columns(session, caller, body, member_ids)
+    if body.kind is ChatKind.CLIENT:
+        await release_abandoned_chat(session, caller, columns["external_id"])
+    chat = await session.scalar(
+        insert(Chat)
+        .values(
+            id=body.id,
+            workspace_id=caller.workspace_id,
+            kind=body.kind,
+            creator_id=caller.member_id,
+            **columns,
+        )
+        .on_conflict_do_nothing()
+        .returning(Chat)
+    )
+    if chat is None:
+        return await read_existing_chat(session, caller, columns["external_id"])
+    await insert_chat_members(session, chat, member_ids)
+    emit_chat_changed(session, chat.id, member_ids)
+    return await read_chat(session, caller, chat.id)
+
+
+async def record_chat_change(session: AsyncSession, caller: Caller, chat: Chat, **details: Any) -> None:
+    """Leave a line about the change in the conversation, and tell the members' phones to refetch the chat."""
+    await append_message(
+        session,
+        chat.id,
+        sender_id=caller.member_id,
+        kind=MessageKind.SYSTEM,
+        details=details,
+        counts_as_unread=False,
+    )
+    emit_chat_changed(session, chat.id, await list_active_chat_member_ids(session, chat.id))
+
+
+async def rename_chat(session: AsyncSession, caller: Caller, chat_id: UUID, body: ChatUpdate) -> ChatRead:
+    chat = await get_chat(session, caller, chat_id, for_update=True)
+    await validate_chat_editable(session, caller, chat)
+    if chat.kind is not ChatKind.TEAM:
+        raise ForbiddenError(f"Chat {chat_id} takes its title from its client")
+    if body.updated_at != chat.updated_at:
+        raise build_conflict_error(await read_chat(session, caller, chat_id))
+    if body.title != chat.title:
+        chat.title = body.title
+        chat.updated_at = get_now()
+        await record_chat_change(session, caller, chat, action="renamed", title=body.title)
+    return await read_chat(session, caller, chat_id)
+
+
+async def lock_group_chat(session: AsyncSession, caller: Caller, chat_id: UUID) -> Chat:
+    chat = await get_chat(session, caller, chat_id, for_update=True)
+    if chat.kind is ChatKind.PERSONAL:
+        raise ForbiddenError(f"The members of personal chat {chat_id} cannot change")
+    return chat
+
+
+async def add_chat_members(
+    session: AsyncSession, caller: Caller, chat_id: UUID, body: ChatMembers
+) -> ChatRead:
+    chat = await lock_group_chat(session, caller, chat_id)
+    await validate_active_members(session, caller, set(body.member_ids))
+    if added_ids := await insert_chat_members(session, chat, set(body.member_ids)):
+        await record_chat_change(session, caller, chat, action="added", memberIds=list(map(str, added_ids)))
+    return await read_chat(session, caller, chat_id)
+
+
+async def remove_chat_member(session: AsyncSession, caller: Caller, chat_id: UUID, member_id: UUID) -> None:
+    """Remove a member. With the caller's own id, leave the chat."""
+    chat = await lock_group_chat(session, caller, chat_id)
+    is_leaving = member_id == caller.member_id
+    if not is_leaving:
+        await validate_chat_editable(session, caller, chat)
+    removed_id = await session.scalar(
+        delete(ChatMember).filter_by(chat_id=chat_id, member_id=member_id).returning(ChatMember.member_id)
+    )
+    if removed_id is None:
+        raise NotFoundError(f"Member {member_id} is not in chat {chat_id}")
+    action = "left" if is_leaving else "removed"
+    await record_chat_change(session, caller, chat, action=action, memberIds=[str(member_id)])
+    emit_chat_changed(session, chat_id, [member_id])
+
+
+async def set_chat_muted(session: AsyncSession, caller: Caller, chat_id: UUID, is_muted: bool) -> ChatRead:
+    await get_chat(session, caller, chat_id, for_update=True)
+    await session.execute(
+        update(ChatMember).filter_by(chat_id=chat_id, member_id=caller.member_id).values(is_muted=is_muted)
+    )
+    emit_chat_changed(session, chat_id, [caller.member_id])
+    return await read_chat(session, caller, chat_id)
