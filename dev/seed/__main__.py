@@ -8,6 +8,7 @@ from crewday.auth.models import Account
 from crewday.core.database import begin_transaction, get_engine
 from crewday.core.domains import import_domain_modules
 from dev.seed.boards import seed_boards
+from dev.seed.calendar import seed_calendar
 from dev.seed.clients import seed_clients
 from dev.seed.comments import seed_comments
 from dev.seed.company import seed_company
@@ -23,6 +24,7 @@ SEED_STEPS = [
     seed_task_templates,
     seed_time_entries,
     seed_wiki,
+    seed_calendar,
 ]
 
 

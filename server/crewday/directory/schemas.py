@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from crewday.boards.schemas import BoardRead
@@ -13,6 +14,7 @@ class DirectoryMember(Schema):
     department_id: UUID | None
     role: Role
     active: bool
+    away_until: date | None
 
 
 class DirectoryDepartment(Schema):

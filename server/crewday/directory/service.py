@@ -5,7 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
 from crewday.boards.models import Board
+from crewday.calendar.agenda import select_away_until
 from crewday.clients.models import Client
+from crewday.core.clock import get_today
 from crewday.core.responses import dump_rows
 from crewday.core.text_search import collate_for_locale
 from crewday.departments.models import Department
@@ -25,7 +27,14 @@ async def read_directory(session: AsyncSession, caller: Caller) -> dict[str, lis
         return dump_rows(await session.execute(statement))
 
     return {
-        "members": await list_rows(Member, Member.position, Member.department_id, Member.role, Member.active),
+        "members": await list_rows(
+            Member,
+            Member.position,
+            Member.department_id,
+            Member.role,
+            Member.active,
+            select_away_until(get_today(caller.time_zone)).label("away_until"),
+        ),
         "departments": await list_rows(Department),
         "boards": await list_rows(
             Board, Board.department_id, Board.columns, Board.archived_at, Board.updated_at

@@ -1,0 +1,111 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewday.auth.caller import Caller
+from crewday.calendar.absence_notifications import (
+    notify_absence_requested,
+    notify_absence_reviewed,
+    notify_absence_withdrawn,
+)
+from crewday.calendar.access import can_withdraw_absence, lock_event, match_reviewable_events
+from crewday.calendar.agenda import match_approved_absences
+from crewday.calendar.errors import AbsenceOverlapError, AbsenceReviewedError
+from crewday.calendar.events import emit_calendar_changed
+from crewday.calendar.models import Absence, AbsenceStatus
+from crewday.calendar.queries import build_absence_read
+from crewday.calendar.schemas import AbsenceCreate, AbsenceRead, AbsenceReview
+from crewday.calendar.validation import validate_date_range
+from crewday.core.clock import get_day_bounds, get_day_start, get_now
+from crewday.core.errors import ForbiddenError
+from crewday.core.records import insert_once
+from crewday.directory.events import emit_directory_changed
+from crewday.members.access import get_member
+
+
+async def validate_no_overlap(
+    session: AsyncSession, caller: Caller, absence_id: UUID, member_id: UUID, start_date: date, end_date: date
+) -> None:
+    # The member's row lock serialises their approvals, so the second one sees the first.
+    await get_member(session, caller, member_id, for_update=True)
+    approved_absence = await session.scalar(
+        select(Absence)
+        .where(Absence.creator_id == member_id, Absence.id != absence_id)
+        .where(match_approved_absences(start_date, end_date))
+        .order_by(Absence.start_date)
+        .limit(1)
+    )
+    if approved_absence:
+        raise AbsenceOverlapError(
+            "The dates overlap the approved absence "
+            f"from {approved_absence.start_date} to {approved_absence.end_date}",
+            server_record=build_absence_read(caller, approved_absence, is_reviewer=False),
+        )
+
+
+async def is_absence_reviewer(session: AsyncSession, caller: Caller, absence: Absence) -> bool:
+    statement = select(Absence.id).where(Absence.id == absence.id, match_reviewable_events(caller))
+    return await session.scalar(statement) is not None
+
+
+async def request_absence(session: AsyncSession, caller: Caller, body: AbsenceCreate) -> AbsenceRead:
+    validate_date_range(body.start_date, body.end_date, "endDate")
+    await validate_no_overlap(session, caller, body.id, caller.member_id, body.start_date, body.end_date)
+    _, end = get_day_bounds(body.end_date, caller.time_zone)
+    values = body.model_dump(by_alias=False) | {
+        "workspace_id": caller.workspace_id,
+        "creator_id": caller.member_id,
+        "attendee_ids": [caller.member_id],
+        "start": get_day_start(body.start_date, caller.time_zone),
+        "end": end,
+        "absence_status": AbsenceStatus.REQUESTED,
+    }
+
+    if absence := await insert_once(session, Absence, values):
+        await notify_absence_requested(session, caller, absence)
+        emit_calendar_changed(session, absence)
+    else:
+        absence = await lock_event(session, caller, Absence, body.id)
+    return build_absence_read(
+        caller, absence, is_reviewer=await is_absence_reviewer(session, caller, absence)
+    )
+
+
+async def review_absence(
+    session: AsyncSession, caller: Caller, event_id: UUID, status: AbsenceStatus, review: AbsenceReview
+) -> AbsenceRead:
+    """Approve or reject a request. Repeating the stored decision changes nothing."""
+    absence = await lock_event(session, caller, Absence, event_id)
+    if not await is_absence_reviewer(session, caller, absence):
+        raise ForbiddenError(f"Member {caller.member_id} may not review absence {event_id}")
+    if absence.absence_status is status:
+        return build_absence_read(caller, absence, is_reviewer=True)
+    if absence.absence_status is not AbsenceStatus.REQUESTED:
+        raise AbsenceReviewedError(f"Absence {event_id} is already {absence.absence_status}")
+
+    if status is AbsenceStatus.APPROVED:
+        await validate_no_overlap(
+            session, caller, absence.id, absence.creator_id, absence.start_date, absence.end_date
+        )
+        emit_directory_changed(session, caller.workspace_id)
+    absence.absence_status = status
+    absence.reviewer_id = caller.member_id
+    absence.review_comment = review.comment
+    absence.updated_at = get_now()
+    await notify_absence_reviewed(session, caller, absence)
+    emit_calendar_changed(session, absence)
+    return build_absence_read(caller, absence, is_reviewer=True)
+
+
+async def withdraw_absence(session: AsyncSession, caller: Caller, event_id: UUID) -> None:
+    absence = await lock_event(session, caller, Absence, event_id)
+    if not can_withdraw_absence(caller, absence):
+        raise ForbiddenError(f"Member {caller.member_id} may not withdraw absence {event_id}")
+    if absence.absence_status is AbsenceStatus.APPROVED:
+        emit_directory_changed(session, caller.workspace_id)
+    if absence.absence_status is not AbsenceStatus.REJECTED:
+        await notify_absence_withdrawn(session, caller, absence)
+    emit_calendar_changed(session, absence)
+    await session.delete(absence)
