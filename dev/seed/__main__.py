@@ -9,6 +9,7 @@ from crewday.core.database import begin_transaction, get_engine
 from crewday.core.domains import import_domain_modules
 from dev.seed.boards import seed_boards
 from dev.seed.calendar import seed_calendar
+from dev.seed.chats import seed_chats
 from dev.seed.clients import seed_clients
 from dev.seed.comments import seed_comments
 from dev.seed.company import seed_company
@@ -20,6 +21,7 @@ from dev.seed.wiki import seed_wiki
 SEED_STEPS = [
     seed_clients,
     seed_boards,
+    seed_chats,
     seed_comments,
     seed_task_templates,
     seed_time_entries,

@@ -24,7 +24,12 @@ from crewday.core.errors import (
 from crewday.core.records import build_not_found_error
 from crewday.members.models import Member
 from crewday.messages.models import MessageKind
+from crewday.messages.notifications import mark_chat_notifications_read
 from crewday.messages.service import append_message
+
+
+def build_external_id(kind: ChatKind, *record_ids: UUID) -> str:
+    return ":".join([kind, *sorted(map(str, record_ids))])
 
 
 async def validate_active_members(session: AsyncSession, caller: Caller, member_ids: set[UUID]) -> None:
@@ -70,15 +75,19 @@ async def build_kind_columns(
                 "memberIds of a personal chat must name exactly one other member",
                 fields={"memberIds": FieldCode.INVALID},
             )
-        return {"external_id": "personal:" + ":".join(sorted(map(str, member_ids)))}
+        return {"external_id": build_external_id(body.kind, *member_ids)}
     if body.kind is ChatKind.TEAM:
         if body.title is None:
             raise InvalidInputError("A team chat requires title", fields={"title": FieldCode.REQUIRED})
-        return {"external_id": f"team:{body.id}", "title": body.title}
+        return {"external_id": build_external_id(body.kind, body.id), "title": body.title}
     if body.client_id is None:
         raise InvalidInputError("A client chat requires clientId", fields={"clientId": FieldCode.REQUIRED})
     client = await get_client(session, caller, body.client_id, field="clientId")
-    return {"external_id": f"client:{client.id}", "title": client.name, "client_id": client.id}
+    return {
+        "external_id": build_external_id(body.kind, client.id),
+        "title": client.name,
+        "client_id": client.id,
+    }
 
 
 async def read_existing_chat(session: AsyncSession, caller: Caller, external_id: str) -> ChatRead:
@@ -179,6 +188,7 @@ async def remove_chat_member(session: AsyncSession, caller: Caller, chat_id: UUI
     action = "left" if is_leaving else "removed"
     await record_chat_change(session, caller, chat, action=action, memberIds=[str(member_id)])
     emit_chat_changed(session, chat_id, [member_id])
+    await mark_chat_notifications_read(session, chat_id, member_id)
 
 
 async def set_chat_muted(session: AsyncSession, caller: Caller, chat_id: UUID, is_muted: bool) -> ChatRead:

@@ -24,6 +24,7 @@ class Message(Model):
         UniqueConstraint("chat_id", "sequence"),
         UniqueConstraint("chat_id", "revision"),
         Index(None, "reply_to_id", postgresql_where=text("reply_to_id IS NOT NULL")),
+        Index(None, "file_key", postgresql_where=text("file_key IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
@@ -36,6 +37,7 @@ class Message(Model):
     text: Mapped[str] = mapped_column(default="")
     mention_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id", ondelete="SET NULL"))
+    file_key: Mapped[UUID | None] = mapped_column(ForeignKey("files.id"))
     # The data of a kind other than text, which the app renders in the reader's language.
     details: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     counts_as_unread: Mapped[bool] = mapped_column(default=True)

@@ -11,6 +11,7 @@ from crewday.chats.access import get_chat
 from crewday.chats.models import Chat
 from crewday.core.errors import FieldCode, InvalidInputError
 from crewday.core.pagination import Page, PageRequest, fetch_page
+from crewday.files.queries import select_file_json
 from crewday.messages.access import get_message, match_editable_messages
 from crewday.messages.models import Message
 from crewday.messages.schemas import MessageRead
@@ -24,6 +25,7 @@ QUOTED_MESSAGE = (
             *("id", Quoted.id),
             *("sender_id", Quoted.sender_id),
             *("text", func.left(Quoted.text, QUOTE_LENGTH)),
+            *("file", select_file_json(Quoted.file_key)),
             *("deleted_at", Quoted.deleted_at),
             type_=JSON,
         )
@@ -38,6 +40,7 @@ def select_messages(reader_id: UUID) -> Select[*tuple[Any, ...]]:
     """Select the columns of `MessageRead`. The caller must restrict them to the reader's chats."""
     return select(
         *STORED_COLUMNS,
+        select_file_json(Message.file_key).label("file"),
         QUOTED_MESSAGE.label("reply_to"),
         match_editable_messages(reader_id).label("can_edit"),
         match_editable_messages(reader_id).label("can_delete"),

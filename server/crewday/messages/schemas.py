@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from crewday.core.schemas import CreateSchema, LongText, Schema, UpdateSchema
+from crewday.files.schemas import FileRead
 from crewday.messages.models import MessageKind
 
 MentionIds = Annotated[list[UUID], Field(max_length=100)]
@@ -14,6 +15,7 @@ class QuotedMessage(Schema):
     id: UUID
     sender_id: UUID
     text: str = Field(description="The first 200 characters.")
+    file: FileRead | None
     deleted_at: datetime | None
 
 
@@ -26,6 +28,7 @@ class MessageRead(Schema):
     sender_id: UUID
     text: str
     mention_ids: list[UUID]
+    file: FileRead | None
     reply_to: QuotedMessage | None
     details: dict[str, Any] | None = Field(description="The data of a kind other than text.")
     edited_at: datetime | None
@@ -40,6 +43,7 @@ class MessageCreate(CreateSchema):
     text: LongText = ""
     mention_ids: MentionIds = Field(default_factory=list, description="Ids outside the chat are ignored.")
     reply_to_id: UUID | None = None
+    file_key: UUID | None = None
 
 
 class MessageSend(MessageCreate):

@@ -11,12 +11,16 @@ from crewday.core.clock import get_now
 from crewday.core.errors import FieldCode, InvalidInputError, build_conflict_error
 from crewday.core.models import assign_attributes
 from crewday.core.records import insert_once
+from crewday.files.access import get_file
 from crewday.messages.access import get_editable_message, get_message
 from crewday.messages.events import emit_message
 from crewday.messages.models import Message, MessageKind
+from crewday.messages.notifications import notify_message, withdraw_message_notifications
 from crewday.messages.queries import read_message
 from crewday.messages.schemas import MessageCreate, MessageRead, MessageUpdate
 from crewday.messages.unread import adjust_unread_counts
+
+EMPTY_CONTENT: dict[str, Any] = {"text": "", "mention_ids": [], "reply_to_id": None, "file_key": None}
 
 
 def build_duplicate_id_error(message_id: UUID) -> InvalidInputError:
@@ -25,8 +29,8 @@ def build_duplicate_id_error(message_id: UUID) -> InvalidInputError:
     )
 
 
-def validate_content(text: str) -> None:
-    if not text.strip():
+def validate_content(text: str, file_key: UUID | None) -> None:
+    if not text.strip() and file_key is None:
         raise InvalidInputError("A message requires text or a file", fields={"text": FieldCode.REQUIRED})
 
 
@@ -71,7 +75,7 @@ async def send_message(
     session: AsyncSession, caller: Caller, chat_id: UUID, body: MessageCreate
 ) -> MessageRead:
     """Store a member's message. Repeating `body.id` returns the stored message and has no other effect."""
-    validate_content(body.text)
+    validate_content(body.text, body.file_key)
     chat = await get_chat(session, caller, chat_id, for_update=True)
     if existing_message := await session.get(Message, body.id):
         if (existing_message.chat_id, existing_message.sender_id) != (chat_id, caller.member_id):
@@ -83,6 +87,8 @@ async def send_message(
         raise RecipientDeactivatedError(f"The other member of chat {chat_id} is deactivated")
     if body.reply_to_id:
         await get_message(session, chat, body.reply_to_id, field="replyToId")
+    if body.file_key:
+        await get_file(session, caller, body.file_key, field="fileKey")
     values = {
         "id": body.id,
         "kind": MessageKind.TEXT,
@@ -90,8 +96,11 @@ async def send_message(
         "text": body.text,
         "mention_ids": sorted(set(body.mention_ids) & set(member_ids)),
         "reply_to_id": body.reply_to_id,
+        "file_key": body.file_key,
     }
-    return await store_message(session, chat, member_ids, values)
+    message = await store_message(session, chat, member_ids, values)
+    await notify_message(session, caller, chat, message)
+    return message
 
 
 async def revise_message(
@@ -113,7 +122,7 @@ async def edit_message(
     message = await get_editable_message(session, caller, chat, message_id)
     if body.updated_at != message.updated_at:
         raise build_conflict_error(await read_message(session, caller.member_id, message_id))
-    validate_content(body.text)
+    validate_content(body.text, message.file_key)
     if body.text == message.text:
         return await read_message(session, caller.member_id, message_id)
     mention_ids = set(body.mention_ids) & set(await list_active_chat_member_ids(session, chat_id))
@@ -126,7 +135,7 @@ async def delete_message(
 ) -> MessageRead:
     chat = await get_chat(session, caller, chat_id, for_update=True)
     message = await get_editable_message(session, caller, chat, message_id)
-    changes = {"text": "", "mention_ids": [], "reply_to_id": None, "deleted_at": get_now()}
-    deleted_message = await revise_message(session, chat, message, changes)
+    deleted_message = await revise_message(session, chat, message, EMPTY_CONTENT | {"deleted_at": get_now()})
+    await withdraw_message_notifications(session, message_id)
     await adjust_unread_counts(session, chat, message, -1)
     return deleted_message

@@ -12,6 +12,7 @@ from crewday.chats.models import Chat, ChatMember
 from crewday.core.records import build_not_found_error
 from crewday.messages.access import get_message
 from crewday.messages.models import Message
+from crewday.messages.notifications import mark_chat_notifications_read
 from crewday.messages.schemas import MessageReadEvent, UnreadState
 from crewday.realtime.events import emit_to_members
 
@@ -78,4 +79,6 @@ async def mark_chat_read(
         event = MessageReadEvent(chat_id=chat_id, member_id=caller.member_id, read_sequence=message.sequence)
         emit_to_members(session, await list_active_chat_member_ids(session, chat_id), "message:read", event)
         emit_to_members(session, [caller.member_id], "chat:unread", state)
+    if is_advancing and state.unread_count == 0:
+        await mark_chat_notifications_read(session, chat_id, caller.member_id)
     return state

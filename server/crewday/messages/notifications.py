@@ -1,0 +1,67 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewday.auth.caller import Caller
+from crewday.chats.models import Chat, ChatKind, ChatMember
+from crewday.clients.models import Client
+from crewday.messages.notification_kinds import GROUP_MESSAGE, MENTION, PERSONAL_MESSAGE
+from crewday.messages.schemas import MessageRead
+from crewday.notifications.kinds import NotificationTemplate, Translations
+from crewday.notifications.schemas import NotificationTarget
+from crewday.notifications.service import mark_topic_read, notify_members, withdraw_notifications
+
+PHOTO_PREVIEW = Translations(en="Photo", uk="Фото", pl="Zdjęcie")
+
+
+def get_notification_key(message_id: UUID) -> str:
+    return f"message:{message_id}"
+
+
+def get_topic(template: NotificationTemplate, chat_id: UUID) -> str:
+    """Mentions have a topic of their own, so that a later message does not replace one in the list."""
+    return f"{template.kind.name}:{chat_id}"
+
+
+def get_preview(message: MessageRead) -> str | Translations:
+    if message.file is None or message.text.strip():
+        return message.text
+    return PHOTO_PREVIEW if message.file.is_image else message.file.name
+
+
+async def notify_message(session: AsyncSession, caller: Caller, chat: Chat, message: MessageRead) -> None:
+    """Notify the members who have not muted `chat`, and those who are mentioned even if they have."""
+    unmuted_ids = list(
+        await session.scalars(select(ChatMember.member_id).filter_by(chat_id=chat.id, is_muted=False))
+    )
+    client = await session.get(Client, chat.client_id) if chat.client_id else None
+    if chat.kind is ChatKind.PERSONAL:
+        audiences = [(PERSONAL_MESSAGE, unmuted_ids)]
+    else:
+        # Both share one key, so a member who gets the mention does not also get the message.
+        audiences = [(MENTION, message.mention_ids), (GROUP_MESSAGE, unmuted_ids)]
+    for template, member_ids in audiences:
+        await notify_members(
+            session,
+            template,
+            member_ids,
+            target=NotificationTarget(screen="Conversation", params={"chatId": chat.id}),
+            values={
+                "actor": caller.name,
+                "chat": client.name if client else chat.title,
+                "preview": get_preview(message),
+            },
+            actor_id=caller.member_id,
+            key=get_notification_key(message.id),
+            topic=get_topic(template, chat.id),
+        )
+
+
+async def withdraw_message_notifications(session: AsyncSession, message_id: UUID) -> None:
+    await withdraw_notifications(session, get_notification_key(message_id))
+
+
+async def mark_chat_notifications_read(session: AsyncSession, chat_id: UUID, member_id: UUID) -> None:
+    for template in (GROUP_MESSAGE, MENTION):
+        await mark_topic_read(session, member_id, get_topic(template, chat_id))
