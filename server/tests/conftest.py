@@ -13,6 +13,8 @@ from sqlalchemy import make_url
 from crewday.app import create_app
 from crewday.core.database import get_engine
 from crewday.migrations import upgrade_database
+from crewday.notifications.settings import get_push_settings
+from tests.support.push_relay import serve_push_relay
 from tests.support.sockets import SocketClient
 from tests.support.workspace import create_workspace
 
@@ -63,6 +65,14 @@ async def workspace(app):
 @pytest.fixture
 async def other_workspace(app):
     return await create_workspace(app)
+
+
+@pytest.fixture
+async def push_relay(monkeypatch):
+    async with serve_push_relay() as relay:
+        monkeypatch.setattr(get_push_settings(), "gorush_url", relay.url)
+        monkeypatch.setattr(get_push_settings(), "apns_topic", "com.example.crewday")
+        yield relay
 
 
 @pytest.fixture(scope="session")

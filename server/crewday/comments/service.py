@@ -14,6 +14,7 @@ from crewday.core.errors import ForbiddenError, build_conflict_error
 from crewday.core.records import insert_once
 from crewday.tasks.access import get_task
 from crewday.tasks.events import emit_task_changed
+from crewday.tasks.notifications import notify_task_commented, withdraw_comment_notifications
 
 
 async def create_comment(
@@ -21,8 +22,9 @@ async def create_comment(
 ) -> CommentRead:
     task = await get_task(session, caller, task_id)
     values = dict(body, workspace_id=caller.workspace_id, task_id=task_id, author_id=caller.member_id)
-    if await insert_once(session, Comment, values):
+    if comment := await insert_once(session, Comment, values):
         emit_task_changed(session, task)
+        await notify_task_commented(session, caller, task, comment)
     return await read_comment(session, caller, body.id)
 
 
@@ -46,4 +48,5 @@ async def delete_comment(session: AsyncSession, caller: Caller, comment_id: UUID
     if not (await read_comment(session, caller, comment_id)).can_delete:
         raise ForbiddenError(f"Member {caller.member_id} may not delete comment {comment_id}")
     emit_task_changed(session, await get_task(session, caller, comment.task_id, include_deleted=True))
+    await withdraw_comment_notifications(session, comment)
     await session.delete(comment)

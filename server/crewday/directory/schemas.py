@@ -15,6 +15,7 @@ class DirectoryMember(Schema):
     role: Role
     active: bool
     away_until: date | None
+    photo_key: UUID | None
 
 
 class DirectoryDepartment(Schema):

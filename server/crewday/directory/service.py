@@ -12,6 +12,7 @@ from crewday.core.responses import dump_rows
 from crewday.core.text_search import collate_for_locale
 from crewday.departments.models import Department
 from crewday.members.models import Member
+from crewday.profile_photos.service import PHOTO_KEY
 from crewday.projects.models import Project
 
 
@@ -34,6 +35,7 @@ async def read_directory(session: AsyncSession, caller: Caller) -> dict[str, lis
             Member.role,
             Member.active,
             select_away_until(get_today(caller.time_zone)).label("away_until"),
+            PHOTO_KEY,
         ),
         "departments": await list_rows(Department),
         "boards": await list_rows(

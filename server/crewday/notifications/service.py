@@ -9,13 +9,16 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.core.clock import get_now
+from crewday.core.jobs import enqueue_job
 from crewday.members.models import Member
-from crewday.notifications.jobs import enqueue_pushes
+from crewday.notifications.jobs import deliver_pushes
 from crewday.notifications.kinds import NotificationTemplate
 from crewday.notifications.models import DisabledNotificationKind, Notification
+from crewday.notifications.outbox import add_deliveries
 from crewday.notifications.queries import build_notification_read
 from crewday.notifications.rendering import TemplateValue, render_texts
 from crewday.notifications.schemas import NotificationsClearedEvent, NotificationTarget
+from crewday.notifications.settings import get_push_settings
 from crewday.realtime.events import emit_to_account
 
 
@@ -98,7 +101,9 @@ async def notify_members(
         recipient = recipients_by_id[notification.member_id]
         payload = build_notification_read(notification, recipient.locale)
         emit_to_account(session, recipient.account_id, "notification:new", payload)
-    await enqueue_pushes(session, [notification.id for notification in notifications])
+    notification_ids = [notification.id for notification in notifications]
+    if get_push_settings().gorush_url and await add_deliveries(session, notification_ids):
+        enqueue_job(session, deliver_pushes)
 
 
 async def clear_notifications(session: AsyncSession, statement: Update | Delete) -> None:

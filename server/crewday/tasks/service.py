@@ -23,6 +23,7 @@ from crewday.tasks.movement import (
     validate_column,
     validate_not_archived,
 )
+from crewday.tasks.notifications import notify_task_assigned
 from crewday.tasks.ordering import get_end_position
 from crewday.tasks.queries import read_task
 from crewday.tasks.schemas import TaskCreate, TaskRead, TaskUpdate
@@ -57,6 +58,7 @@ async def create_task(session: AsyncSession, caller: Caller, body: TaskCreate) -
     }
     if task := await insert_once(session, Task, values):
         emit_task_changed(session, task)
+        await notify_task_assigned(session, caller, task)
     return await read_task(session, caller, body.id)
 
 
@@ -78,6 +80,8 @@ async def update_task(session: AsyncSession, caller: Caller, task_id: UUID, body
         assign_attributes(task, changes | {"updated_at": get_now()})
     if target_board or changes:
         emit_task_changed(session, task)
+    if "performer_id" in changes:
+        await notify_task_assigned(session, caller, task)
     return await read_task(session, caller, task_id)
 
 

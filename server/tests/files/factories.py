@@ -2,6 +2,8 @@ from io import BytesIO
 
 from PIL import Image
 
+from crewday.files.settings import get_file_settings
+
 
 def build_image(size=(1200, 800), image_format="JPEG", **options):
     output = BytesIO()
@@ -15,3 +17,7 @@ async def upload_file(client, content=b"Minutes of the meeting", name="minutes.t
 
 async def upload_image(client):
     return await upload_file(client, build_image(), "photo.jpg", "image/jpeg")
+
+
+def list_stored_objects(workspace):
+    return list(get_file_settings().files_directory.glob(f"{workspace.id}/*"))

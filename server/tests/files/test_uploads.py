@@ -5,16 +5,11 @@ from PIL import ExifTags, Image
 
 from crewday.core.database import get_engine
 from crewday.files import service
-from crewday.files.settings import get_file_settings
-from tests.files.factories import build_image, upload_file, upload_image
+from tests.files.factories import build_image, list_stored_objects, upload_file, upload_image
 
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=edge"}
 PART_START = b'--edge\r\nContent-Disposition: form-data; name="file"; filename="a.bin"\r\n\r\n'
 PART_END = b"\r\n--edge--\r\n"
-
-
-def list_stored_objects(workspace):
-    return list(get_file_settings().files_directory.glob(f"{workspace.id}/*"))
 
 
 @pytest.mark.parametrize("content", [b"", b"\r\n--", bytes(range(256)) * 50_000], ids=len)

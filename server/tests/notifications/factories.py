@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from crewday.core.database import begin_transaction
 from crewday.notifications.schemas import NotificationTarget
@@ -17,3 +17,9 @@ async def send_notification(*clients, template=TASK_ASSIGNED, task="Brief", **op
         await notify_members(
             session, template, member_ids, target=NotificationTarget(screen="MyDay"), **options
         )
+
+
+async def register_device(client, *, token=None, platform="ios"):
+    token = token or uuid4().hex
+    await client.fetch_json("POST", "/devices", {"token": token, "platform": platform})
+    return token
