@@ -7,12 +7,14 @@ from sqlalchemy import select
 from crewday.auth.models import Account
 from crewday.core.database import begin_transaction, get_engine
 from crewday.core.domains import import_domain_modules
+from dev.seed.attachments import seed_attachments
 from dev.seed.boards import seed_boards
 from dev.seed.calendar import seed_calendar
 from dev.seed.chats import seed_chats
 from dev.seed.clients import seed_clients
 from dev.seed.comments import seed_comments
 from dev.seed.company import seed_company
+from dev.seed.notifications import seed_notifications
 from dev.seed.task_templates import seed_task_templates
 from dev.seed.time_entries import seed_time_entries
 from dev.seed.wiki import seed_wiki
@@ -23,6 +25,8 @@ SEED_STEPS = [
     seed_boards,
     seed_chats,
     seed_comments,
+    seed_attachments,
+    seed_notifications,
     seed_task_templates,
     seed_time_entries,
     seed_wiki,

@@ -1,9 +1,9 @@
-"""Pushes that wait for the relay. Delivery is at least once; the phone shows a repeat in the same slot."""
+"""Pushes that wait for the relay. Delivery is at least once; on the phone, a repeat replaces the first."""
 
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, insert, literal, select, tuple_, update
+from sqlalchemy import delete, exists, insert, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.core.clock import get_now
@@ -15,8 +15,6 @@ from crewday.notifications.queries import build_notification_read
 # Longer than a request to the relay, so that no other worker takes a push that is being sent.
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_BACKOFF_EXPONENT = 5
-
-DELIVERY_KEY = tuple_(PushDelivery.notification_id, PushDelivery.device_id)
 
 
 async def add_deliveries(session: AsyncSession, notification_ids: list[UUID]) -> bool:
@@ -48,7 +46,7 @@ async def delete_obsolete_deliveries(session: AsyncSession) -> None:
 async def claim_due_pushes(session: AsyncSession) -> list[Push]:
     """Return the oldest due pushes, and schedule their next attempt in case this one fails."""
     result = await session.execute(
-        select(Notification, Device, Member.locale)
+        select(PushDelivery, Notification, Device, Member.locale)
         .select_from(PushDelivery)
         .join(Notification)
         .join(Device)
@@ -58,25 +56,16 @@ async def claim_due_pushes(session: AsyncSession) -> list[Push]:
         .limit(MAX_BATCH_SIZE)
         .with_for_update(of=PushDelivery, skip_locked=True)
     )
-    pushes = [
-        Push(device, build_notification_read(notification, locale), notification.expires_at)
-        for notification, device, locale in result
-    ]
-    backoff_factor = func.power(2, func.least(PushDelivery.attempt_count, MAX_BACKOFF_EXPONENT))
-    await session.execute(
-        update(PushDelivery)
-        .where(DELIVERY_KEY.in_(list_delivery_keys(pushes)))
-        .values(
-            attempt_count=PushDelivery.attempt_count + 1,
-            next_attempt_at=get_now() + literal(FIRST_RETRY_DELAY) * backoff_factor,
-        )
-    )
+    pushes = []
+    for delivery, notification, device, locale in result:
+        retry_delay = FIRST_RETRY_DELAY * 2 ** min(delivery.attempt_count, MAX_BACKOFF_EXPONENT)
+        delivery.next_attempt_at = get_now() + retry_delay
+        delivery.attempt_count += 1
+        pushes.append(Push(device, build_notification_read(notification, locale), notification.expires_at))
     return pushes
 
 
-def list_delivery_keys(pushes: list[Push]) -> list[tuple[UUID, UUID]]:
-    return [(push.notification.id, push.device.id) for push in pushes]
-
-
 async def delete_deliveries(session: AsyncSession, pushes: list[Push]) -> None:
-    await session.execute(delete(PushDelivery).where(DELIVERY_KEY.in_(list_delivery_keys(pushes))))
+    key_columns = tuple_(PushDelivery.notification_id, PushDelivery.device_id)
+    keys = [(push.notification.id, push.device.id) for push in pushes]
+    await session.execute(delete(PushDelivery).where(key_columns.in_(keys)))
