@@ -1,0 +1,5 @@
+from crewday.core.errors import InvalidInputError
+
+
+class TargetEqualsStartError(InvalidInputError):
+    code = "target_equals_start"
