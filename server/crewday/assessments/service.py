@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.assessments.access import can_assess, lock_assessment, match_editable_assessments
 from crewday.assessments.models import Assessment
+from crewday.assessments.notification_kinds import ASSESSMENT_ADDED
 from crewday.assessments.schemas import AssessmentCreate, AssessmentPage, AssessmentRead, AssessmentUpdate
 from crewday.auth.caller import Caller
 from crewday.core.clock import get_now, get_today
@@ -14,6 +15,12 @@ from crewday.core.models import assign_attributes
 from crewday.core.pagination import PageRequest, fetch_page
 from crewday.core.records import build_not_found_error, insert_once
 from crewday.members.private_records import get_visible_owner, match_visible_owner
+from crewday.notifications.schemas import NotificationTarget
+from crewday.notifications.service import notify_members, withdraw_notifications
+
+
+def get_notification_key(assessment_id: UUID) -> str:
+    return f"assessment:{assessment_id}"
 
 
 def select_assessments(caller: Caller) -> Select[*tuple[Any, ...]]:
@@ -55,7 +62,16 @@ async def create_assessment(
         "reviewer_id": caller.member_id,
         "date": body.date or get_today(caller.time_zone),
     }
-    await insert_once(session, Assessment, values)
+    if await insert_once(session, Assessment, values):
+        await notify_members(
+            session,
+            ASSESSMENT_ADDED,
+            [member_id],
+            target=NotificationTarget(screen="Assessments", params={"memberId": member_id}),
+            values={"actor": caller.name},
+            actor_id=caller.member_id,
+            key=get_notification_key(body.id),
+        )
     return await read_assessment(session, caller, body.id)
 
 
@@ -72,3 +88,4 @@ async def update_assessment(
 
 async def delete_assessment(session: AsyncSession, caller: Caller, assessment_id: UUID) -> None:
     await session.delete(await lock_assessment(session, caller, assessment_id))
+    await withdraw_notifications(session, get_notification_key(assessment_id))

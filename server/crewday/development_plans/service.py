@@ -10,6 +10,7 @@ from crewday.core.models import assign_attributes
 from crewday.core.records import insert_once
 from crewday.development_plans.access import can_edit_plan, get_development_item, require_plan_editor
 from crewday.development_plans.models import DevelopmentItem
+from crewday.development_plans.notification_kinds import DEVELOPMENT_ITEM_ADDED
 from crewday.development_plans.schemas import (
     DevelopmentItemCreate,
     DevelopmentItemRead,
@@ -17,6 +18,12 @@ from crewday.development_plans.schemas import (
     DevelopmentPlanRead,
 )
 from crewday.members.private_records import get_visible_owner
+from crewday.notifications.schemas import NotificationTarget
+from crewday.notifications.service import notify_members, withdraw_notifications
+
+
+def get_notification_key(item_id: UUID) -> str:
+    return f"development-item:{item_id}"
 
 
 async def read_plan(session: AsyncSession, caller: Caller, member_id: UUID) -> DevelopmentPlanRead:
@@ -39,7 +46,16 @@ async def create_item(
     await get_visible_owner(session, caller, member_id)
     require_plan_editor(caller, member_id)
     values = body.model_dump(by_alias=False) | {"workspace_id": caller.workspace_id, "member_id": member_id}
-    await insert_once(session, DevelopmentItem, values)
+    if await insert_once(session, DevelopmentItem, values):
+        await notify_members(
+            session,
+            DEVELOPMENT_ITEM_ADDED,
+            [member_id],
+            target=NotificationTarget(screen="DevelopmentPlan", params={"memberId": member_id}),
+            values={"actor": caller.name, "title": body.title, "due_date": body.due_date},
+            actor_id=caller.member_id,
+            key=get_notification_key(body.id),
+        )
     return DevelopmentItemRead.model_validate(await get_development_item(session, caller, body.id))
 
 
@@ -60,3 +76,4 @@ async def delete_item(session: AsyncSession, caller: Caller, item_id: UUID) -> N
     item = await get_development_item(session, caller, item_id, for_update=True)
     require_plan_editor(caller, item.member_id)
     await session.delete(item)
+    await withdraw_notifications(session, get_notification_key(item_id))

@@ -22,9 +22,7 @@ class Kpi(Model):
     id: Mapped[PrimaryKey]
     workspace_id: Mapped[WorkspaceId]
     # Null for a company KPI.
-    department_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("departments.id", ondelete="CASCADE"), index=True
-    )
+    department_id: Mapped[UUID | None] = mapped_column(ForeignKey("departments.id"), index=True)
     name: Mapped[str]
     unit: Mapped[str] = mapped_column(default="")
     target: Mapped[float]

@@ -12,9 +12,7 @@ class Objective(Model):
     id: Mapped[PrimaryKey]
     workspace_id: Mapped[WorkspaceId]
     # Null for a company objective.
-    department_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("departments.id", ondelete="CASCADE"), index=True
-    )
+    department_id: Mapped[UUID | None] = mapped_column(ForeignKey("departments.id"), index=True)
     title: Mapped[str]
     period: Mapped[str]
     created_at: Mapped[Timestamp]
