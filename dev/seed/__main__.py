@@ -14,7 +14,11 @@ from dev.seed.chats import seed_chats
 from dev.seed.clients import seed_clients
 from dev.seed.comments import seed_comments
 from dev.seed.company import seed_company
+from dev.seed.courses import seed_courses
+from dev.seed.goals import seed_kpis, seed_objectives
+from dev.seed.growth import seed_growth
 from dev.seed.notifications import seed_notifications
+from dev.seed.past_work import seed_past_work
 from dev.seed.task_templates import seed_task_templates
 from dev.seed.time_entries import seed_time_entries
 from dev.seed.wiki import seed_wiki
@@ -29,6 +33,11 @@ SEED_STEPS = [
     seed_notifications,
     seed_task_templates,
     seed_time_entries,
+    seed_past_work,
+    seed_objectives,
+    seed_kpis,
+    seed_growth,
+    seed_courses,
     seed_wiki,
     seed_calendar,
 ]
