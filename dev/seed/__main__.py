@@ -17,6 +17,7 @@ from dev.seed.company import seed_company
 from dev.seed.courses import seed_courses
 from dev.seed.goals import seed_kpis, seed_objectives
 from dev.seed.growth import seed_growth
+from dev.seed.invitations import seed_invitations
 from dev.seed.notifications import seed_notifications
 from dev.seed.past_work import seed_past_work
 from dev.seed.task_templates import seed_task_templates
@@ -25,6 +26,7 @@ from dev.seed.wiki import seed_wiki
 
 # In order: a step may use the records that earlier steps put into `Demo`.
 SEED_STEPS = [
+    seed_invitations,
     seed_clients,
     seed_boards,
     seed_chats,

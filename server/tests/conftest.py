@@ -7,13 +7,16 @@ import httpx
 import psycopg
 import pytest
 import uvicorn
+from aiosmtpd.smtp import SMTP
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url
 
 from crewday.app import create_app
 from crewday.core.database import get_engine
+from crewday.mail.settings import get_mail_settings
 from crewday.migrations import upgrade_database
 from crewday.notifications.settings import get_push_settings
+from tests.support.mailbox import Mailbox
 from tests.support.push_relay import serve_push_relay
 from tests.support.sockets import SocketClient
 from tests.support.workspace import create_workspace
@@ -33,6 +36,10 @@ def database(tmp_path_factory):
         REDIS_PREFIX=name,
         FILES_DIRECTORY=str(tmp_path_factory.mktemp("files")),
         PASSWORD_HASH_ROUNDS="4",
+        PUBLIC_URL="http://crewday.example",
+        MAIL_SERVER="127.0.0.1",
+        MAIL_FROM="mail@crewday.example",
+        MAIL_STARTTLS="false",
     )
     maintenance_url = server_url.set(database="postgres").render_as_string(hide_password=False)
     with psycopg.connect(maintenance_url, autocommit=True) as connection:
@@ -99,3 +106,15 @@ async def connect_socket(server_url):
     yield connect
     for client in clients:
         await client.shutdown()
+
+
+@pytest.fixture
+async def mailbox(monkeypatch):
+    """Receive the server's mail over SMTP on a loopback port."""
+    handler = Mailbox()
+    loop = asyncio.get_running_loop()
+    async with await loop.create_server(
+        lambda: SMTP(handler, hostname="localhost"), "127.0.0.1", 0
+    ) as server:
+        monkeypatch.setattr(get_mail_settings(), "mail_port", server.sockets[0].getsockname()[1])
+        yield handler

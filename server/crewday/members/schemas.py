@@ -28,3 +28,27 @@ class ProfileUpdate(UpdateSchema):
     position: ShortText | None = OMITTED
     locale: Locale = OMITTED
     time_zone: TimeZoneName = OMITTED
+
+
+class MemberDetail(MemberRead):
+    open_task_count: int
+    can_edit: bool
+    can_administer: bool
+
+
+class MemberFilter(Schema):
+    query: str = ""
+    department_id: UUID | None = None
+    active: bool = True
+
+
+class MemberUpdate(UpdateSchema):
+    role: Role = OMITTED
+    department_id: UUID | None = OMITTED
+    position: ShortText | None = OMITTED
+    active: bool = OMITTED
+
+
+class TaskReassignment(Schema):
+    # Null leaves the tasks without a performer.
+    performer_id: UUID | None

@@ -1,0 +1,30 @@
+from typing import Annotated
+
+from pydantic import StringConstraints
+
+from crewday.auth.schemas import Password
+from crewday.core.schemas import WITHOUT_NUL, Schema
+from crewday.mail.schemas import RecipientAddress
+
+MIN_PASSWORD_LENGTH = 8
+
+NewPassword = Annotated[
+    str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=200, pattern=WITHOUT_NUL)
+]
+
+
+class PasswordResetRequest(Schema):
+    email: RecipientAddress
+
+
+class PasswordChoice(Schema):
+    password: NewPassword
+
+
+class PasswordChange(Schema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class AccountDeletion(Schema):
+    current_password: Password

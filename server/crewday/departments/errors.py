@@ -1,0 +1,5 @@
+from crewday.core.errors import ConflictError
+
+
+class DepartmentInUseError(ConflictError):
+    code = "department_in_use"

@@ -1,0 +1,5 @@
+from crewday.core.errors import ConflictError
+
+
+class MailNotConfiguredError(ConflictError):
+    code = "mail_not_configured"

@@ -1,0 +1,8 @@
+{% extends "layout.html" %}
+{% import "controls.html" as controls with context %}
+{% block content %}
+  {% call controls.render_form() %}
+    {{ controls.render_input("name", "name") }}
+    {{ controls.render_account_fields() }}
+  {% endcall %}
+{% endblock %}

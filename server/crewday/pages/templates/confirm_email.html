@@ -1,0 +1,5 @@
+{% extends "layout.html" %}
+{% import "controls.html" as controls with context %}
+{% block content %}
+  {% call controls.render_form() %}{{ controls.render_account_fields() }}{% endcall %}
+{% endblock %}

@@ -1,0 +1,5 @@
+from tests.accounts.factories import generate_email
+
+
+async def create_invitation(client, **fields):
+    return await client.fetch_json("POST", "/invitations", {"email": generate_email(), **fields})
