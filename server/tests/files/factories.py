@@ -4,6 +4,10 @@ from PIL import Image
 
 from crewday.files.settings import get_file_settings
 
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=edge"}
+PART_START = b'--edge\r\nContent-Disposition: form-data; name="file"; filename="a.bin"\r\n\r\n'
+PART_END = b"\r\n--edge--\r\n"
+
 
 def build_image(size=(1200, 800), image_format="JPEG", **options):
     output = BytesIO()

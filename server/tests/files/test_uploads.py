@@ -5,11 +5,16 @@ from PIL import ExifTags, Image
 
 from crewday.core.database import get_engine
 from crewday.files import service
-from tests.files.factories import build_image, list_stored_objects, upload_file, upload_image
-
-MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=edge"}
-PART_START = b'--edge\r\nContent-Disposition: form-data; name="file"; filename="a.bin"\r\n\r\n'
-PART_END = b"\r\n--edge--\r\n"
+from tests.files.factories import (
+    MULTIPART_HEADERS,
+    PART_END,
+    PART_START,
+    build_image,
+    list_stored_objects,
+    upload_file,
+    upload_image,
+)
+from tests.files.large_transfer import measure_large_transfer
 
 
 @pytest.mark.parametrize("content", [b"", b"\r\n--", bytes(range(256)) * 50_000], ids=len)
@@ -156,3 +161,10 @@ async def test_picture_that_cannot_be_decoded_is_kept_as_a_document(workspace, c
     response = await workspace.member.get(f"/files/{file['fileKey']}/thumbnail")
 
     assert (file["isImage"], response.status_code) == (False, 404)
+
+
+async def test_largest_file_passes_through_in_under_30_megabytes_of_memory(workspace):
+    result = await measure_large_transfer(workspace.member)
+
+    assert result.is_intact
+    assert result.memory_growth_megabytes < 30
