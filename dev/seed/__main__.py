@@ -15,6 +15,7 @@ from dev.seed.clients import seed_clients
 from dev.seed.comments import seed_comments
 from dev.seed.company import seed_company
 from dev.seed.courses import seed_courses
+from dev.seed.drives import seed_drives
 from dev.seed.goals import seed_kpis, seed_objectives
 from dev.seed.growth import seed_growth
 from dev.seed.invitations import seed_invitations
@@ -41,6 +42,7 @@ SEED_STEPS = [
     seed_growth,
     seed_courses,
     seed_wiki,
+    seed_drives,
     seed_calendar,
 ]
 

@@ -17,6 +17,7 @@ from crewday.departments.errors import DepartmentInUseError
 from crewday.departments.models import Department
 from crewday.departments.schemas import DepartmentCreate, DepartmentRead, DepartmentUpdate
 from crewday.directory.events import emit_directory_changed
+from crewday.drives.service import delete_empty_drive
 from crewday.invitations.models import Invitation
 from crewday.members.models import Member
 from crewday.workspaces.access import lock_workspace
@@ -100,6 +101,7 @@ async def delete_department(session: AsyncSession, caller: Caller, department_id
     await session.execute(
         update(Member).filter_by(department_id=department_id, active=False).values(department_id=None)
     )
+    await delete_empty_drive(session, caller.workspace_id, department_id)
     if table_names := await list_referring_tables(session, department_id):
         raise DepartmentInUseError(f"Department {department_id} is referenced by {', '.join(table_names)}")
     await session.delete(department)

@@ -1,13 +1,8 @@
 import asyncio
-from uuid import uuid4
 
-from sqlalchemy import insert
-
-from crewday.core.database import begin_transaction
 from crewday.core.schemas import Locale
-from crewday.wiki.models import WikiPage
 from tests.support.queries import capture_queries
-from tests.wiki.factories import build_content, create_page, patch_page
+from tests.wiki.factories import build_content, create_page, insert_pages, patch_page
 
 
 async def list_titles(client, path, **params):
@@ -97,19 +92,7 @@ async def test_excerpt_shows_a_match_deep_in_the_page(workspace):
 
 
 async def test_tree_of_2000_pages_takes_two_queries(workspace):
-    root = await create_page(workspace.member)
-    columns = {
-        "workspace_id": workspace.id,
-        "parent_id": root["id"],
-        "creator_id": workspace.member.id,
-        "updated_by": workspace.member.id,
-        "content": build_content("Text"),
-        "plain_text": "Text",
-    }
-    async with begin_transaction() as session:
-        await session.execute(
-            insert(WikiPage), [{"id": uuid4(), "title": f"Page {index}", **columns} for index in range(1999)]
-        )
+    await insert_pages(workspace, 2000)
 
     with capture_queries() as statements:
         titles = await list_titles(workspace.member, "/wiki-pages/tree")
