@@ -22,5 +22,5 @@ async def redirect_to_sign_up() -> RedirectResponse:
 
 
 @router.get("/assets/{name}")
-async def get_asset(name: Literal["pages.css", "pages.js", "logo.svg"]) -> FileResponse:
+async def get_asset(name: Literal["pages.css", "pages.js", "logo.svg", "chevron.svg"]) -> FileResponse:
     return FileResponse(ASSETS_DIRECTORY / name, headers={"Cache-Control": "public, max-age=3600"})

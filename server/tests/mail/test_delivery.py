@@ -93,3 +93,15 @@ async def test_link_is_deleted_once_its_retention_ends(workspace):
         await run_job(jobs.delete_expired_links)
 
     assert (await workspace.admin.fetch_json("GET", "/invitations"))["items"] == [current]
+
+
+async def test_schedule_enqueues_mail_that_no_worker_received(workspace, mailbox, monkeypatch):
+    email = (await create_invitation(workspace.admin))["email"]
+    enqueued_jobs = []
+    monkeypatch.setattr(jobs, "enqueue_job", lambda _session, *job: enqueued_jobs.append(job))
+
+    await run_job(jobs.enqueue_due_mail)
+    for job in enqueued_jobs:
+        await run_job(*job)
+
+    assert email in [message["To"] for message in mailbox.messages]
