@@ -1,21 +1,18 @@
 import asyncio
-import os
 import secrets
 import socket
 
 import httpx
-import psycopg
 import pytest
 import uvicorn
 from aiosmtpd.smtp import SMTP
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import make_url
 
 from crewday.app import create_app
 from crewday.core.database import get_engine
 from crewday.mail.settings import get_mail_settings
-from crewday.migrations import upgrade_database
 from crewday.notifications.settings import get_push_settings
+from tests.support.database import create_temporary_database
 from tests.support.mailbox import Mailbox
 from tests.support.push_relay import serve_push_relay
 from tests.support.sockets import SocketClient
@@ -26,29 +23,9 @@ hypothesis_settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session", autouse=True)
-def database(tmp_path_factory):
-    """Create a database for this process, with the C locale so that no test depends on a richer one."""
-    server_url = make_url(os.environ["DATABASE_URL"])
-    name = f"crewday_test_{secrets.token_hex(4)}"
-    os.environ.update(
-        DATABASE_URL=server_url.set(database=name).render_as_string(hide_password=False),
-        SECRET_KEY=secrets.token_hex(32),
-        REDIS_PREFIX=name,
-        FILES_DIRECTORY=str(tmp_path_factory.mktemp("files")),
-        PASSWORD_HASH_ROUNDS="4",
-        PUBLIC_URL="http://crewday.example",
-        MAIL_SERVER="127.0.0.1",
-        MAIL_FROM="mail@crewday.example",
-        MAIL_STARTTLS="false",
-    )
-    maintenance_url = server_url.set(database="postgres").render_as_string(hide_password=False)
-    with psycopg.connect(maintenance_url, autocommit=True) as connection:
-        connection.execute(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'")
-        try:
-            upgrade_database()
-            yield
-        finally:
-            connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+def database():
+    with create_temporary_database():
+        yield
 
 
 @pytest.fixture(scope="session")
