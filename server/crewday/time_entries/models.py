@@ -28,6 +28,8 @@ class TimeEntry(Model):
     minutes: Mapped[int] = mapped_column(default=0)
     billable: Mapped[bool] = mapped_column(default=True)
     billed: Mapped[bool] = mapped_column(default=False)
+    # One column, so an entry cannot be on two live invoices. Voiding clears it.
+    invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"), index=True)
     # The Manager or Admin who last changed another member's entry.
     corrected_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     updated_at: Mapped[Timestamp]

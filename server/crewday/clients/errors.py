@@ -1,0 +1,5 @@
+from crewday.core.errors import ConflictError
+
+
+class ClientInUseError(ConflictError):
+    code = "client_in_use"
