@@ -19,6 +19,7 @@ from dev.seed.drives import seed_drives
 from dev.seed.goals import seed_kpis, seed_objectives
 from dev.seed.growth import seed_growth
 from dev.seed.invitations import seed_invitations
+from dev.seed.invoices import seed_invoices
 from dev.seed.notifications import seed_notifications
 from dev.seed.past_work import seed_past_work
 from dev.seed.task_templates import seed_task_templates
@@ -37,6 +38,7 @@ SEED_STEPS = [
     seed_task_templates,
     seed_time_entries,
     seed_past_work,
+    seed_invoices,
     seed_objectives,
     seed_kpis,
     seed_growth,

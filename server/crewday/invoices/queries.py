@@ -2,7 +2,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
@@ -59,7 +59,7 @@ async def list_invoices(
             statement = statement.where(column == value)
     if invoice_filter.is_overdue:
         statement = statement.where(match_overdue_invoices(today))
-    sort_keys = [
+    sort_keys: list[SQLColumnExpression[Any]] = [
         func.coalesce(Invoice.issue_date, date.max),
         func.coalesce(Invoice.sequence_number, 0),
         Invoice.created_at,

@@ -57,12 +57,12 @@ def build_paragraph(text: str, style: ParagraphStyle = BODY, *, align_right: boo
     return Paragraph(markup, ParagraphStyle("right", style, alignment=TA_RIGHT) if align_right else style)
 
 
-def build_table(rows: Sequence[Sequence[Any]], widths: Sequence[float], *commands: TableCommand) -> Table:
+def build_table(rows: Sequence[list[Any]], widths: Sequence[float], *commands: TableCommand) -> Table:
     return Table(rows, widths, style=[*BASE_TABLE_STYLE, *commands])
 
 
 def build_paginated_table(
-    rows: Sequence[Sequence[Any]], widths: Sequence[float], *commands: TableCommand, header_row_count: int
+    rows: Sequence[list[Any]], widths: Sequence[float], *commands: TableCommand, header_row_count: int
 ) -> Table:
     """Build a ruled table whose first `header_row_count` rows repeat on each page."""
     style = [
