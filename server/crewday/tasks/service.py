@@ -72,6 +72,9 @@ async def update_task(session: AsyncSession, caller: Caller, task_id: UUID, body
         for name, value in body.get_changes().items()
         if name not in MOVE_FIELDS and value != getattr(task, name)
     }
+    if "client_id" in changes:
+        # The project that the task keeps still decides its client.
+        changes.setdefault("project_id", task.project_id)
     changes = await resolve_links(session, caller, changes)
 
     if target_board:

@@ -8,7 +8,7 @@ from tests.projects.factories import (
     log_minutes,
     patch_project,
 )
-from tests.tasks.factories import create_task
+from tests.tasks.factories import create_task, patch_task
 
 
 @pytest.mark.parametrize(
@@ -65,6 +65,25 @@ async def test_non_billable_time_is_logged_but_not_unbilled(workspace):
     project = await workspace.admin.fetch_json("GET", f"/projects/{task['projectId']}")
 
     assert (project["loggedMinutes"], project["unbilledMinutes"]) == (45, 30)
+
+
+async def test_choosing_a_project_sets_the_tasks_client(workspace):
+    client = await create_client(workspace.admin)
+    project = await create_project(workspace.admin, clientId=client["id"])
+
+    response = await patch_task(
+        workspace.member, await create_task(workspace.member), projectId=project["id"]
+    )
+
+    assert response.json()["clientId"] == client["id"]
+
+
+async def test_task_keeps_its_projects_client(workspace):
+    task = await create_project_task(workspace.admin, clientId=(await create_client(workspace.admin))["id"])
+
+    response = await patch_task(workspace.admin, task, clientId=(await create_client(workspace.admin))["id"])
+
+    assert response.json()["clientId"] == task["clientId"]
 
 
 async def test_changing_the_client_changes_it_on_the_projects_tasks(workspace):

@@ -33,6 +33,7 @@ PAGE_WIDTH, PAGE_HEIGHT = A4
 MARGIN = 50
 CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
 SECTION_GAP = 22
+CELL_PADDING = 6
 
 BODY = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=9.5, leading=13, textColor=TEXT_COLOR)
 STRONG = ParagraphStyle("strong", BODY, fontName=BOLD_FONT)
@@ -55,6 +56,13 @@ def build_paragraph(text: str, style: ParagraphStyle = BODY, *, align_right: boo
     """Wrap `text` as it is: ReportLab would read unescaped angle brackets as markup."""
     markup = escape(CONTROL_CHARACTERS.sub(" ", text))
     return Paragraph(markup, ParagraphStyle("right", style, alignment=TA_RIGHT) if align_right else style)
+
+
+def build_text_cell(text: str, column_width: float) -> Paragraph | str:
+    """Return `text` itself if it fits on one line: a table draws strings much faster than paragraphs."""
+    text_width = pdfmetrics.stringWidth(text, REGULAR_FONT, BODY.fontSize)
+    fits_on_one_line = text.isprintable() and text_width <= column_width - 2 * CELL_PADDING
+    return text if fits_on_one_line else build_paragraph(text)
 
 
 def build_table(rows: Sequence[list[Any]], widths: Sequence[float], *commands: TableCommand) -> Table:

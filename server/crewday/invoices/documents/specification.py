@@ -15,12 +15,14 @@ from crewday.invoices.documents.layout import (
     build_paragraph,
     build_pdf,
     build_table,
+    build_text_cell,
 )
 from crewday.invoices.documents.sections import build_heading, build_totals
 from crewday.invoices.schemas import InvoiceLine
 
 DATE_WIDTH = 90
 TIME_WIDTH = 170
+PERSON_WIDTH = CONTENT_WIDTH - DATE_WIDTH - TIME_WIDTH
 SIGNATURE_GAP = 50
 SIGNATURE_HEIGHT = 44
 
@@ -53,12 +55,16 @@ def build_task_table(
         build_paragraph(labels.time, MUTED, align_right=True),
     ]
     rows = [
-        [context.format_date(row.work_date), build_paragraph(row.member_name), format_duration(row.minutes)]
+        [
+            context.format_date(row.work_date),
+            build_text_cell(row.member_name, PERSON_WIDTH),
+            format_duration(row.minutes),
+        ]
         for row in work
     ]
     return build_paginated_table(
         [title_row, header, *rows],
-        [DATE_WIDTH, CONTENT_WIDTH - DATE_WIDTH - TIME_WIDTH, TIME_WIDTH],
+        [DATE_WIDTH, PERSON_WIDTH, TIME_WIDTH],
         ("SPAN", (0, 0), (1, 0)),
         ("ALIGN", (2, 0), (2, -1), "RIGHT"),
         ("TOPPADDING", (0, 0), (-1, 0), 6),
