@@ -1,3 +1,12 @@
+from datetime import UTC, date, datetime, timedelta
+from uuid import uuid4
+
+from crewday.calendar.models import Absence, AbsenceStatus, AbsenceType, Meeting, Repeat
+from crewday.core.database import begin_transaction
+from crewday.core.schemas import Locale
+from crewday.members.models import Member, Role
+
+
 async def create_meeting(client, **fields):
     body = {
         "kind": "meeting",
@@ -40,3 +49,41 @@ async def fetch_calendar(client, from_date="2047-05-01", to_date="2047-05-31", s
 async def list_meeting_starts(client, *dates):
     calendar = await fetch_calendar(client, *dates)
     return [occurrence["start"] for occurrence in calendar["meetings"]]
+
+
+async def insert_members_with_events(workspace, member_count):
+    """Give each new member a weekly meeting and an approved absence in May 2047."""
+    start = datetime(2047, 5, 6, 9, tzinfo=UTC)
+    member_ids = [uuid4() for _ in range(member_count)]
+    async with begin_transaction() as session:
+        session.add_all(
+            Member(
+                id=member_id,
+                workspace_id=workspace.id,
+                name="Test Member",
+                email=f"{member_id}@example.com",
+                role=Role.MEMBER,
+                locale=Locale.EN,
+                time_zone="UTC",
+            )
+            for member_id in member_ids
+        )
+        await session.flush()
+        for member_id in member_ids:
+            columns = {
+                "workspace_id": workspace.id,
+                "creator_id": member_id,
+                "attendee_ids": [member_id],
+                "start": start,
+                "end": start + timedelta(hours=1),
+            }
+            session.add(Meeting(**columns, repeat=Repeat.WEEKLY, time_zone="UTC", cancelled_dates=[]))
+            session.add(
+                Absence(
+                    **columns,
+                    start_date=date(2047, 5, 6),
+                    end_date=date(2047, 5, 6),
+                    absence_type=AbsenceType.DAY_OFF,
+                    absence_status=AbsenceStatus.APPROVED,
+                )
+            )

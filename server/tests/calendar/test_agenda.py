@@ -1,53 +1,14 @@
-from datetime import UTC, date, datetime, timedelta
-from uuid import uuid4
-
 import pytest
 
-from crewday.calendar.models import Absence, AbsenceStatus, AbsenceType, Meeting, Repeat
-from crewday.core.database import begin_transaction
-from crewday.core.schemas import Locale
-from crewday.members.models import Member, Role
-from tests.calendar.factories import create_absence, create_approved_absence, create_meeting, fetch_calendar
+from tests.calendar.factories import (
+    create_absence,
+    create_approved_absence,
+    create_meeting,
+    fetch_calendar,
+    insert_members_with_events,
+)
 from tests.support.queries import capture_queries
 from tests.tasks.factories import create_task
-
-
-async def insert_members_with_events(workspace, member_count):
-    """Give each new member a weekly meeting and an approved absence in May 2047."""
-    start = datetime(2047, 5, 6, 9, tzinfo=UTC)
-    member_ids = [uuid4() for _ in range(member_count)]
-    async with begin_transaction() as session:
-        session.add_all(
-            Member(
-                id=member_id,
-                workspace_id=workspace.id,
-                name="Test Member",
-                email=f"{member_id}@example.com",
-                role=Role.MEMBER,
-                locale=Locale.EN,
-                time_zone="UTC",
-            )
-            for member_id in member_ids
-        )
-        await session.flush()
-        for member_id in member_ids:
-            columns = {
-                "workspace_id": workspace.id,
-                "creator_id": member_id,
-                "attendee_ids": [member_id],
-                "start": start,
-                "end": start + timedelta(hours=1),
-            }
-            session.add(Meeting(**columns, repeat=Repeat.WEEKLY, time_zone="UTC", cancelled_dates=[]))
-            session.add(
-                Absence(
-                    **columns,
-                    start_date=date(2047, 5, 6),
-                    end_date=date(2047, 5, 6),
-                    absence_type=AbsenceType.DAY_OFF,
-                    absence_status=AbsenceStatus.APPROVED,
-                )
-            )
 
 
 async def fetch_availability(client, start="2047-05-06T09:30:00Z", end="2047-05-06T10:30:00Z", **parameters):
