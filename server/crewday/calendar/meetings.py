@@ -1,5 +1,6 @@
-from datetime import date
+from datetime import UTC, date, datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,7 +16,7 @@ from crewday.calendar.meeting_notifications import (
 )
 from crewday.calendar.models import Meeting, Repeat
 from crewday.calendar.queries import build_meeting_read
-from crewday.calendar.recurrence import find_occurrence
+from crewday.calendar.recurrence import build_occurrence, find_occurrence
 from crewday.calendar.schemas import MeetingCreate, MeetingRead, MeetingUpdate
 from crewday.calendar.validation import validate_schedule
 from crewday.core.clock import get_now
@@ -65,6 +66,18 @@ async def create_meeting(session: AsyncSession, caller: Caller, body: MeetingCre
     return build_meeting_read(caller, meeting)
 
 
+def move_series(meeting: Meeting, occurrence_date: date, body: MeetingUpdate) -> dict[str, datetime]:
+    """Return the series' `start` and `end` that give the occurrence on `occurrence_date` those of `body`."""
+    occurrence = build_occurrence(meeting, occurrence_date)
+    new_start, new_end = body.start or occurrence.start, body.end or occurrence.end
+    time_zone = ZoneInfo(meeting.time_zone)
+    days_since_start = occurrence_date - meeting.start.astimezone(time_zone).date()
+    # Subtracting from a local datetime keeps its wall-clock time across daylight saving.
+    moved_start = (new_start.astimezone(time_zone) - days_since_start).astimezone(UTC)
+    start = meeting.start if new_start == occurrence.start else moved_start
+    return {"start": start, "end": start + (new_end - new_start)}
+
+
 async def update_meeting(
     session: AsyncSession, caller: Caller, event_id: UUID, body: MeetingUpdate
 ) -> MeetingRead:
@@ -74,11 +87,15 @@ async def update_meeting(
         raise build_conflict_error(build_meeting_read(caller, meeting))
 
     values = body.get_changes()
+    occurrence_date = values.pop("occurrence_date", None)
+    repeat = values.get("repeat", meeting.repeat)
+    if occurrence_date and repeat is meeting.repeat and repeat is not Repeat.NEVER:
+        values |= move_series(meeting, occurrence_date, body)
     previous_ids = set(meeting.attendee_ids)
     if "attendee_ids" in values:
         values["attendee_ids"] = list_attendee_ids(meeting.creator_id, body.attendee_ids)
         await validate_attendees(session, caller, set(body.attendee_ids) - previous_ids)
-    if values.get("repeat", meeting.repeat) is Repeat.NEVER:
+    if repeat is Repeat.NEVER:
         values |= {"repeat_until": None, "cancelled_dates": []}
     changes = {name: value for name, value in values.items() if value != getattr(meeting, name)}
     if not changes:

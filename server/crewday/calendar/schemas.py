@@ -63,6 +63,11 @@ class MeetingUpdate(UpdateSchema):
     attendee_ids: AttendeeIds = OMITTED
     repeat: Repeat = OMITTED
     repeat_until: CalendarDate | None = OMITTED
+    occurrence_date: CalendarDate | None = Field(
+        default=None,
+        description="`start` and `end` are the new ones of this occurrence, and the series moves with it. "
+        "If `repeat` changes too, the series restarts at `start`.",
+    )
 
 
 class AbsenceReview(Schema):

@@ -116,3 +116,36 @@ async def test_meeting_is_read_with_the_requested_occurrence(workspace):
     )
 
     assert stored["occurrence"]["start"] == "2047-05-20T09:00:00Z"
+
+
+async def test_moving_a_summer_occurrence_moves_the_winter_ones_to_the_same_local_time(workspace):
+    organiser = await workspace.add_member(time_zone="Europe/Warsaw")
+    meeting = await create_meeting(
+        organiser, start="2027-03-22T10:00:00+01:00", end="2027-03-22T11:00:00+01:00", repeat="weekly"
+    )
+
+    await patch_meeting(
+        organiser,
+        meeting,
+        occurrenceDate="2027-03-29",
+        start="2027-03-30T12:00:00+02:00",
+        end="2027-03-30T12:30:00+02:00",
+    )
+
+    starts = await list_meeting_starts(organiser, "2027-03-22", "2027-03-31")
+    assert format_local_times(starts, "Europe/Warsaw") == ["23 Mar 12:00", "30 Mar 12:00"]
+
+
+async def test_changing_the_repeat_from_an_occurrence_restarts_the_series_there(workspace):
+    meeting = await create_meeting(workspace.member, repeat="daily")
+
+    await patch_meeting(
+        workspace.member,
+        meeting,
+        occurrenceDate="2047-05-15",
+        start="2047-05-15T09:00:00Z",
+        end="2047-05-15T10:00:00Z",
+        repeat="weekly",
+    )
+
+    assert await list_occurrence_days(workspace.member) == [15, 22, 29]
