@@ -9,6 +9,7 @@ from crewday.directory.events import emit_directory_changed
 from crewday.invitations.models import Invitation
 from crewday.members.errors import LastAdminError
 from crewday.members.models import Member, Role
+from crewday.profile_photos.service import delete_profile_photo
 from crewday.realtime.events import disconnect_sockets
 from crewday.realtime.models import SocketConnection
 from crewday.time_entries.models import TimeEntry
@@ -60,5 +61,6 @@ async def erase_member(session: AsyncSession, member: Member) -> None:
     member.email = ""
     member.phone = None
     member.position = None
+    await delete_profile_photo(session, workspace.id, member.id)
     member.updated_at = get_now()
     emit_directory_changed(session, workspace.id)

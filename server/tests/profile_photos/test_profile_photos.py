@@ -1,4 +1,5 @@
 from tests.files.factories import upload_file, upload_image
+from tests.support.workspace import PASSWORD
 
 
 async def set_photo(client):
@@ -42,3 +43,11 @@ async def test_document_is_refused_as_a_photo(workspace):
     response = await workspace.member.put("/me/photo", json={"fileKey": file["fileKey"]})
 
     assert response.json()["code"] == "not_an_image"
+
+
+async def test_deleting_the_account_removes_the_photo(workspace):
+    await set_photo(workspace.member)
+
+    await workspace.member.fetch_json("POST", "/account/delete", {"currentPassword": PASSWORD})
+
+    assert await get_photo_key(workspace.member) is None
