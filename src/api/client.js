@@ -1,0 +1,95 @@
+import axios from 'axios';
+import axiosRetry, { exponentialDelay } from 'axios-retry';
+import { randomUUID } from 'expo-crypto';
+
+import { ApiError, convertToApiError } from './ApiError';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+const RETRY_COUNT = 2;
+
+/**
+ * The running app's side of each request: `getServerUrl()`, `getWorkspaceId()`, `isNetworkConnected()`,
+ * `onReachabilityChange(isReachable)` and the `tokenManager`.
+ */
+let context = null;
+
+export function configureApiClient(newContext) {
+  context = newContext;
+}
+
+const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+
+axiosRetry(httpClient, {
+  retries: RETRY_COUNT,
+  retryDelay: exponentialDelay,
+  shouldResetTimeout: true,
+  retryCondition: (error) =>
+    context.isNetworkConnected() && !axios.isCancel(error) && (error.response?.status ?? 500) >= 500,
+});
+
+async function sendWithRetries(config) {
+  const { onReachabilityChange } = context;
+  let response;
+  try {
+    response = await httpClient.request(config);
+  } catch (error) {
+    if (!axios.isCancel(error)) {
+      onReachabilityChange(Boolean(error.response));
+    }
+    throw convertToApiError(error);
+  }
+  onReachabilityChange(true);
+  if (!config.responseType && typeof response.data === 'string' && response.data !== '') {
+    throw new ApiError({ code: 'unexpected_response', message: `${config.url} did not return JSON` });
+  }
+  return response.data;
+}
+
+/** Sends an axios request `config` without a token, and returns the response body. */
+export function sendPublicRequest(config) {
+  return sendWithRetries({ baseURL: context.getServerUrl(), ...config });
+}
+
+/**
+ * Sends an axios request `config` as the signed-in member, and returns the response body.
+ * A 401 causes one token refresh. Rejects with an `ApiError`.
+ */
+export async function sendRequest({ workspaceId = context.getWorkspaceId(), idempotencyKey, ...config }) {
+  const { tokenManager, getServerUrl } = context;
+  const isWrite = Boolean(config.method) && config.method !== 'GET';
+  const key = isWrite && idempotencyKey === undefined ? randomUUID() : idempotencyKey;
+  const baseURL = getServerUrl();
+  const sendWithToken = (token) =>
+    sendWithRetries({
+      ...config,
+      baseURL,
+      headers: {
+        ...config.headers,
+        Authorization: `Bearer ${token}`,
+        ...(key && { 'Idempotency-Key': key }),
+      },
+    });
+
+  const accessToken = await tokenManager.getAccessToken(workspaceId);
+  try {
+    return await sendWithToken(accessToken);
+  } catch (error) {
+    if (error.status !== 401) {
+      throw error;
+    }
+    tokenManager.discardAccessToken(workspaceId, accessToken);
+    return sendWithToken(await tokenManager.getAccessToken(workspaceId));
+  }
+}
+
+/** Follows `nextCursor` to the end of a list, and returns all items. */
+export async function fetchAllPages(config) {
+  const items = [];
+  let cursor;
+  do {
+    const page = await sendRequest({ ...config, params: { ...config.params, limit: 200, cursor } });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { useDirectoryRecord } from '../sync/hooks';
+import { useTheme } from '../theme';
+import { AppText } from './AppText';
+
+const MIN_FONT_SIZE = 11;
+
+export function getInitials(name) {
+  const words = name
+    .replace(/[«»"“”„()]/g, '')
+    .split(/\s+/)
+    .filter(Boolean);
+  return words
+    .slice(0, 2)
+    .map((word) => Array.from(word)[0].toUpperCase())
+    .join('');
+}
+
+function hashName(name) {
+  return Array.from(name).reduce((hash, character) => (hash * 31 + character.codePointAt(0)) % 9973, 0);
+}
+
+/** Initials on a colour that follows from `name`. */
+export function Avatar({ name, size = 40 }) {
+  const { avatarColors } = useTheme();
+  const fontSize = Math.max(MIN_FONT_SIZE, size * 0.38);
+  const style = {
+    width: size,
+    height: size,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: size / 2,
+    backgroundColor: avatarColors[hashName(name) % avatarColors.length],
+  };
+  return (
+    <View aria-hidden style={style}>
+      <AppText
+        variant="label"
+        color="onFill"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      >
+        {getInitials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+/** `name` is shown until the directory has the member. */
+export function MemberAvatar({ memberId, name = '', size }) {
+  const member = useDirectoryRecord('members', memberId);
+  return <Avatar name={member?.name ?? name} size={size} />;
+}

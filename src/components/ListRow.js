@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../theme';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { Column } from './Row';
+import { Touchable } from './Touchable';
+
+/** `icon` is drawn plain, or in a tile if `tone` is set. A row with `onPress` ends in a chevron by default. */
+export function ListRow({
+  icon: Icon,
+  tone,
+  leading,
+  title,
+  titleColor,
+  subtitle,
+  value,
+  trailing,
+  onPress,
+  style,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const Container = onPress ? Touchable : View;
+  const chevron = onPress && <ChevronRight size={18} color={colors.control} />;
+
+  return (
+    <Container onPress={onPress} style={[styles.row, style]} {...props}>
+      {Icon &&
+        (tone ? (
+          <IconTile icon={Icon} tone={tone} />
+        ) : (
+          <Icon size={19} color={colors[titleColor ?? 'muted']} />
+        ))}
+      {leading}
+      <Column gap={1} style={styles.text}>
+        <AppText variant="item" color={titleColor} numberOfLines={2}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="meta" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      {Boolean(value) && (
+        <AppText variant="label" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing === undefined ? chevron : trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  text: { flex: 1 },
+  value: { maxWidth: '55%' },
+});

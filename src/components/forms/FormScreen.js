@@ -1,0 +1,77 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useIsOnline } from '../../store/hooks';
+import { createStyles, spacing } from '../../theme';
+import { Screen } from '../screen/Screen';
+import { useConfirm } from '../sheets/SheetProvider';
+import { SubmitButton } from './SubmitButton';
+
+// Keeps the focused field above the pinned submit button.
+const FOOTER_CLEARANCE = 110;
+
+/**
+ * A react-hook-form `form` with a pinned submit button, which asks before it discards unsaved input.
+ * `onSubmit` saves and then navigates. The button is disabled offline unless `worksOffline` is set.
+ */
+export function FormScreen({ form, onSubmit, submitLabel, worksOffline = false, children, ...screenProps }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const { isDirty } = useFormState({ control: form.control });
+  const isSavingRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const canLeave =
+      isSavingRef.current ||
+      (await confirm({
+        title: t('discardPrompt.title'),
+        message: t('discardPrompt.message'),
+        confirmLabel: t('discard'),
+        cancelLabel: t('discardPrompt.keepEditing'),
+      }));
+    if (canLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  async function saveValues(values) {
+    isSavingRef.current = true;
+    try {
+      await onSubmit(values);
+    } finally {
+      isSavingRef.current = false;
+    }
+  }
+
+  const submitButton = (
+    <SubmitButton
+      form={form}
+      onSubmit={saveValues}
+      label={submitLabel ?? t('save')}
+      disabled={!isOnline && !worksOffline}
+    />
+  );
+  return (
+    <Screen footer={submitButton} {...screenProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={FOOTER_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrollView: { backgroundColor: colors.surface },
+  content: { gap: spacing.fieldGap, padding: spacing.gutter, paddingBottom: 32 },
+}));

@@ -1,0 +1,34 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+
+import { ErrorState } from './EmptyState';
+import { SkeletonList } from './Skeleton';
+
+const ACCESS_LOST_STATUSES = [403, 404];
+
+function useRefetchOnFocus(query) {
+  const queryRef = useRef(query);
+  useEffect(() => {
+    queryRef.current = query;
+  });
+  useFocusEffect(
+    useCallback(() => {
+      const { isStale, isFetching, refetch } = queryRef.current;
+      if (isStale && !isFetching) {
+        refetch();
+      }
+    }, []),
+  );
+}
+
+/**
+ * Renders `children(data)` for a TanStack query, with the loading and error states.
+ * Cached data stays on screen when a refetch fails, unless the record is gone or no longer allowed.
+ */
+export function QueryView({ query, skeleton = <SkeletonList />, children }) {
+  useRefetchOnFocus(query);
+  if (query.data !== undefined && !ACCESS_LOST_STATUSES.includes(query.error?.status)) {
+    return children(query.data);
+  }
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+}

@@ -1,0 +1,92 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { translateError } from '../i18n';
+import { createStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const DURATION_MS = 3000;
+const DURATION_WITH_ACTION_MS = 6000;
+// Clears the tab bar and the timer strip, or a pinned footer.
+const BOTTOM_OFFSET = 136;
+
+/** `action` is `{label, onPress}`, such as Undo. */
+export function showToast(message, { action, isError = false } = {}) {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: 'message',
+    visibilityTime: action || isError ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    props: { message, action, isError },
+  });
+}
+
+export function showErrorToast(error) {
+  showToast(translateError(error), { isError: true });
+}
+
+function ToastMessage({ message, action, isError }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const Icon = isError ? CircleAlert : CircleCheck;
+
+  function runAction() {
+    Toast.hide();
+    action.onPress();
+  }
+
+  return (
+    <View style={[styles.toast, isError && styles.errorToast]}>
+      <Icon size={18} color={colors.onFill} />
+      <AppText color="onFill" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <AppText variant="label" color="onInverseAccent">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = { message: ({ props, isVisible }) => (isVisible ? <ToastMessage {...props} /> : null) };
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.cardPadding,
+    borderRadius: radii.button,
+    backgroundColor: colors.offlineSurface,
+    boxShadow: shadows.raised,
+  },
+  errorToast: { backgroundColor: colors.dangerFill },
+  message: { flex: 1, paddingVertical: 14 },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

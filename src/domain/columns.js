@@ -1,0 +1,2 @@
+export const FIRST_COLUMN_KEY = 'new';
+export const LAST_COLUMN_KEY = 'done';

@@ -1,0 +1,131 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServer } from '../../../../test/support/fakeServer';
+import { createPhone } from '../../../../test/support/phone';
+import { pressButton, pressByRole, renderSignedInApp } from '../../../../test/support/renderApp';
+import { addDays, convertToCalendarDate, getDayBounds } from '../../../domain/dates';
+
+const TODAY = convertToCalendarDate(Date.now());
+
+let server;
+let phone;
+
+beforeEach(async () => {
+  server = await createFakeServer();
+  phone = createPhone(server);
+});
+
+async function createPlannedTask(title, { planDate = TODAY, plannedMin = 60 } = {}) {
+  const task = await server.createTask({ title });
+  await server.fetchJson('PUT', `/day-plan/${planDate}/tasks/${task.id}`, { plannedMin });
+  return task;
+}
+
+const listPlanItems = async () => (await server.fetchJson('POST', `/day-plan/${TODAY}/carry-over`)).items;
+const listEntries = async () => (await server.fetchJson('GET', '/time-entries')).items;
+
+test('a task from an earlier day shows the date that it came from', async () => {
+  await createPlannedTask('Review the contract', { planDate: '2025-05-03' });
+
+  await renderSignedInApp(phone);
+
+  expect(await screen.findByText('from 3 May 2025')).toBeOnTheScreen();
+});
+
+test('starting a second timer stops the first and saves its minutes', async () => {
+  const first = await createPlannedTask('First');
+  await createPlannedTask('Second');
+  const startedAt = new Date(Date.now() - 25 * 60_000 + 20_000).toISOString();
+  await server.fetchJson('POST', '/time-entries', { taskId: first.id, startedAt });
+  await renderSignedInApp(phone);
+
+  await pressButton('Start timer: Second');
+
+  await waitFor(async () =>
+    expect(await listEntries()).toMatchObject([
+      { taskTitle: 'First', minutes: 25 },
+      { taskTitle: 'Second', stoppedAt: null },
+    ]),
+  );
+});
+
+test('90 logged minutes against a 60-minute plan is over plan', async () => {
+  const task = await createPlannedTask('Layout');
+  const [dayStart] = getDayBounds(TODAY);
+  const [startedAt, stoppedAt] = [dayStart, dayStart + 90 * 60_000].map((time) =>
+    new Date(time).toISOString(),
+  );
+  await server.fetchJson('POST', '/time-entries', { taskId: task.id, startedAt, stoppedAt });
+
+  await renderSignedInApp(phone);
+
+  expect(await screen.findByText('Over plan')).toBeOnTheScreen();
+});
+
+test('marking a task done saves it in the last column', async () => {
+  await createPlannedTask('Layout');
+  await renderSignedInApp(phone);
+
+  await pressByRole('checkbox', 'Done: Layout');
+
+  expect(await screen.findByText('Today · 1 of 1 done')).toBeOnTheScreen();
+  await waitFor(async () => expect(await listPlanItems()).toMatchObject([{ task: { status: 'done' } }]));
+});
+
+test('planned time accepts a decimal comma', async () => {
+  await createPlannedTask('Layout');
+  await renderSignedInApp(phone);
+  fireEvent.press(await screen.findByText('0:00 of 1:00'));
+
+  fireEvent.changeText(await screen.findByLabelText('Planned time'), '1,5h');
+  await pressButton('Save');
+
+  await waitFor(async () => expect(await listPlanItems()).toMatchObject([{ plannedMin: 90 }]));
+});
+
+test('removing a task empties the plan', async () => {
+  await createPlannedTask('Layout');
+  await renderSignedInApp(phone);
+  fireEvent.press(await screen.findByText('0:00 of 1:00'));
+
+  await pressButton('Remove from today');
+
+  expect(await screen.findByText('No tasks planned today')).toBeOnTheScreen();
+  await waitFor(async () => expect(await listPlanItems()).toEqual([]));
+});
+
+test('the add sheet suggests an assigned task that is due soon', async () => {
+  await server.createTask({
+    title: 'Estimate',
+    performerId: server.memberId,
+    deadline: addDays(TODAY, 1),
+    estimateMin: 45,
+  });
+  await renderSignedInApp(phone);
+  await pressButton('Add from boards');
+
+  await pressByRole('checkbox', /Estimate/);
+
+  expect(screen.getByText('Due soon')).toBeOnTheScreen();
+  await waitFor(async () => expect(await listPlanItems()).toMatchObject([{ plannedMin: 45 }]));
+});
+
+test('the add sheet creates and plans a task', async () => {
+  await renderSignedInApp(phone);
+  await pressButton('Add from boards');
+
+  fireEvent.changeText(await screen.findByLabelText('Find or create a task'), 'Call the printer');
+  await pressButton(/Create “Call the printer”/);
+
+  await waitFor(async () =>
+    expect(await listPlanItems()).toMatchObject([{ task: { title: 'Call the printer' } }]),
+  );
+});
+
+test('a first load that fails shows the cause instead of an empty plan', async () => {
+  await server.scriptResponse('POST /day-plan/.*', { status: 503, body: { code: 'unavailable' } });
+
+  await renderSignedInApp(phone);
+
+  expect(await screen.findByText('The server is unavailable. Try again in a moment.')).toBeOnTheScreen();
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { AppText, Notice } from '../../../components';
+import { translateError } from '../../../i18n';
+import { MUTATION_DEFINITIONS, reapplyRejection, rejectionRemoved, selectRejections } from '../../../sync';
+
+function NotSavedNotice({ rejection }) {
+  const { t } = useTranslation('offline');
+  const dispatch = useDispatch();
+  const { id, type, payload, errorCode } = rejection;
+  const typedTexts = MUTATION_DEFINITIONS[type].listTypedTexts?.(payload) ?? [];
+  const cause = errorCode === 'conflict' ? t('changedByColleague') : translateError({ code: errorCode });
+
+  return (
+    <Notice
+      title={t('notSaved')}
+      message={`${t(`changes.${type}`, { title: payload.taskTitle })} ${cause}`}
+      actions={[
+        { label: t('applyAgain'), onPress: () => dispatch(reapplyRejection(rejection)) },
+        { label: t('discard'), onPress: () => dispatch(rejectionRemoved(id)) },
+      ]}
+    >
+      {typedTexts.map((text, index) => (
+        <AppText key={index} selectable color="title">
+          {t('typedText', { text })}
+        </AppText>
+      ))}
+    </Notice>
+  );
+}
+
+export function NotSavedNotices() {
+  return useSelector(selectRejections).map((rejection) => (
+    <NotSavedNotice key={rejection.id} rejection={rejection} />
+  ));
+}

@@ -1,0 +1,6 @@
+import { NotSavedNotices } from './components/NotSavedNotices';
+import { StatusStrips } from './components/StatusStrips';
+
+export { WaitingPill } from './components/WaitingPill';
+
+export const offlineFeature = { order: 1, slots: { screenTop: StatusStrips, myDayNotices: NotSavedNotices } };

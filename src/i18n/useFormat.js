@@ -1,0 +1,74 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+
+import { i18n } from './index';
+
+const INTL_LOCALES = { en: 'en-GB', uk: 'uk-UA', pl: 'pl-PL' };
+
+const padTwoDigits = (number) => String(number).padStart(2, '0');
+
+/** 117 → "1:57". */
+export function formatHoursAndMinutes(minutes) {
+  return `${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}`;
+}
+
+/** 2538000 → "0:42:18". */
+export function formatElapsedTime(milliseconds) {
+  const seconds = Math.max(0, Math.floor(milliseconds / 1000));
+  return `${formatHoursAndMinutes(Math.floor(seconds / 60))}:${padTwoDigits(seconds % 60)}`;
+}
+
+function createFormatters(language) {
+  const locale = INTL_LOCALES[language];
+  const t = i18n.getFixedT(language, 'common');
+  // Creating an Intl formatter is slow on Hermes, so each one is created once.
+  const intlFormatters = new Map();
+  function getIntlFormatter(Formatter, options) {
+    const key = Formatter.name + JSON.stringify(options);
+    if (!intlFormatters.has(key)) {
+      intlFormatters.set(key, new Formatter(locale, options));
+    }
+    return intlFormatters.get(key);
+  }
+
+  /** `value` is a calendar date, a timestamp or a Date; `options` are those of Intl.DateTimeFormat. */
+  function formatDateWith(value, options) {
+    const text = getIntlFormatter(Intl.DateTimeFormat, options).format(dayjs(value).toDate());
+    return text.charAt(0).toUpperCase() + text.slice(1);
+  }
+  const getYearOption = (value) => (dayjs(value).year() === dayjs().year() ? {} : { year: 'numeric' });
+
+  return {
+    formatDateWith,
+    /** "3 May", with the year if it is not this one. */
+    formatDate: (value) => formatDateWith(value, { day: 'numeric', month: 'short', ...getYearOption(value) }),
+    /** "Fri 7 May". */
+    formatWeekdayDate: (value) =>
+      formatDateWith(value, { weekday: 'short', day: 'numeric', month: 'short', ...getYearOption(value) }),
+    /** "Tuesday 4 May". */
+    formatLongDate: (value) =>
+      formatDateWith(value, { weekday: 'long', day: 'numeric', month: 'long', ...getYearOption(value) }),
+    formatTime: (value) => dayjs(value).format('HH:mm'),
+    /** `options` are those of Intl.NumberFormat. */
+    formatNumber: (number, options = {}) => getIntlFormatter(Intl.NumberFormat, options).format(number),
+    /** 207 → "3 h 27 min". */
+    formatDuration(totalMinutes) {
+      const hours = Math.floor(totalMinutes / 60);
+      const minutes = totalMinutes % 60;
+      const parts = [
+        hours > 0 && t('hoursShort', { hours }),
+        (minutes > 0 || hours === 0) && t('minutesShort', { minutes }),
+      ];
+      return parts.filter(Boolean).join(' ');
+    },
+  };
+}
+
+const FORMATTERS_BY_LANGUAGE = Object.fromEntries(
+  Object.keys(INTL_LOCALES).map((language) => [language, createFormatters(language)]),
+);
+
+/** Returns the formatters of the current language, and re-renders the caller when it changes. */
+export function useFormat() {
+  return FORMATTERS_BY_LANGUAGE[useTranslation().i18n.language];
+}

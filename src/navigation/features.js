@@ -1,0 +1,6 @@
+// Each export is a feature's manifest; `routes.js` describes its fields.
+export { authFeature } from '../features/auth';
+export { myDayFeature } from '../features/myDay';
+export { offlineFeature } from '../features/offline';
+export { settingsFeature } from '../features/settings';
+export { timerFeature } from '../features/timer';

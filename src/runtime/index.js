@@ -1,0 +1,2 @@
+export { useRuntime, useServices } from './RuntimeContext';
+export { useSocket, useSocketEvent } from './SocketProvider';

@@ -1,0 +1,4 @@
+export * from './deviceSlice';
+export * from './hooks';
+export * from './preferencesSlice';
+export * from './sessionSlice';

@@ -1,0 +1,65 @@
+// A snapshot is what the server last said about one workspace. These functions change an Immer draft of it.
+import { getDayBounds } from '../domain/dates';
+
+export const EMPTY_SNAPSHOT = {
+  /** @type {import('../api/schema').components['schemas']['DirectoryRead']} */
+  directory: { members: [], departments: [], boards: [], clients: [], projects: [] },
+  tasks: {},
+  timeEntries: {},
+  /** By `getPlanItemKey`, in the order in which they were planned. */
+  planItems: {},
+  /** The date of the last day plan that the server sent; null until the first one. */
+  loadedPlanDate: null,
+};
+
+export const getPlanItemKey = (planDate, taskId) => `${planDate}|${taskId}`;
+
+/** Keeps an equal record's identity, so that a refetch re-renders and rewrites only what changed. */
+export function storeRecord(recordsByKey, record, key = record.id) {
+  if (JSON.stringify(recordsByKey[key]) !== JSON.stringify(record)) {
+    recordsByKey[key] = record;
+  }
+}
+
+/** Makes `records` the only ones in `recordsById` that match `isInScope`. */
+export function replaceRecords(recordsById, records, isInScope) {
+  const receivedIds = new Set(records.map((record) => record.id));
+  for (const [id, record] of Object.entries(recordsById)) {
+    if (!receivedIds.has(id) && isInScope(record)) {
+      delete recordsById[id];
+    }
+  }
+  records.forEach((record) => storeRecord(recordsById, record));
+}
+
+export function storePlanItem(snapshot, { taskId, planDate, plannedMin, carriedFrom }) {
+  const item = { taskId, planDate, plannedMin, carriedFrom, isRemoved: false };
+  storeRecord(snapshot.planItems, item, getPlanItemKey(planDate, taskId));
+}
+
+/**
+ * Stores a carried-over day plan, which supersedes the items of earlier dates.
+ * @param {import('../api/schema').components['schemas']['DayPlanRead']} dayPlan
+ */
+export function storeDayPlan(snapshot, dayPlan, memberId) {
+  const { planDate, items, timeEntries } = dayPlan;
+  const receivedKeys = new Set(items.map((item) => getPlanItemKey(planDate, item.taskId)));
+  for (const [key, item] of Object.entries(snapshot.planItems)) {
+    if (item.planDate <= planDate && !receivedKeys.has(key)) {
+      delete snapshot.planItems[key];
+    }
+  }
+  for (const item of items) {
+    storePlanItem(snapshot, item);
+    storeRecord(snapshot.tasks, item.task);
+  }
+
+  const [dayStart, dayEnd] = getDayBounds(planDate);
+  // Own entries of earlier days are dropped once per day, which bounds what is stored as essential.
+  const scopeStart = snapshot.loadedPlanDate === planDate ? dayStart : -Infinity;
+  const isInScope = ({ memberId: ownerId, startedAt, stoppedAt }) =>
+    ownerId === memberId &&
+    (!stoppedAt || (Date.parse(stoppedAt) >= scopeStart && Date.parse(startedAt) < dayEnd));
+  replaceRecords(snapshot.timeEntries, timeEntries, isInScope);
+  snapshot.loadedPlanDate = planDate;
+}
