@@ -177,6 +177,7 @@ async def create_entry(
     state = {
         "minutes": 0,
         "billed": False,
+        "invoice_id": None,
         "corrected_by_id": None,
         "updated_at": get_now(),
         "can_edit": True,
