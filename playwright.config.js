@@ -24,6 +24,8 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Warsaw',
+    // Chromium treats the preview, which is served from disk, as a public page that calls localhost.
+    permissions: ['local-network-access'],
     // Reanimated follows this setting, so sheets and lists settle at once.
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,

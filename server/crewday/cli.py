@@ -48,6 +48,7 @@ def serve_api(host: str, port: int, workers: int, reload: bool) -> None:
         reload=reload,
         reload_dirs=[str(Path(__file__).parent)] if reload else None,
         access_log=False,
+        log_level="warning",
     )
 
 

@@ -35,12 +35,21 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
-// Responses of the fake server arrive at any moment, so updates outside `act` are expected.
-const logError = console.error;
-console.error = (message, ...values) => {
-  if (!String(message).includes('act(')) {
-    logError(message, ...values);
-  }
-};
+const EXPECTED_LOG_MESSAGES = [
+  // Responses of the fake server arrive at any moment, outside `act`.
+  'act(',
+  // The drawer library imports this deprecated module.
+  'InteractionManager has been deprecated',
+  // The bottom sheet looks for a native view, and Jest has none.
+  "Couldn't find the scrollable node handle id",
+];
+for (const level of ['error', 'warn']) {
+  const writeLog = console[level];
+  console[level] = (message, ...values) => {
+    if (!EXPECTED_LOG_MESSAGES.some((expected) => String(message).includes(expected))) {
+      writeLog(message, ...values);
+    }
+  };
+}
 
 beforeEach(() => AsyncStorage.clear());
