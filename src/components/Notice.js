@@ -18,7 +18,7 @@ export function Notice({ icon: Icon = TriangleAlert, title, message, actions = [
         {Boolean(message) && <AppText>{message}</AppText>}
         {children}
         {actions.length > 0 && (
-          <Row wrap style={styles.actions}>
+          <Row wrap gap={0} style={styles.actions}>
             {actions.map(({ label, onPress }, index) => (
               <Touchable key={label} onPress={onPress} style={styles.action}>
                 <AppText variant="label" color="muted" style={index === 0 && styles.mainActionLabel}>
@@ -43,7 +43,7 @@ const useStyles = createStyles(({ tones }) => ({
     borderRadius: radii.card,
     backgroundColor: tones.notice.fill,
   },
-  actions: { columnGap: 20, rowGap: 0, marginTop: -4, marginBottom: -12 },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actions: { marginTop: -4, marginBottom: -12 },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingRight: 20 },
   mainActionLabel: { color: tones.notice.text },
 }));
