@@ -13,7 +13,8 @@ export function parseDuration(text) {
     .trim()
     .toLowerCase()
     .replace(/(\D)\s+|\s+(?=\D)/g, '$1');
-  const match = compactText && (CLOCK_PATTERN.exec(compactText) ?? UNITS_PATTERN.exec(compactText));
+  const match =
+    /^\d/.test(compactText) && (CLOCK_PATTERN.exec(compactText) ?? UNITS_PATTERN.exec(compactText));
   if (!match) {
     return null;
   }

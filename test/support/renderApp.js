@@ -26,5 +26,6 @@ export function pressButton(name) {
 
 export async function openSection(name) {
   await pressButton('Open menu');
-  await pressButton(name);
+  // The drawer reveals itself to assistive technology through animated props, which Jest does not run.
+  fireEvent.press((await screen.findAllByRole('button', { name, includeHiddenElements: true })).at(-1));
 }

@@ -1,0 +1,83 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createFakeServer } from '../../test/support/fakeServer';
+import { createPhone } from '../../test/support/phone';
+import { startSignedInRuntime } from '../../test/support/startRuntime';
+import { sendRequest } from './client';
+
+const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
+
+let server;
+let runtime;
+
+beforeEach(async () => {
+  server = await createFakeServer();
+  runtime = await startSignedInRuntime(createPhone(server));
+  // Without the sync engine, the only requests are the test's own.
+  runtime.stop();
+});
+
+const countRequests = async (line) =>
+  (await server.listRequests()).filter((request) => request.line === line).length;
+const isSignedIn = () => runtime.store.getState().session.accountId !== null;
+
+test('a 5xx is retried twice', async () => {
+  await server.scriptResponse('GET /time-entries', UNAVAILABLE);
+
+  await expect(sendRequest({ url: '/time-entries' })).rejects.toMatchObject({ code: 'unavailable' });
+
+  expect(await countRequests('GET /time-entries')).toBe(3);
+});
+
+test('a refusal is not retried', async () => {
+  await server.scriptResponse('GET /time-entries', { status: 403, body: { code: 'forbidden' } });
+
+  await expect(sendRequest({ url: '/time-entries' })).rejects.toMatchObject({ code: 'forbidden' });
+
+  expect(await countRequests('GET /time-entries')).toBe(1);
+});
+
+test('a write that is retried after a lost response takes effect once', async () => {
+  await server.scriptResponse('POST /tasks', { ...UNAVAILABLE, count: 1, isApplied: true });
+
+  await sendRequest({
+    method: 'POST',
+    url: '/tasks',
+    data: { boardId: server.directory.boards[0].id, title: 'A' },
+  });
+
+  expect((await server.fetchJson('GET', '/tasks')).items).toHaveLength(1);
+});
+
+test('five requests that get 401 together share one refresh', async () => {
+  await server.expireAccessTokens();
+
+  const pages = await Promise.all(Array.from({ length: 5 }, () => sendRequest({ url: '/time-entries' })));
+
+  expect(pages.map((page) => page.items)).toEqual([[], [], [], [], []]);
+  expect(await countRequests('POST /auth/refresh')).toBe(1);
+});
+
+test('a refresh that fails for now keeps the session', async () => {
+  await server.expireAccessTokens();
+  await server.scriptResponse('POST /auth/refresh', { status: 504 });
+
+  await expect(sendRequest({ url: '/time-entries' })).rejects.toMatchObject({ status: 504 });
+
+  expect(isSignedIn()).toBe(true);
+});
+
+test('a rejected refresh token signs out', async () => {
+  await server.expireAccessTokens();
+  await server.scriptResponse('POST /auth/refresh', { status: 401, body: { code: 'unauthorized' } });
+
+  await expect(sendRequest({ url: '/time-entries' })).rejects.toMatchObject({ code: 'unauthorized' });
+
+  await waitFor(() => expect(isSignedIn()).toBe(false));
+});
+
+test("a captive portal's page is an error, not data", async () => {
+  await server.scriptResponse('GET /time-entries', { body: '<html>Sign in to Wi-Fi</html>' });
+
+  await expect(sendRequest({ url: '/time-entries' })).rejects.toMatchObject({ code: 'unexpected_response' });
+});
