@@ -8,9 +8,10 @@ const path = require('node:path');
 const { Client } = require('pg');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
+// Tools run as modules: `poetry -C server install` gives their scripts a path that works only in server/.
 const PYTHON_PATH = 'server/.venv/bin/python';
-const CREWDAY_PATH = 'server/.venv/bin/crewday';
-const CELERY_COMMAND = 'server/.venv/bin/celery --quiet --app crewday.worker';
+const CREWDAY_COMMAND = `${PYTHON_PATH} -m crewday`;
+const CELERY_COMMAND = `${PYTHON_PATH} -m celery --quiet --app crewday.worker`;
 
 const DATABASE_URL =
   process.env.DATABASE_URL ?? `postgresql://${userInfo().username}@127.0.0.1:5432/crewday_dev`;
@@ -49,7 +50,7 @@ function findFreePort() {
 
 /** Rejects with one line that names the first missing prerequisite. */
 async function checkPrerequisites() {
-  if (!existsSync(path.join(ROOT_DIRECTORY, CREWDAY_PATH))) {
+  if (!existsSync(path.join(ROOT_DIRECTORY, 'server/.venv/bin/crewday'))) {
     throw new Error("The server's packages are missing: run `poetry -C server install`.");
   }
   await queryMaintenanceDatabase('SELECT 1').catch((error) => {
@@ -73,7 +74,7 @@ async function prepareDatabase(environment) {
     await queryMaintenanceDatabase(`CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`);
   }
   const options = { cwd: ROOT_DIRECTORY, env: { ...process.env, ...environment }, stdio: 'inherit' };
-  execFileSync(CREWDAY_PATH, ['migrate'], options);
+  execFileSync(PYTHON_PATH, ['-m', 'crewday', 'migrate'], options);
   execFileSync(PYTHON_PATH, ['-m', 'dev.seed'], options);
 }
 
@@ -81,7 +82,7 @@ module.exports = {
   canConnect,
   CELERY_COMMAND,
   checkPrerequisites,
-  CREWDAY_PATH,
+  CREWDAY_COMMAND,
   DATABASE_URL,
   findFreePort,
   prepareDatabase,

@@ -56,7 +56,7 @@ async function startDevelopment() {
   printSummary(host);
 
   const commands = {
-    api: `${backend.CREWDAY_PATH} serve --host 0.0.0.0 --port ${API_PORT} --reload`,
+    api: `${backend.CREWDAY_COMMAND} serve --host 0.0.0.0 --port ${API_PORT} --reload`,
     worker: `${backend.CELERY_COMMAND} worker --pool solo`,
     beat: `${backend.CELERY_COMMAND} beat --schedule dev/.state/beat-schedule`,
     expo: 'npx expo start dev/device --dev-client',

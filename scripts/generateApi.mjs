@@ -16,7 +16,7 @@ function mapNonEmpty(record, mapValue) {
   return Object.fromEntries(entries.filter(([, value]) => Object.keys(value).length > 0));
 }
 
-execFileSync('server/.venv/bin/crewday', ['openapi', DOCUMENT_PATH], { stdio: 'inherit' });
+execFileSync('server/.venv/bin/python', ['-m', 'crewday', 'openapi', DOCUMENT_PATH], { stdio: 'inherit' });
 execFileSync(
   'node_modules/.bin/openapi-typescript',
   [DOCUMENT_PATH, '--output', 'src/api/schema.d.ts', '--default-non-nullable=false'],

@@ -27,5 +27,5 @@ export function pressButton(name) {
 export async function openSection(name) {
   await pressButton('Open menu');
   // The drawer reveals itself to assistive technology through animated props, which Jest does not run.
-  fireEvent.press((await screen.findAllByRole('button', { name, includeHiddenElements: true })).at(-1));
+  fireEvent.press((await screen.findAllByText(name, { includeHiddenElements: true })).at(-1));
 }

@@ -36,7 +36,7 @@ module.exports = async function startBackend(config) {
 
   await Promise.all([exportPreview(), backend.prepareDatabase(env)]);
   const stopFunctions = await Promise.all([
-    startProcess(`${backend.CREWDAY_PATH} serve --port ${apiPort}`, { env, port: apiPort }),
+    startProcess(`${backend.CREWDAY_COMMAND} serve --port ${apiPort}`, { env, port: apiPort }),
     startProcess(`${backend.CELERY_COMMAND} worker --pool solo`, { env }),
     startProcess(
       `${backend.PYTHON_PATH} -m uvicorn --app-dir test/e2e/support workspace_factory:app --port ${factoryPort} --log-level warning`,
