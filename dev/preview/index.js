@@ -4,13 +4,26 @@ import { TextInput } from 'react-native';
 import { io } from 'socket.io-client';
 
 import { App } from '../../src/App';
+import { filePicker } from '../../src/services/filePicker';
 import { BrowserDatePicker } from '../standIns/BrowserDatePicker';
+import { browserFileSystem } from '../standIns/browserFileSystem';
+import { createScriptedPushGateway } from '../standIns/scriptedPushGateway';
+
+// Try `pushGateway.emitScripted('message')` in the console. End-to-end tests read `pushGateway.tray` instead
+// of seeing toasts.
+window.pushGateway = createScriptedPushGateway({
+  isTrayVisible: !window.CREWDAY_SERVER_URL,
+  isGranted: !window.CREWDAY_REFUSES_NOTIFICATIONS,
+});
 
 const services = {
   createSocket: io,
   DatePicker: BrowserDatePicker,
   // The end-to-end tests set CREWDAY_SERVER_URL to their own server.
   defaultServerUrl: window.CREWDAY_SERVER_URL ?? `http://${window.location.hostname}:8000`,
+  filePicker,
+  fileSystem: browserFileSystem,
+  pushGateway: window.pushGateway,
   secureStorage: window.localStorage,
   SheetTextInput: TextInput,
 };

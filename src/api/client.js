@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { ApiError, convertToApiError } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
-const RETRY_COUNT = 2;
+export const RETRY_COUNT = 2;
 
 /**
  * The running app's side of each request: `getServerUrl()`, `getWorkspaceId()`, `isNetworkConnected()`,
@@ -50,25 +50,11 @@ export function sendPublicRequest(config) {
   return sendWithRetries({ baseURL: context.getServerUrl(), ...config });
 }
 
-/**
- * Sends an axios request `config` as the signed-in member, and returns the response body.
- * A 401 causes one token refresh. Rejects with an `ApiError`.
- */
-export async function sendRequest({ workspaceId = context.getWorkspaceId(), idempotencyKey, ...config }) {
+/** Calls `send({baseURL, headers})` as the signed-in member. A 401 causes one token refresh. */
+export async function runWithAccessToken(send, workspaceId = context.getWorkspaceId()) {
   const { tokenManager, getServerUrl } = context;
-  const isWrite = Boolean(config.method) && config.method !== 'GET';
-  const key = isWrite && idempotencyKey === undefined ? randomUUID() : idempotencyKey;
   const baseURL = getServerUrl();
-  const sendWithToken = (token) =>
-    sendWithRetries({
-      ...config,
-      baseURL,
-      headers: {
-        ...config.headers,
-        Authorization: `Bearer ${token}`,
-        ...(key && { 'Idempotency-Key': key }),
-      },
-    });
+  const sendWithToken = (token) => send({ baseURL, headers: { Authorization: `Bearer ${token}` } });
 
   const accessToken = await tokenManager.getAccessToken(workspaceId);
   try {
@@ -80,6 +66,19 @@ export async function sendRequest({ workspaceId = context.getWorkspaceId(), idem
     tokenManager.discardAccessToken(workspaceId, accessToken);
     return sendWithToken(await tokenManager.getAccessToken(workspaceId));
   }
+}
+
+/** Sends an axios request `config` as the signed-in member. Returns the body, or rejects with an `ApiError`. */
+export function sendRequest({ workspaceId, idempotencyKey, ...config }) {
+  const isWrite = Boolean(config.method) && config.method !== 'GET';
+  const key = isWrite && idempotencyKey === undefined ? randomUUID() : idempotencyKey;
+  const send = ({ baseURL, headers }) =>
+    sendWithRetries({
+      ...config,
+      baseURL,
+      headers: { ...config.headers, ...headers, ...(key && { 'Idempotency-Key': key }) },
+    });
+  return runWithAccessToken(send, workspaceId);
 }
 
 /** Follows `nextCursor` to the end of a list, and returns all items. */

@@ -1,4 +1,6 @@
 export { ApiError, isTransientError } from './ApiError';
 export { fetchAllPages, REQUEST_TIMEOUT_MS, sendPublicRequest, sendRequest } from './client';
+export { downloadFile, uploadFile } from './transfers';
 export { useApiMutation } from './useApiMutation';
 export { usePagedQuery } from './usePagedQuery';
+export { useThumbnailUri } from './useThumbnailUri';

@@ -1,5 +1,7 @@
-import { View } from 'react-native';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
 
+import { useThumbnailUri } from '../api';
 import { useDirectoryRecord } from '../sync/hooks';
 import { useTheme } from '../theme';
 import { AppText } from './AppText';
@@ -21,8 +23,13 @@ function hashName(name) {
   return Array.from(name).reduce((hash, character) => (hash * 31 + character.codePointAt(0)) % 9973, 0);
 }
 
-/** Initials on a colour that follows from `name`. */
-export function Avatar({ name, size = 40 }) {
+function AvatarPhoto({ photoKey }) {
+  const { data: uri } = useThumbnailUri(photoKey);
+  return uri && <Image testID="avatar-photo" source={{ uri }} alt="" style={StyleSheet.absoluteFill} />;
+}
+
+/** Initials on a colour that follows from `name`, covered by the photo once it has loaded. */
+export function Avatar({ name, photoKey, size = 40 }) {
   const { avatarColors } = useTheme();
   const fontSize = Math.max(MIN_FONT_SIZE, size * 0.38);
   const style = {
@@ -30,6 +37,7 @@ export function Avatar({ name, size = 40 }) {
     height: size,
     alignItems: 'center',
     justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: size / 2,
     backgroundColor: avatarColors[hashName(name) % avatarColors.length],
   };
@@ -43,6 +51,7 @@ export function Avatar({ name, size = 40 }) {
       >
         {getInitials(name)}
       </AppText>
+      {Boolean(photoKey) && <AvatarPhoto photoKey={photoKey} />}
     </View>
   );
 }
@@ -50,5 +59,5 @@ export function Avatar({ name, size = 40 }) {
 /** `name` is shown until the directory has the member. */
 export function MemberAvatar({ memberId, name = '', size }) {
   const member = useDirectoryRecord('members', memberId);
-  return <Avatar name={member?.name ?? name} size={size} />;
+  return <Avatar name={member?.name ?? name} photoKey={member?.photoKey} size={size} />;
 }

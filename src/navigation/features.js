@@ -1,6 +1,8 @@
 // Each export is a feature's manifest; `routes.js` describes its fields.
 export { authFeature } from '../features/auth';
+export { filesFeature } from '../features/files';
 export { myDayFeature } from '../features/myDay';
+export { notificationsFeature } from '../features/notifications';
 export { offlineFeature } from '../features/offline';
 export { settingsFeature } from '../features/settings';
 export { timerFeature } from '../features/timer';

@@ -32,6 +32,8 @@ export function createRuntime(services) {
     await persistence.flush().catch(() => {});
     store.dispatch(sessionClosed({ wasRejected }));
     await Promise.all([removeValues(CACHE_PREFIX), removeValues(DAY_PREFIX)]);
+    // Not awaited: invalidating the push token needs a network, and sign-out must not wait for one.
+    Promise.allSettled([services.fileSystem.clearDownloads(), services.pushGateway.unregister()]);
     return refreshToken;
   }
 

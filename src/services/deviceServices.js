@@ -2,6 +2,9 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { io } from 'socket.io-client';
 
 import { DatePicker } from './DatePicker';
+import { filePicker } from './filePicker';
+import { fileSystem } from './fileSystem';
+import { pushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
 
 /** The adapters that the app reads through `useServices`. */
@@ -9,6 +12,9 @@ export const deviceServices = {
   createSocket: io,
   DatePicker,
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+  filePicker,
+  fileSystem,
+  pushGateway,
   secureStorage,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -7,6 +7,7 @@ const sharedColors = {
   onInverseAccent: '#FFB999',
   heroDecoration: 'rgba(255, 255, 255, 0.12)',
   backdrop: '#000000',
+  pictureScrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 const sharedValues = {

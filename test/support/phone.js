@@ -4,6 +4,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { TextInput } from 'react-native';
 
 import { BrowserDatePicker } from '../../dev/standIns/BrowserDatePicker';
+import { createFakePushGateway } from '../../dev/standIns/fakePushGateway';
+import { createFakeFilePicker, createFakeFileSystem } from './fakeFiles';
 
 function createFakeSocket() {
   const emitter = new EventEmitter().setMaxListeners(0);
@@ -38,6 +40,9 @@ export function createPhone(server, serviceOverrides = {}) {
       createSocket: () => socket,
       DatePicker: BrowserDatePicker,
       defaultServerUrl: server.url,
+      filePicker: createFakeFilePicker(),
+      fileSystem: createFakeFileSystem(),
+      pushGateway: createFakePushGateway(),
       secureStorage: {
         getItem: async (key) => secrets.get(key) ?? null,
         setItem: async (key, value) => secrets.set(key, value),

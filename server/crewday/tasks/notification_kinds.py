@@ -35,8 +35,8 @@ DEADLINE_TODAY = NotificationTemplate(
     NotificationKind(
         "deadline_today",
         NotificationGroup.TASK,
-        Translations(en="Deadlines today", uk="Дедлайни на сьогодні", pl="Terminy na dziś"),
+        Translations(en="Deadlines today", uk="Терміни на сьогодні", pl="Terminy na dziś"),
     ),
-    title=Translations(en="Deadline today", uk="Сьогодні дедлайн", pl="Termin mija dzisiaj"),
+    title=Translations(en="Deadline today", uk="Термін спливає сьогодні", pl="Termin mija dzisiaj"),
     body="{task}",
 )
