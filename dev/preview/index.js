@@ -15,6 +15,7 @@ window.pushGateway = createScriptedPushGateway({
   isTrayVisible: !window.CREWDAY_SERVER_URL,
   isGranted: !window.CREWDAY_REFUSES_NOTIFICATIONS,
 });
+import { BrowserRichTextEditor } from '../standIns/BrowserRichTextEditor';
 
 const services = {
   createSocket: io,
@@ -24,6 +25,7 @@ const services = {
   filePicker,
   fileSystem: browserFileSystem,
   pushGateway: window.pushGateway,
+  RichTextEditor: BrowserRichTextEditor,
   secureStorage: window.localStorage,
   SheetTextInput: TextInput,
 };

@@ -6,3 +6,4 @@ export { notificationsFeature } from '../features/notifications';
 export { offlineFeature } from '../features/offline';
 export { settingsFeature } from '../features/settings';
 export { timerFeature } from '../features/timer';
+export { wikiFeature } from '../features/wiki';

@@ -6,6 +6,7 @@ import { filePicker } from './filePicker';
 import { fileSystem } from './fileSystem';
 import { pushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
+import { TenTapEditor } from './TenTapEditor';
 
 /** The adapters that the app reads through `useServices`. */
 export const deviceServices = {
@@ -15,6 +16,7 @@ export const deviceServices = {
   filePicker,
   fileSystem,
   pushGateway,
+  RichTextEditor: TenTapEditor,
   secureStorage,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -3,13 +3,16 @@ import { View } from 'react-native';
 import { ListRow } from '../ListRow';
 import { Sheet } from './Sheet';
 
-/** Each of `actions` is `{icon, label, onPress, isDestructive?, disabled?}`; falsy ones are left out. */
+/**
+ * Each of `actions` is `{icon, label, onPress, isDestructive?, disabled?, isNextStep?}`; falsy ones are left
+ * out. An action calls `onClose` first, unless `isNextStep` says that it replaces this sheet with another.
+ */
 export function ActionSheet({ actions, onClose, children, ...sheetProps }) {
   return (
     <Sheet onClose={onClose} {...sheetProps}>
       {children}
       <View>
-        {actions.filter(Boolean).map(({ icon, label, onPress, isDestructive, disabled }) => (
+        {actions.filter(Boolean).map(({ icon, label, onPress, isDestructive, disabled, isNextStep }) => (
           <ListRow
             key={label}
             icon={icon}
@@ -19,7 +22,9 @@ export function ActionSheet({ actions, onClose, children, ...sheetProps }) {
             trailing={null}
             disabled={disabled}
             onPress={() => {
-              onClose();
+              if (!isNextStep) {
+                onClose();
+              }
               onPress();
             }}
           />

@@ -7,3 +7,5 @@ export { default as notifications } from './notifications.json';
 export { default as offline } from './offline.json';
 export { default as settings } from './settings.json';
 export { default as timer } from './timer.json';
+export { default as trash } from './trash.json';
+export { default as wiki } from './wiki.json';

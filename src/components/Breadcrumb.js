@@ -1,0 +1,41 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, useTheme } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** A path of `{id, name}` `segments` that stays scrolled to its end. `currentId` is drawn as the location. */
+export function Breadcrumb({ segments, currentId, onSelect }) {
+  const { colors } = useTheme();
+  const scrollViewRef = useRef(null);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      style={styles.bar}
+      contentContainerStyle={styles.content}
+    >
+      {segments.map(({ id, name }, index) => (
+        <Fragment key={String(id)}>
+          {index > 0 && <ChevronRight size={14} color={colors.control} />}
+          <Touchable role="link" onPress={() => onSelect(id)} style={styles.segment}>
+            <AppText variant="label" color={id === currentId ? 'title' : 'brandText'} numberOfLines={1}>
+              {name}
+            </AppText>
+          </Touchable>
+        </Fragment>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 1 },
+  content: { alignItems: 'center', gap: 4 },
+  segment: { maxWidth: 200, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});
