@@ -7,6 +7,7 @@ import { App } from '../../src/App';
 import { filePicker } from '../../src/services/filePicker';
 import { BrowserDatePicker } from '../standIns/BrowserDatePicker';
 import { browserFileSystem } from '../standIns/browserFileSystem';
+import { BrowserRichTextEditor } from '../standIns/BrowserRichTextEditor';
 import { createScriptedPushGateway } from '../standIns/scriptedPushGateway';
 
 // Try `pushGateway.emitScripted('message')` in the console. End-to-end tests read `pushGateway.tray` instead
@@ -15,7 +16,6 @@ window.pushGateway = createScriptedPushGateway({
   isTrayVisible: !window.CREWDAY_SERVER_URL,
   isGranted: !window.CREWDAY_REFUSES_NOTIFICATIONS,
 });
-import { BrowserRichTextEditor } from '../standIns/BrowserRichTextEditor';
 
 const services = {
   createSocket: io,

@@ -7,3 +7,4 @@ export { offlineFeature } from '../features/offline';
 export { settingsFeature } from '../features/settings';
 export { timerFeature } from '../features/timer';
 export { wikiFeature } from '../features/wiki';
+export { drivesFeature } from '../features/drives';

@@ -1,9 +1,7 @@
 const { editorOutput } = require('../cases/wikiContent.json');
-const { openSection, signIn } = require('./support/actions');
+const { clickButton, openSection, signIn } = require('./support/actions');
 const { expect, test } = require('./support/fixtures');
 const { buildContent, createWikiPage, focusEditor, getEditor } = require('./support/wiki');
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function openEditor(page, member, wikiPage) {
   await signIn(page, member);

@@ -1,10 +1,8 @@
 const logins = require('../../dev/logins.json');
-const { openSection, signIn } = require('../e2e/support/actions');
+const { clickButton, openSection, signIn } = require('../e2e/support/actions');
 const { test } = require('../e2e/support/fixtures');
 const { createWikiPage, focusEditor } = require('../e2e/support/wiki');
 const { captureScreen, failRequests, reopenInLanguage, stallRequests } = require('./support/capture');
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('wiki with the demo company', async ({ page }) => {
   await signIn(page, logins.admin);

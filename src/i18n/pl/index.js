@@ -1,5 +1,6 @@
 export { default as auth } from './auth.json';
 export { default as common } from './common.json';
+export { default as drives } from './drives.json';
 export { default as errors } from './errors.json';
 export { default as files } from './files.json';
 export { default as myDay } from './myDay.json';

@@ -12,6 +12,10 @@ async function signIn(page, login) {
   await expect(page.getByRole('heading', { name: 'My Day' })).toBeVisible();
 }
 
+function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 async function openSection(page, name) {
   await page.getByRole('button', { name: 'Open menu' }).click();
   await page.getByRole('button', { name }).click();
@@ -34,4 +38,12 @@ async function createPlannedTask(workspace, member, { dayOffset = 0, plannedMin 
   return task;
 }
 
-module.exports = { createPlannedTask, createTask, getCalendarDate, openSection, signIn, submitCredentials };
+module.exports = {
+  clickButton,
+  createPlannedTask,
+  createTask,
+  getCalendarDate,
+  openSection,
+  signIn,
+  submitCredentials,
+};

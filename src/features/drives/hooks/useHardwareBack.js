@@ -1,0 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Calls `onBack` for Android's back button while the screen is focused. */
+export function useHardwareBack(onBack) {
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent(onBack);
+
+  // Subscribing once per focus keeps this behind an open sheet, since the latest listener runs first.
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
+}

@@ -1,0 +1,60 @@
+const logins = require('../../dev/logins.json');
+const { clickButton, openSection, signIn } = require('../e2e/support/actions');
+const { test } = require('../e2e/support/fixtures');
+const { captureScreen, failRequests, reopenInLanguage, stallRequests } = require('./support/capture');
+
+test('drives with the demo company', async ({ page }) => {
+  await signIn(page, logins.admin);
+  await openSection(page, 'Drives');
+  await page.getByText('Studio poster.pdf').waitFor();
+  await captureScreen(page, 'drives/top-level');
+  await clickButton(page, 'Brand');
+  await page.getByText('Cover, day.png').waitFor();
+  await captureScreen(page, 'drives/directory');
+  await clickButton(page, 'Actions for Cover, day.png');
+  await captureScreen(page, 'drives/actions');
+  await clickButton(page, 'Move to…');
+  await captureScreen(page, 'drives/move');
+  await page.reload();
+  await clickButton(page, 'Cover, night.png');
+  await captureScreen(page, 'drives/viewer');
+  await page.goto('/drives');
+  await page.getByLabel('Search this drive').fill('poster');
+  await page.getByText('Poster A2.pdf').waitFor();
+  await captureScreen(page, 'drives/search');
+  await clickButton(page, 'Trash');
+  await page.getByText('Old office plan.png').waitFor();
+  await captureScreen(page, 'drives/trash');
+  await reopenInLanguage(page, 'pl', '/manage-drives');
+  await page.getByText('Sales').waitFor();
+  await captureScreen(page, 'drives/manage.pl');
+  await reopenInLanguage(page, 'uk', '/drives');
+  await page.getByText('Studio poster.pdf').waitFor();
+  await captureScreen(page, 'drives/top-level.uk');
+});
+
+test('drive states', async ({ page, context, workspace }) => {
+  await stallRequests(page, '**/drive-items?*');
+  await signIn(page, workspace.member);
+  await openSection(page, 'Drives');
+  await captureScreen(page, 'drives/loading');
+  await failRequests(page, '**/drive-items?*');
+  await page.reload();
+  await page.getByText('Couldn’t load this').waitFor();
+  await captureScreen(page, 'drives/error');
+  await page.unrouteAll();
+  await page.reload();
+  await page.getByText('Nothing here yet').waitFor();
+  await captureScreen(page, 'drives/empty');
+
+  await stallRequests(page, '**/files?*');
+  await clickButton(page, 'Add files');
+  const chooserPromise = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Document' }).click();
+  const buildFile = (name) => ({ name, mimeType: 'application/pdf', buffer: Buffer.alloc(400_000) });
+  await (await chooserPromise).setFiles(['Supply contract.pdf', 'Annex 1.pdf'].map(buildFile));
+  await captureScreen(page, 'drives/uploading');
+  await context.setOffline(true);
+  await clickButton(page, 'Add files');
+  await captureScreen(page, 'drives/offline');
+});
