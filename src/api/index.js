@@ -1,3 +1,4 @@
+export { emitWithAcknowledgement } from './acknowledgements';
 export { ApiError, isTransientError } from './ApiError';
 export { fetchAllPages, REQUEST_TIMEOUT_MS, sendPublicRequest, sendRequest } from './client';
 export { downloadFile, uploadFile } from './transfers';

@@ -1,4 +1,5 @@
 export { default as auth } from './auth.json';
+export { default as chats } from './chats.json';
 export { default as common } from './common.json';
 export { default as drives } from './drives.json';
 export { default as errors } from './errors.json';

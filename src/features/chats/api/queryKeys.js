@@ -1,0 +1,5 @@
+export const chatKeys = {
+  all: ['chats'],
+  list: ['chats', 'list'],
+  getHistory: (chatId) => ['chats', 'history', chatId],
+};

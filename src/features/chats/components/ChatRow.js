@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Card, Column, CountBadge, FeatureSlot, Row } from '../../../components';
+import { addDays, convertToCalendarDate } from '../../../domain/dates';
+import { useFormat } from '../../../i18n/useFormat';
+import { useMembership, useToday } from '../../../store';
+import { useDirectoryRecord } from '../../../sync';
+import { radii, useTheme } from '../../../theme';
+import { useStoredDraft } from '../hooks/useDraft';
+import { useMessagePreview } from '../hooks/useMessagePreview';
+import { useOutboxEntries } from '../hooks/useOutbox';
+import { ChatAvatar } from './ChatAvatar';
+
+function ActivityTime({ instant }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDateWith, formatTime } = useFormat();
+  const today = useToday();
+  const date = convertToCalendarDate(instant);
+  if (date >= today) {
+    return formatTime(instant);
+  }
+  if (date === addDays(today, -1)) {
+    return t('yesterday');
+  }
+  return date > addDays(today, -7) ? formatDateWith(date, { weekday: 'long' }) : formatDate(date);
+}
+
+function Preview({ chat }) {
+  const { t } = useTranslation('chats');
+  const { memberId } = useMembership();
+  const getPreview = useMessagePreview();
+  const [draft] = useStoredDraft(chat.id);
+  const outboxEntries = useOutboxEntries(chat.id);
+  const failedEntry = outboxEntries.find((entry) => entry.errorCode);
+  const message = outboxEntries.at(-1) ?? chat.lastMessage;
+  const sender = useDirectoryRecord('members', message?.senderId);
+  const hasDraft = chat.unreadCount === 0 && (draft.text.trim() !== '' || draft.file);
+
+  if (failedEntry || hasDraft) {
+    return (
+      <>
+        <AppText color="danger">{failedEntry ? t('status.failed') : t('draft')}: </AppText>
+        {getPreview(failedEntry ?? draft)}
+      </>
+    );
+  }
+  if (!message) {
+    return t('noMessages.title');
+  }
+  if (message.kind === 'call') {
+    return <FeatureSlot name="callMessagePreview" message={message} />;
+  }
+  const isOwn = message.senderId === memberId;
+  const hasAuthor = message.kind === 'text' && (isOwn || (sender && chat.kind !== 'personal'));
+  return hasAuthor
+    ? `${isOwn ? t('you') : sender.name.split(' ')[0]}: ${getPreview(message)}`
+    : getPreview(message);
+}
+
+export function ChatRow({ chat }) {
+  const { t } = useTranslation('chats');
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const isUnread = chat.unreadCount > 0;
+
+  return (
+    <Card
+      accessibilityHint={isUnread ? t('unreadCount', { count: chat.unreadCount }) : undefined}
+      onPress={() => navigation.navigate('Conversation', { chatId: chat.id })}
+      style={styles.card}
+    >
+      <ChatAvatar chat={chat} />
+      <Column fill gap={3}>
+        <Row gap={6}>
+          <AppText variant="cardTitle" numberOfLines={1} style={styles.title}>
+            {chat.title}
+          </AppText>
+          {chat.isMuted && <BellOff aria-label={t('muted')} size={14} color={colors.muted} />}
+          <AppText variant="meta" isTabular style={styles.time}>
+            <ActivityTime instant={chat.lastActivityAt} />
+          </AppText>
+        </Row>
+        <Row>
+          <AppText
+            color={isUnread ? 'title' : 'muted'}
+            numberOfLines={1}
+            style={[styles.preview, isUnread && styles.unread]}
+          >
+            <Preview chat={chat} />
+          </AppText>
+          <CountBadge count={chat.unreadCount} color={chat.isMuted ? 'offlineSurface' : 'brandFill'} />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 12, borderRadius: radii.largeCard },
+  title: { flexShrink: 1, fontSize: 16 },
+  time: { marginLeft: 'auto', paddingLeft: 6 },
+  preview: { flex: 1 },
+  unread: { fontWeight: '600' },
+});

@@ -1,0 +1,108 @@
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, FieldError, IconButton, Input, Row } from '../../../../components';
+import { useFormat } from '../../../../i18n/useFormat';
+import { createStyles } from '../../../../theme';
+import { useComposer } from '../../hooks/useComposer';
+import { completeMention, findMentionQuery, MAX_MESSAGE_LENGTH } from '../../lib/messageText';
+import { Quote } from '../messages/Quote';
+import { ComposerBar } from './ComposerBar';
+import { MentionSuggestions } from './MentionSuggestions';
+
+/** `ref` gives `startReply(message)` and `startEditing(message)`. Typing re-renders nothing outside it. */
+export function Composer({ ref, chat }) {
+  const { t } = useTranslation('chats');
+  const styles = useStyles();
+  const { formatNumber } = useFormat();
+  const composer = useComposer(chat);
+  const { text, draft, changeDraft, isEditing, excessLength } = composer;
+  const inputRef = useRef(null);
+  // Counted from the end, where it stays the same while the member types.
+  const [lengthAfterCursor, setLengthAfterCursor] = useState(0);
+  const cursorIndex = text.length - lengthAfterCursor;
+  const mentionQuery = chat.kind === 'personal' ? null : findMentionQuery(text, cursorIndex);
+
+  useImperativeHandle(ref, () => ({
+    startReply(message) {
+      composer.startReply(message);
+      inputRef.current.focus();
+    },
+    startEditing(message) {
+      composer.startEditing(message);
+      inputRef.current.focus();
+    },
+  }));
+
+  function insertMention(member) {
+    composer.changeText(completeMention(text, cursorIndex, member.name));
+    inputRef.current.focus();
+  }
+
+  return (
+    <>
+      {mentionQuery !== null && (
+        <MentionSuggestions chat={chat} query={mentionQuery} onSelect={insertMention} />
+      )}
+      {isEditing && (
+        <ComposerBar icon={Pencil} cancelLabel={t('cancelEditing')} onCancel={composer.stopEditing}>
+          <AppText variant="label" color="brandText">
+            {t('editing')}
+          </AppText>
+        </ComposerBar>
+      )}
+      {!isEditing && draft.replyTo && (
+        <ComposerBar
+          icon={Reply}
+          cancelLabel={t('cancelReply')}
+          onCancel={() => changeDraft({ replyTo: null })}
+        >
+          <Quote quote={draft.replyTo} />
+        </ComposerBar>
+      )}
+      {excessLength > 0 && (
+        <FieldError
+          message={t('tooLong', { count: excessLength, limit: formatNumber(MAX_MESSAGE_LENGTH) })}
+        />
+      )}
+      <Row style={styles.row}>
+        <Input
+          ref={inputRef}
+          isRound
+          multiline
+          rows={1}
+          aria-label={t('message')}
+          placeholder={t('message')}
+          value={text}
+          hasError={excessLength > 0}
+          onChangeText={composer.changeText}
+          onSelectionChange={({ nativeEvent }) =>
+            setLengthAfterCursor(Math.max(0, text.length - nativeEvent.selection.end))
+          }
+          style={styles.frame}
+          inputStyle={styles.input}
+        />
+        <IconButton
+          icon={isEditing ? Check : SendHorizontal}
+          size={20}
+          color="onFill"
+          label={isEditing ? t('save') : t('send')}
+          disabled={!composer.canSubmit}
+          onPress={composer.submit}
+          style={styles.send}
+        />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { alignItems: 'flex-end' },
+  frame: { flex: 1, minHeight: 44 },
+  input: { minHeight: 42, maxHeight: 132, paddingVertical: 10, textAlignVertical: 'center' },
+  send: { backgroundColor: colors.brandFill },
+}));

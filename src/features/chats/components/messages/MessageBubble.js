@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText, Touchable } from '../../../../components';
+import { playImpactHaptic } from '../../../../lib/haptics';
+import { createStyles } from '../../../../theme';
+import { MessageMeta } from './MessageMeta';
+import { MessageText } from './MessageText';
+import { Quote } from './Quote';
+
+const LONG_PRESS_DELAY_MS = 300;
+
+export function MessageBubble({ message, status, authorName, onOpenActions, onOpenQuote }) {
+  const { t } = useTranslation('chats');
+  const styles = useStyles();
+  const isOwn = status !== null;
+
+  if (message.deletedAt) {
+    return (
+      <View style={[styles.bubble, isOwn ? styles.ownCorner : styles.otherCorner, styles.deleted]}>
+        <AppText color="muted" style={styles.deletedText}>
+          {t('deletedMessage')}
+        </AppText>
+      </View>
+    );
+  }
+
+  function openActions() {
+    playImpactHaptic();
+    onOpenActions(message);
+  }
+
+  // The bubble is not one accessible element, which would hide its links and file from a screen reader.
+  return (
+    <Pressable
+      accessible={false}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onLongPress={openActions}
+      style={({ pressed }) => [
+        styles.bubble,
+        isOwn ? [styles.own, styles.ownCorner] : [styles.other, styles.otherCorner],
+        pressed && styles.pressed,
+      ]}
+    >
+      {Boolean(authorName) && (
+        <AppText variant="label" color="brandText" numberOfLines={1} style={styles.author}>
+          {authorName}
+        </AppText>
+      )}
+      {message.replyTo && (
+        <Touchable onPress={() => onOpenQuote(message.replyTo.id)} onLongPress={openActions}>
+          <Quote quote={message.replyTo} isOnFill={isOwn} />
+        </Touchable>
+      )}
+      {message.text !== '' && <MessageText message={message} isOwn={isOwn} onLongPress={openActions} />}
+      <Pressable
+        role="button"
+        accessibilityHint={t('messageActions')}
+        onPress={openActions}
+        onLongPress={openActions}
+      >
+        <MessageMeta message={message} status={status} color={isOwn ? 'onFill' : 'muted'} />
+      </Pressable>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bubble: {
+    maxWidth: '100%',
+    gap: 3,
+    paddingHorizontal: 13,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderRadius: 18,
+  },
+  own: { borderColor: colors.brandFill, backgroundColor: colors.brandFill },
+  other: { borderColor: colors.border, backgroundColor: colors.surface },
+  ownCorner: { borderBottomRightRadius: 4 },
+  otherCorner: { borderBottomLeftRadius: 4 },
+  deleted: { borderColor: colors.border },
+  deletedText: { fontStyle: 'italic' },
+  pressed: { opacity: 0.85 },
+  author: { fontSize: 13 },
+}));

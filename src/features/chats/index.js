@@ -1,0 +1,31 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+
+import { ChatSync } from './components/ChatSync';
+import { ClientChatButton } from './components/ClientChatButton';
+import { ProfileMessageButton } from './components/ProfileMessageButton';
+import { UnreadBadge } from './components/UnreadBadge';
+import { ChatDetailsScreen } from './screens/ChatDetailsScreen';
+import { ChatFormScreen } from './screens/ChatFormScreen';
+import { ChatsScreen } from './screens/ChatsScreen';
+import { ConversationScreen } from './screens/ConversationScreen';
+
+export { ChatAvatar } from './components/ChatAvatar';
+export { useOpenPersonalChat } from './hooks/useChatMutations';
+export { useChat } from './hooks/useChats';
+
+export const chatsFeature = {
+  order: 30,
+  tab: {
+    name: 'Chats',
+    screen: ChatsScreen,
+    labelKey: 'chats:title',
+    icon: MessagesSquare,
+    Badge: UnreadBadge,
+  },
+  fullScreens: { Conversation: ConversationScreen, ChatDetails: ChatDetailsScreen, ChatForm: ChatFormScreen },
+  slots: {
+    workspaceOverlay: ChatSync,
+    profileActions: ProfileMessageButton,
+    clientActions: ClientChatButton,
+  },
+};
