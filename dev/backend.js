@@ -12,6 +12,7 @@ const ROOT_DIRECTORY = path.join(__dirname, '..');
 const PYTHON_PATH = 'server/.venv/bin/python';
 const CREWDAY_COMMAND = `${PYTHON_PATH} -m crewday`;
 const CELERY_COMMAND = `${PYTHON_PATH} -m celery --quiet --app crewday.worker`;
+const MAIL_RECEIVER_COMMAND = `${PYTHON_PATH} -m dev.mail_receiver`;
 
 const DATABASE_URL =
   process.env.DATABASE_URL ?? `postgresql://${userInfo().username}@127.0.0.1:5432/crewday_dev`;
@@ -66,7 +67,7 @@ async function checkPrerequisites() {
 }
 
 /** Creates the database at `environment.DATABASE_URL` if needed, migrates it, and seeds it if it is empty. */
-async function prepareDatabase(environment) {
+async function prepareDatabase(environment, { isSeeded = true } = {}) {
   const name = decodeURIComponent(new URL(environment.DATABASE_URL).pathname.slice(1));
   const { rowCount } = await queryMaintenanceDatabase('SELECT 1 FROM pg_database WHERE datname = $1', [name]);
   if (rowCount === 0) {
@@ -75,10 +76,25 @@ async function prepareDatabase(environment) {
   }
   const options = { cwd: ROOT_DIRECTORY, env: { ...process.env, ...environment }, stdio: 'inherit' };
   execFileSync(PYTHON_PATH, ['-m', 'crewday', 'migrate'], options);
-  execFileSync(PYTHON_PATH, ['-m', 'dev.seed'], options);
+  if (isSeeded) {
+    execFileSync(PYTHON_PATH, ['-m', 'dev.seed'], options);
+  }
+}
+
+/** Returns the settings that send the server's mail to dev/mail_receiver.py, which reads MAIL_PORT too. */
+async function createMailEnvironment(publicUrl) {
+  return {
+    PUBLIC_URL: publicUrl,
+    MAIL_SERVER: '127.0.0.1',
+    MAIL_PORT: String(await findFreePort()),
+    MAIL_FROM: 'mail@crewday.example',
+    MAIL_STARTTLS: 'false',
+  };
 }
 
 module.exports = {
+  createMailEnvironment,
+  MAIL_RECEIVER_COMMAND,
   canConnect,
   CELERY_COMMAND,
   checkPrerequisites,

@@ -29,6 +29,7 @@ function findNetworkAddress() {
 
 function printSummary(host) {
   console.log(`\nAPI              http://localhost:${API_PORT} (from a phone: http://${host}:${API_PORT})`);
+  console.log(`Web sign-up      http://localhost:${API_PORT}/sign-up (its mail is printed here)`);
   console.log(`Expo             http://${host}:8081 (open it in a development build)`);
   console.log(`Browser preview  npm run preview, then http://localhost:${PREVIEW_PORT}\n\nDemo logins`);
   for (const [key, { email, password }] of Object.entries(logins)) {
@@ -51,6 +52,7 @@ async function startDevelopment() {
       ['localhost', '127.0.0.1', host].map((name) => `http://${name}:${PREVIEW_PORT}`),
     ),
     FILES_DIRECTORY: path.join(STATE_DIRECTORY, 'files'),
+    ...(await backend.createMailEnvironment(`http://${host}:${API_PORT}`)),
   };
   await backend.prepareDatabase(env);
   printSummary(host);
@@ -59,6 +61,7 @@ async function startDevelopment() {
     api: `${backend.CREWDAY_COMMAND} serve --host 0.0.0.0 --port ${API_PORT} --reload`,
     worker: `${backend.CELERY_COMMAND} worker --pool solo`,
     beat: `${backend.CELERY_COMMAND} beat --schedule dev/.state/beat-schedule`,
+    mail: backend.MAIL_RECEIVER_COMMAND,
     expo: 'npx expo start dev/device --dev-client',
   };
   const { result } = concurrently(

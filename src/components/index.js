@@ -10,6 +10,7 @@ export * from './ErrorBoundary';
 export * from './FeatureSlot';
 export * from './forms/DateField';
 export * from './forms/FieldFrame';
+export * from './forms/FormLoader';
 export * from './forms/formRules';
 export * from './forms/FormScreen';
 export * from './forms/Input';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Column, ListRow, MemberAvatar, SectionHeader } from '../components';
+import { AppText, ListRow, MemberAvatar, SectionHeader, Touchable } from '../components';
 import { SignOutButton, WorkspaceSwitcher } from '../features/auth';
 import { useMembership, useRole } from '../store';
 import { useDirectoryRecord } from '../sync';
@@ -12,12 +12,12 @@ import { SECTIONS } from './routes';
 
 const GROUPS = ['company', 'tools'];
 
-function Profile() {
+function Profile({ onOpen }) {
   const { t } = useTranslation();
   const membership = useMembership();
   const department = useDirectoryRecord('departments', membership.departmentId);
   return (
-    <Column gap={2} style={styles.profile}>
+    <Touchable aria-label={t('myProfile')} onPress={() => onOpen(membership.memberId)} style={styles.profile}>
       <MemberAvatar memberId={membership.memberId} name={membership.memberName} size={70} />
       <AppText variant="header" align="center" style={styles.name}>
         {membership.memberName}
@@ -25,7 +25,7 @@ function Profile() {
       <AppText variant="meta" align="center">
         {[t(`roles.${membership.role}`), department?.name].filter(Boolean).join(' · ')}
       </AppText>
-    </Column>
+    </Touchable>
   );
 }
 
@@ -36,9 +36,9 @@ export function DrawerContent({ navigation }) {
   const { isAdmin, isManager } = useRole();
   const isAllowed = ({ minimumRole }) => !minimumRole || (minimumRole === 'admin' ? isAdmin : isManager);
 
-  function openSection(name) {
+  function openSection(name, params) {
     navigation.closeDrawer();
-    navigation.navigate(name);
+    navigation.navigate(name, params);
   }
 
   const renderGroup = (group) => {
@@ -71,7 +71,7 @@ export function DrawerContent({ navigation }) {
         { paddingTop: insets.top + 20, paddingBottom: insets.bottom + 16 },
       ]}
     >
-      <Profile />
+      <Profile onOpen={(memberId) => openSection('Profile', { memberId })} />
       <WorkspaceSwitcher />
       {GROUPS.map(renderGroup)}
       <View style={styles.footer}>
@@ -83,7 +83,7 @@ export function DrawerContent({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.gutter },
-  profile: { alignItems: 'center', marginBottom: 10 },
+  profile: { gap: 2, alignItems: 'center', marginBottom: 10 },
   name: { marginTop: 8 },
   section: { minHeight: 46, paddingVertical: 5 },
   footer: { marginTop: 'auto', paddingTop: 12 },

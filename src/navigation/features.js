@@ -1,10 +1,13 @@
 // Each export is a feature's manifest; `routes.js` describes its fields.
+export { accountFeature } from '../features/account';
+export { administrationFeature } from '../features/administration';
 export { authFeature } from '../features/auth';
 export { filesFeature } from '../features/files';
 export { chatsFeature } from '../features/chats';
 export { myDayFeature } from '../features/myDay';
 export { notificationsFeature } from '../features/notifications';
 export { offlineFeature } from '../features/offline';
+export { peopleFeature } from '../features/people';
 export { settingsFeature } from '../features/settings';
 export { timerFeature } from '../features/timer';
 export { wikiFeature } from '../features/wiki';

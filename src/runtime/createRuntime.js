@@ -2,8 +2,15 @@ import { configureApiClient, sendPublicRequest } from '../api/client';
 import { createTokenManager } from '../api/tokenManager';
 import { followStoreLanguage } from '../i18n';
 import { createPersistence } from '../storage/persistence';
-import { readValue, removeValues } from '../storage/storage';
-import { CACHE_PREFIX, DAY_PREFIX, PREFERENCES_KEY, SESSION_KEY } from '../storage/storageKeys';
+import { readValue, removeValue, removeValues } from '../storage/storage';
+import {
+  CACHE_PREFIX,
+  DAY_PREFIX,
+  getMemberValuesKey,
+  getQueueKey,
+  PREFERENCES_KEY,
+  SESSION_KEY,
+} from '../storage/storageKeys';
 import { readAccountState } from '../storage/storedState';
 import { deviceChanged, membershipEnded, preferencesChanged, sessionClosed, sessionOpened } from '../store';
 import { createStore } from '../store/createStore';
@@ -73,6 +80,13 @@ export function createRuntime(services) {
       const { accountId, workspaces: memberships } = response;
       await tokenManager.storeTokens(response, memberships.length === 1 ? memberships[0].id : null);
       await openSession({ serverUrl, email: credentials.email, accountId, memberships, workspaceId: null });
+    },
+
+    /** Closes `session` after its account was deleted, and removes the queue and drafts that it stored. */
+    async forgetAccount({ serverUrl, accountId, memberships }) {
+      await closeSession({ wasRejected: false });
+      const valueKeys = memberships.map(({ memberId }) => getMemberValuesKey(serverUrl, memberId));
+      await Promise.all([getQueueKey(serverUrl, accountId), ...valueKeys].map(removeValue));
     },
 
     async signOut() {

@@ -25,7 +25,8 @@ def queue_link_mail(session: AsyncSession, link: MailedLink, *, kind: str, path:
     validate_mail_settings()
     catalog = load_catalog("crewday.mail", link.locale)
     text = {key: template.format(**values) for key, template in (catalog["common"] | catalog[kind]).items()}
-    context = {"text": text, "locale": link.locale, "url": get_mail_settings().public_origin + path}
+    origin = get_mail_settings().public_origin
+    context = {"text": text, "locale": link.locale, "origin": origin, "url": origin + path}
     mail = OutgoingMail(
         id=uuid4(),
         recipient=link.email,

@@ -1,14 +1,13 @@
 import asyncio
 import os
 import sys
-from pathlib import Path
 
 from tests.accounts.factories import NEW_PASSWORD, generate_email, sign_in
 
 
 async def run_create_workspace(email, password=NEW_PASSWORD):
     process = await asyncio.create_subprocess_exec(
-        Path(sys.executable).with_name("crewday"),
+        *[sys.executable, "-m", "crewday"],
         *["create-workspace", "--name", "Wisła", "--admin-name", "Marek", "--admin-email", email],
         env=os.environ | {"ADMIN_PASSWORD": password, "MAIL_SERVER": ""},
     )

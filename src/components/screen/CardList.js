@@ -5,7 +5,7 @@ import { spacing, useTheme } from '../../theme';
 import { ScrollBody } from './ScrollBody';
 import { useRefreshControl } from './useRefreshControl';
 
-const FLOATING_BUTTON_CLEARANCE = 84;
+export const FLOATING_BUTTON_CLEARANCE = 84;
 
 const getItemId = (item) => item.id;
 

@@ -1,3 +1,5 @@
+export { default as account } from './account.json';
+export { default as administration } from './administration.json';
 export { default as auth } from './auth.json';
 export { default as chats } from './chats.json';
 export { default as common } from './common.json';
@@ -7,6 +9,7 @@ export { default as files } from './files.json';
 export { default as myDay } from './myDay.json';
 export { default as notifications } from './notifications.json';
 export { default as offline } from './offline.json';
+export { default as people } from './people.json';
 export { default as settings } from './settings.json';
 export { default as timer } from './timer.json';
 export { default as trash } from './trash.json';

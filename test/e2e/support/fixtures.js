@@ -8,10 +8,10 @@ const { ROOT_DIRECTORY } = require('../../../dev/backend');
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/web');
 
 /** Serves the exported preview from disk, so that it also starts offline, as an installed app does. */
-async function installPreview(context, baseURL) {
-  await context.addInitScript((serverUrl) => {
-    window.CREWDAY_SERVER_URL = serverUrl;
-  }, process.env.E2E_SERVER_URL);
+async function installPreview(context, baseURL, serverUrl) {
+  await context.addInitScript((url) => {
+    window.CREWDAY_SERVER_URL = url;
+  }, serverUrl);
   await context.route(`${baseURL}/**`, (route) => {
     const filePath = path.join(
       PREVIEW_DIRECTORY,
@@ -39,10 +39,13 @@ function createApiClient(accessToken) {
 }
 
 const test = baseTest.extend({
-  context: async ({ context, baseURL }, provide) => {
+  /** The server that the app talks to. A test with a server of its own overrides it. */
+  serverUrl: [process.env.E2E_SERVER_URL, { option: true }],
+
+  context: async ({ context, baseURL, serverUrl }, provide) => {
     const uncaughtErrors = [];
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
-    await installPreview(context, baseURL);
+    await installPreview(context, baseURL, serverUrl);
     await provide(context);
     expect(uncaughtErrors).toEqual([]);
   },
@@ -59,12 +62,12 @@ const test = baseTest.extend({
   },
 
   /** Returns `openPage()`, which gives a page with storage of its own: another person's phone. */
-  openPage: async ({ browser, baseURL }, provide) => {
+  openPage: async ({ browser, baseURL, serverUrl }, provide) => {
     const contexts = [];
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
-      await installPreview(context, baseURL);
+      await installPreview(context, baseURL, serverUrl);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

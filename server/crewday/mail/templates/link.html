@@ -16,6 +16,7 @@
       <p style="margin: 12px 0 0; color: #4b5563; font-size: 13px">
         {{ text.fallback }}<br /><span style="word-break: break-all">{{ url }}</span>
       </p>
+      <p style="margin: 12px 0 0; color: #4b5563; font-size: 13px">{{ text.server_address }}: {{ origin }}</p>
     </div>
     <p style="color: #4b5563; font-size: 12px; text-align: center">Crewday · {{ text.tagline }}</p>
   </body>
