@@ -4,6 +4,7 @@ export { administrationFeature } from '../features/administration';
 export { authFeature } from '../features/auth';
 export { filesFeature } from '../features/files';
 export { chatsFeature } from '../features/chats';
+export { calendarFeature } from '../features/calendar';
 export { myDayFeature } from '../features/myDay';
 export { notificationsFeature } from '../features/notifications';
 export { offlineFeature } from '../features/offline';

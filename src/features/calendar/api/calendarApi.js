@@ -1,0 +1,56 @@
+import { sendRequest } from '../../../api';
+
+/** @typedef {import('../../../api/schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['CalendarRead']>} */
+export function fetchCalendar({ from, to, scope }) {
+  return sendRequest({ url: '/calendar', params: { from, to, scope } });
+}
+
+/** @returns {Promise<Schemas['AvailabilityRead']>} */
+export function fetchAvailability({ start, end, excludedEventId }) {
+  return sendRequest({ url: '/calendar/availability', params: { start, end, excludedEventId } });
+}
+
+/** @returns {Promise<Schemas['EventPage']>} */
+export function fetchAbsences(filter, cursor) {
+  return sendRequest({ url: '/calendar-events', params: { kind: 'absence', ...filter, cursor } });
+}
+
+/** @returns {Promise<Schemas['MeetingRead'] | Schemas['AbsenceRead']>} */
+export function fetchEvent(eventId, occurrenceDate) {
+  return sendRequest({ url: `/calendar-events/${eventId}`, params: { occurrenceDate } });
+}
+
+/**
+ * @param {Schemas['MeetingCreate'] | Schemas['AbsenceCreate']} data
+ * @returns {Promise<Schemas['MeetingRead'] | Schemas['AbsenceRead']>}
+ */
+export function createEvent(data) {
+  return sendRequest({ method: 'POST', url: '/calendar-events', data });
+}
+
+/**
+ * @param {{eventId: string} & Schemas['MeetingUpdate']} update
+ * @returns {Promise<Schemas['MeetingRead']>}
+ */
+export function updateMeeting({ eventId, ...data }) {
+  return sendRequest({ method: 'PATCH', url: `/calendar-events/${eventId}`, data });
+}
+
+/** Cancels a meeting or withdraws an absence. With `occurrenceDate`, cancels only that date of a series. */
+export function deleteEvent({ eventId, occurrenceDate }) {
+  const url = `/calendar-events/${eventId}`;
+  return sendRequest({
+    method: 'DELETE',
+    url: occurrenceDate ? `${url}/occurrences/${occurrenceDate}` : url,
+  });
+}
+
+/**
+ * @param {{eventId: string, decision: 'approve' | 'reject'} & Schemas['AbsenceReview']} review
+ * @returns {Promise<Schemas['AbsenceRead']>}
+ */
+export function reviewAbsence({ eventId, decision, ...data }) {
+  return sendRequest({ method: 'POST', url: `/calendar-events/${eventId}/${decision}`, data });
+}

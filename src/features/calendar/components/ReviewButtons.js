@@ -1,0 +1,82 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { buildRules, Button, Row, Sheet, showToast, SubmitButton, TextField } from '../../../components';
+import { useIsOnline } from '../../../store';
+import { useDirectoryRecord } from '../../../sync';
+import { useCalendarFormat } from '../hooks/useCalendarFormat';
+import { useReviewAbsence } from '../hooks/useCalendarMutations';
+
+function ReviewSheet({ absence, decision, onClose }) {
+  const { t } = useTranslation('calendar');
+  const { formatAbsenceError, formatDateRange } = useCalendarFormat();
+  const member = useDirectoryRecord('members', absence.creatorId);
+  const { mutateAsync: reviewAbsence } = useReviewAbsence();
+  const form = useForm({ defaultValues: { comment: '' } });
+
+  async function sendDecision({ comment }) {
+    try {
+      await reviewAbsence({ eventId: absence.id, decision, comment });
+    } catch (error) {
+      form.setError('root.server', { message: formatAbsenceError(error) });
+      return;
+    }
+    showToast(t(`review.${decision}.done`));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(`review.${decision}.prompt`)}
+      subtitle={`${member?.name ?? ''} · ${formatDateRange(absence)}`}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="comment"
+        label={t('review.comment')}
+        placeholder={t('optional')}
+        rules={buildRules('AbsenceReview', 'comment')}
+      />
+      <SubmitButton
+        form={form}
+        onSubmit={sendDecision}
+        variant={decision === 'approve' ? 'primary' : 'danger'}
+        label={t(`review.${decision}.action`)}
+      />
+    </Sheet>
+  );
+}
+
+export function ReviewButtons({ absence }) {
+  const { t } = useTranslation('calendar');
+  const isOnline = useIsOnline();
+  const [decision, setDecision] = useState(null);
+
+  return (
+    <Row gap={10}>
+      <Button
+        variant="neutral"
+        icon={X}
+        label={t('review.reject.action')}
+        disabled={!isOnline}
+        onPress={() => setDecision('reject')}
+        style={styles.button}
+      />
+      <Button
+        icon={Check}
+        label={t('review.approve.action')}
+        disabled={!isOnline}
+        onPress={() => setDecision('approve')}
+        style={styles.button}
+      />
+      {decision && <ReviewSheet absence={absence} decision={decision} onClose={() => setDecision(null)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1, minHeight: 46, paddingHorizontal: 8 } });

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, Screen, showToast } from '../../../components';
+import { convertToCalendarDate } from '../../../domain/dates';
+import { useMembership } from '../../../store';
+import { MeetingForm } from '../components/MeetingForm';
+import { useCreateEvent, useUpdateMeeting } from '../hooks/useCalendarMutations';
+import { useCalendarEvent } from '../hooks/useCalendarQueries';
+import { getDefaultTimes } from '../lib/meetingTimes';
+import { openTab } from '../../../lib/openScreen';
+
+function NewMeetingForm({ date, hour }) {
+  const { t } = useTranslation('calendar');
+  const navigation = useNavigation();
+  const { memberId } = useMembership();
+  const { mutateAsync: createEvent } = useCreateEvent();
+  const [id] = useState(randomUUID);
+  const [times] = useState(() => getDefaultTimes({ date, hour }, Date.now()));
+
+  async function createMeeting(values) {
+    await createEvent({ id, kind: 'meeting', ...values });
+    showToast(t('meeting.created'));
+    openTab(navigation, 'Calendar', { date: convertToCalendarDate(values.start) });
+  }
+
+  return (
+    <MeetingForm
+      title={t('meeting.new')}
+      submitLabel={t('meeting.create')}
+      eventId={id}
+      organiserId={memberId}
+      defaultValues={{ title: '', notes: '', attendeeIds: [], repeat: 'never', repeatUntil: null, ...times }}
+      onSubmit={createMeeting}
+    />
+  );
+}
+
+function EditMeetingForm({ initialMeeting }) {
+  const { t } = useTranslation('calendar');
+  const navigation = useNavigation();
+  const { mutateAsync: updateMeeting } = useUpdateMeeting();
+  // A refetch must not replace the version that the member is editing.
+  const [meeting] = useState(initialMeeting);
+  const { id, creatorId, title, notes, repeat, repeatUntil, occurrence, updatedAt } = meeting;
+  const { start, end } = occurrence ?? meeting;
+  const attendeeIds = meeting.attendeeIds.filter((memberId) => memberId !== creatorId);
+
+  async function saveMeeting(values) {
+    await updateMeeting({ eventId: id, occurrenceDate: occurrence?.localDate, updatedAt, ...values });
+    showToast(t('meeting.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <MeetingForm
+      title={t('meeting.edit')}
+      eventId={id}
+      organiserId={creatorId}
+      defaultValues={{ title, notes, start, end, attendeeIds, repeat, repeatUntil }}
+      onSubmit={saveMeeting}
+    />
+  );
+}
+
+function MeetingLoader({ eventId, occurrenceDate }) {
+  const { t } = useTranslation('calendar');
+  const query = useCalendarEvent(eventId, occurrenceDate);
+  if (query.data) {
+    return <EditMeetingForm initialMeeting={query.data} />;
+  }
+  return (
+    <Screen title={t('meeting.edit')}>
+      <QueryView query={query} />
+    </Screen>
+  );
+}
+
+/** Edits the meeting `eventId` from its `occurrenceDate`, or creates one at the optional `date` and `hour`. */
+export function MeetingFormScreen({ route }) {
+  const { eventId, occurrenceDate, date, hour } = route.params ?? {};
+  return eventId ? (
+    <MeetingLoader eventId={eventId} occurrenceDate={occurrenceDate} />
+  ) : (
+    <NewMeetingForm date={date} hour={hour} />
+  );
+}

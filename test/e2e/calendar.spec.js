@@ -1,0 +1,108 @@
+const { createPlannedTask, getCalendarDate, signIn } = require('./support/actions');
+const { createApprovedAbsence, createMeeting, pickValue, requestAbsence } = require('./support/calendar');
+const { expect, test } = require('./support/fixtures');
+
+test('acceptance 9: a request inside an approved absence is refused with its dates', async ({
+  page,
+  workspace,
+}) => {
+  await createApprovedAbsence(workspace, workspace.member, '2047-05-03', '2047-05-05');
+  await signIn(page, workspace.member);
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await page.getByRole('button', { name: 'New', exact: true }).click();
+  await page.getByRole('button', { name: 'Request absence' }).click();
+
+  await pickValue(page, 'First day', '2047-05-04');
+  await page.getByRole('button', { name: 'Send request' }).click();
+
+  await expect(
+    page.getByText('These dates overlap an approved absence: 3 May 2047 – 5 May 2047'),
+  ).toBeVisible();
+  const { items } = await workspace.member.fetchJson('GET', '/calendar-events');
+  expect(items).toHaveLength(1);
+});
+
+test('a Manager approves a request from the approval list', async ({ page, workspace }) => {
+  const absence = await requestAbsence(workspace.member, '2047-05-03', '2047-05-05');
+  await signIn(page, workspace.manager);
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+
+  await page.getByRole('button', { name: 'Absences, 1 request to review' }).click();
+  await page.getByRole('button', { name: 'Approve' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+
+  await expect(page.getByText('No requests to review')).toBeVisible();
+  const stored = await workspace.member.fetchJson('GET', `/calendar-events/${absence.id}`);
+  expect(stored.absenceStatus).toBe('approved');
+});
+
+test('a meeting is created from an empty hour, showing who is busy', async ({ page, workspace }) => {
+  await createMeeting(workspace.colleague, {
+    start: '2047-05-06T11:00+02:00',
+    end: '2047-05-06T11:30+02:00',
+  });
+  await signIn(page, workspace.member);
+  await page.goto('/calendar?date=2047-05-06');
+
+  await page.getByRole('button', { name: 'New meeting on 6 May 2047 at 11:00' }).click();
+  await page.getByLabel('Title').fill('Design review');
+  await page.getByRole('button', { name: 'Attendees' }).click();
+  await page.getByRole('checkbox', { name: /Tomasz Baran.*Busy 11:00–11:30/ }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Create meeting' }).click();
+
+  await expect(page.getByRole('button', { name: 'Design review, 11:00–12:00 · 2 people' })).toBeVisible();
+});
+
+test('a series is moved from a later date, and that date is then cancelled alone', async ({
+  page,
+  workspace,
+}) => {
+  const { member } = workspace;
+  await createMeeting(member, {
+    start: '2047-05-06T10:00+02:00',
+    end: '2047-05-06T10:30+02:00',
+    repeat: 'weekly',
+  });
+  await signIn(page, member);
+  await page.goto('/calendar?date=2047-05-13');
+  await page.getByRole('button', { name: /^Sprint planning/ }).click();
+
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await pickValue(page, 'Starts, time', '12:00');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('12:00–12:30', { exact: true }).filter({ visible: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Cancel meeting' }).click();
+  await page.getByRole('button', { name: /Cancel this date/ }).click();
+
+  await expect(page.getByText('Meeting cancelled')).toBeVisible();
+  const { meetings } = await member.fetchJson('GET', '/calendar?from=2047-05-06&to=2047-05-20');
+  expect(meetings.map(({ start }) => start)).toEqual(['2047-05-06T10:00:00Z', '2047-05-20T10:00:00Z']);
+});
+
+test('a swipe to the left shows the next period', async ({ page, workspace }) => {
+  await signIn(page, workspace.member);
+  await page.goto('/calendar?date=2047-05-31');
+  await page.getByRole('button', { name: /at 11:00/ }).waitFor();
+
+  await page.mouse.move(330, 450);
+  await page.mouse.down();
+  await page.mouse.move(90, 450, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', { name: 'June 2047' })).toBeVisible();
+});
+
+test('My Day warns as soon as an invitation overbooks the day', async ({ page, workspace }) => {
+  const { member, manager } = workspace;
+  await createPlannedTask(workspace, member, { title: 'Checkout page layout', plannedMin: 7 * 60 });
+  await signIn(page, member);
+
+  await createMeeting(manager, {
+    start: `${getCalendarDate()}T10:00Z`,
+    end: `${getCalendarDate()}T11:30Z`,
+    attendeeIds: [member.id],
+  });
+
+  await expect(page.getByText('Today is overbooked by 30 min')).toBeVisible();
+});
