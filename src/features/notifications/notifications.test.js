@@ -1,0 +1,158 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { createFakePushGateway } from '../../../dev/standIns/fakePushGateway';
+import { createFakeServer } from '../../../test/support/fakeServer';
+import { createPhone } from '../../../test/support/phone';
+import { openSection, pressButton, renderApp, renderSignedInApp } from '../../../test/support/renderApp';
+import { startSignedInRuntime, stopRuntime } from '../../../test/support/startRuntime';
+import { workspaceSelected } from '../../store';
+
+async function createPhoneWithServer({ workspaceCount, ...gatewayOptions } = {}) {
+  const server = await createFakeServer({ workspaceCount });
+  const pushGateway = createFakePushGateway(gatewayOptions);
+  const phone = createPhone(server, { pushGateway });
+  await server.scriptResponse('POST /notifications/.*read', { status: 204 });
+  return { server, phone, pushGateway };
+}
+
+function buildNotification(server, fields = {}) {
+  return {
+    id: crypto.randomUUID(),
+    workspaceId: server.memberships[0].id,
+    kind: 'comment',
+    group: 'task',
+    title: 'Comment on “Basket”',
+    body: 'Piotr Nowak: Ship it',
+    target: { screen: 'Settings', params: {} },
+    readAt: null,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+}
+
+function waitForRequest(server, expectedRequest) {
+  return waitFor(async () =>
+    expect(await server.listRequests()).toContainEqual(expect.objectContaining(expectedRequest)),
+  );
+}
+
+afterEach(() => {
+  AppState.currentState = 'active';
+});
+
+test('a notification that arrives by socket and by push shows once', async () => {
+  const { server, phone, pushGateway } = await createPhoneWithServer();
+  await renderSignedInApp(phone);
+  const notification = buildNotification(server);
+
+  act(() => {
+    phone.socket.receiveEvent('notification:new', notification);
+    pushGateway.emitPush(notification);
+  });
+
+  expect(pushGateway.tray).toEqual([notification]);
+});
+
+test.each([
+  ['active', 0],
+  ['background', 1],
+])(
+  'with the app %s, a notification about the current screen puts %i into the tray',
+  async (state, expectedCount) => {
+    const { server, phone, pushGateway } = await createPhoneWithServer();
+    await renderSignedInApp(phone);
+    AppState.currentState = state;
+
+    act(() => pushGateway.emitPush(buildNotification(server, { target: { screen: 'MyDay', params: {} } })));
+
+    expect(pushGateway.tray).toHaveLength(expectedCount);
+  },
+);
+
+test('a notification that was read on another phone leaves the tray', async () => {
+  const { server, phone, pushGateway } = await createPhoneWithServer();
+  await renderSignedInApp(phone);
+  const notification = buildNotification(server);
+  act(() => pushGateway.emitPush(notification));
+
+  act(() => phone.socket.receiveEvent('notification:cleared', { notificationIds: [notification.id] }));
+
+  expect(pushGateway.tray).toEqual([]);
+});
+
+test('a notification of another workspace opens its screen there from a cold start', async () => {
+  const { server, phone, pushGateway } = await createPhoneWithServer({ workspaceCount: 2 });
+  const [firstWorkspace, secondWorkspace] = server.memberships;
+  const runtime = await startSignedInRuntime(phone);
+  runtime.store.dispatch(workspaceSelected(firstWorkspace.id));
+  await stopRuntime(runtime);
+
+  pushGateway.tap(buildNotification(server, { workspaceId: secondWorkspace.id }));
+  renderApp(phone);
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  expect(screen.getByText(secondWorkspace.name)).toBeOnTheScreen();
+});
+
+test('pressing a notification in the list opens its screen and marks it read', async () => {
+  const { server, phone } = await createPhoneWithServer();
+  const notification = buildNotification(server);
+  await server.scriptResponse('GET /notifications', { body: { items: [notification], nextCursor: null } });
+  await server.scriptResponse('GET /notifications/unread-count', { body: { unreadCount: 1 } });
+  await renderSignedInApp(phone);
+
+  await pressButton('Notifications, 1 unread');
+  await pressButton(/Ship it/);
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  await waitForRequest(server, { line: `POST /notifications/${notification.id}/read` });
+});
+
+test('the push token is registered once the server is reachable', async () => {
+  const { server, phone } = await createPhoneWithServer({ token: 'device-token' });
+  await renderSignedInApp(phone);
+
+  act(() => phone.socket.receiveEvent('connect'));
+
+  await waitForRequest(server, {
+    line: 'POST /devices',
+    body: { token: 'device-token', platform: 'android' },
+  });
+});
+
+test('refused permission shows a notice on My Day that opens the system settings', async () => {
+  const { phone, pushGateway } = await createPhoneWithServer({ isGranted: false });
+  await renderSignedInApp(phone);
+
+  await pressButton('Open settings');
+
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  expect(pushGateway.hasOpenedSettings).toBe(true);
+});
+
+test('a toggle that cannot be saved reverts and shows the cause', async () => {
+  const { server, phone } = await createPhoneWithServer();
+  const setting = { kind: 'comment', group: 'task', label: 'Comments', enabled: true };
+  await server.scriptResponse('GET /notification-settings', { body: { items: [setting] } });
+  await server.scriptResponse('PUT .*', { status: 429, body: { code: 'rate_limited', message: 'Scripted' } });
+  await renderSignedInApp(phone);
+  await openSection('Settings');
+  await pressButton(/Notification settings/);
+
+  fireEvent(await screen.findByRole('switch', { name: 'Comments' }), 'valueChange', false);
+
+  expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('switch', { name: 'Comments' })).toBeChecked());
+});
+
+test('sign-out empties the tray and the downloads', async () => {
+  const { server, phone, pushGateway } = await createPhoneWithServer();
+  const runtime = await startSignedInRuntime(phone);
+  await pushGateway.present(buildNotification(server));
+
+  await runtime.signOut();
+
+  expect(pushGateway.tray).toEqual([]);
+  expect(phone.services.fileSystem.clearDownloads).toHaveBeenCalled();
+});

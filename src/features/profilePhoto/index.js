@@ -1,0 +1,3 @@
+import { ProfilePhotoEditor } from './components/ProfilePhotoEditor';
+
+export const profilePhotoFeature = { slots: { ownProfilePhoto: ProfilePhotoEditor } };

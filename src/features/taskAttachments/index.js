@@ -1,0 +1,3 @@
+import { AttachmentsCard } from './components/AttachmentsCard';
+
+export const taskAttachmentsFeature = { slots: { taskSections: AttachmentsCard } };
