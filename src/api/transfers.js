@@ -5,6 +5,12 @@ import { REQUEST_TIMEOUT_MS, RETRY_COUNT, runWithAccessToken, sendRequest } from
 
 const RETRY_DELAY_MS = 500;
 
+function throwIfCancelled(signal) {
+  if (signal?.aborted) {
+    throw new ApiError({ code: 'cancelled', message: 'The transfer was cancelled' });
+  }
+}
+
 /** Runs `transfer({signal, onProgress})`, and aborts it once it has made no progress for the timeout. */
 async function runUntilInactive(transfer, { signal, onProgress }) {
   const controller = new AbortController();
@@ -19,15 +25,13 @@ async function runUntilInactive(transfer, { signal, onProgress }) {
 
   signal?.addEventListener('abort', abort);
   try {
-    if (signal?.aborted) {
-      throw new Error('The signal was aborted before the transfer started');
-    }
+    throwIfCancelled(signal);
     reportProgress(0);
-    return await transfer({ signal: controller.signal, onProgress: reportProgress });
+    const result = await transfer({ signal: controller.signal, onProgress: reportProgress });
+    throwIfCancelled(signal);
+    return result;
   } catch (error) {
-    if (signal?.aborted) {
-      throw new ApiError({ code: 'cancelled', message: 'The transfer was cancelled' });
-    }
+    throwIfCancelled(signal);
     if (controller.signal.aborted) {
       throw new ApiError({ code: 'timeout', message: `No progress for ${REQUEST_TIMEOUT_MS} ms` });
     }
