@@ -1,0 +1,123 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppText,
+  Button,
+  Card,
+  CardList,
+  Column,
+  ErrorState,
+  MemberAvatar,
+  PendingScreen,
+  QueryView,
+  RecordMenu,
+  Row,
+  Screen,
+  SectionHeader,
+} from '../../../components';
+import { useFormat } from '../../../i18n/useFormat';
+import { useIsOnline } from '../../../store/hooks';
+import { useDirectoryRecord } from '../../../sync';
+import { TrendChart } from '../components/charts';
+import { CheckInSheet } from '../components/CheckInSheet';
+import { getKeyResultColor, KeyResultProgress } from '../components/ObjectiveCard';
+import { useCheckIns, useDeleteCheckIn, useObjective } from '../hooks/goalQueries';
+import { useGoalFormat } from '../hooks/useGoalFormat';
+
+function CheckInCard({ checkIn, unit, canDelete }) {
+  const { t } = useTranslation('goals');
+  const { formatDate } = useFormat();
+  const value = useGoalFormat().formatValue(checkIn.value, unit);
+  const author = useDirectoryRecord('members', checkIn.authorId);
+  const deleteCheckIn = useDeleteCheckIn();
+  const date = formatDate(checkIn.createdAt);
+  return (
+    <Card>
+      <Row gap={12}>
+        <MemberAvatar memberId={checkIn.authorId} size={36} />
+        <Column fill>
+          <AppText variant="cardTitle" isTabular>
+            {value}
+          </AppText>
+          <AppText variant="meta">{[author?.name, date].filter(Boolean).join(' · ')}</AppText>
+        </Column>
+        {canDelete && (
+          <RecordMenu
+            name={`${value} · ${date}`}
+            color="muted"
+            deleteMessage={t('deleteValueMessage')}
+            onDelete={() => deleteCheckIn.mutateAsync(checkIn.id)}
+          />
+        )}
+      </Row>
+      {Boolean(checkIn.note) && <AppText>{checkIn.note}</AppText>}
+    </Card>
+  );
+}
+
+function KeyResultSummary({ keyResult, checkIns }) {
+  const { t } = useTranslation('goals');
+  const { formatDate } = useFormat();
+  const checkInPoints = checkIns.map(({ createdAt, value }) => ({ label: formatDate(createdAt), value }));
+  return (
+    <>
+      <Card style={{ gap: 16 }}>
+        <KeyResultProgress keyResult={keyResult} variant="cardTitle" />
+        <TrendChart
+          points={[{ label: t('keyResult.start'), value: keyResult.start }, ...checkInPoints.reverse()]}
+          target={keyResult.target}
+          color={getKeyResultColor(keyResult)}
+          label={t('chartLabel', { name: keyResult.title })}
+        />
+      </Card>
+      <SectionHeader variant="overline" title={t('history')} />
+    </>
+  );
+}
+
+export function KeyResultScreen({ route }) {
+  const { objectiveId, keyResultId } = route.params;
+  const { t } = useTranslation('goals');
+  const isOnline = useIsOnline();
+  const objectiveQuery = useObjective(objectiveId);
+  const checkInsQuery = useCheckIns(keyResultId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = t('keyResult.singular');
+
+  if (!objectiveQuery.data) {
+    return <PendingScreen title={title} query={objectiveQuery} />;
+  }
+  const { keyResults, canEdit } = objectiveQuery.data;
+  const keyResult = keyResults.find(({ id }) => id === keyResultId);
+  if (!keyResult) {
+    return (
+      <Screen title={title}>
+        <ErrorState error={{ code: 'not_found' }} />
+      </Screen>
+    );
+  }
+
+  const checkInButton = canEdit && (
+    <Button icon={Plus} label={t('checkIn.add')} disabled={!isOnline} onPress={() => setIsSheetOpen(true)} />
+  );
+  return (
+    <Screen title={title} footer={checkInButton}>
+      <QueryView query={checkInsQuery}>
+        {(checkIns) => (
+          <CardList
+            data={checkIns}
+            onRefresh={() => Promise.all([objectiveQuery.refetch(), checkInsQuery.refetch()])}
+            header={<KeyResultSummary keyResult={keyResult} checkIns={checkIns} />}
+            emptyState={<AppText color="muted">{t('checkIn.empty')}</AppText>}
+            renderItem={({ item }) => (
+              <CheckInCard checkIn={item} unit={keyResult.unit} canDelete={canEdit} />
+            )}
+          />
+        )}
+      </QueryView>
+      {isSheetOpen && <CheckInSheet keyResult={keyResult} onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useMembership, useRole } from '../../../store/hooks';
+import { useDevelopmentPlan } from '../hooks/growthQueries';
+import { AssessmentsSection } from './AssessmentsSection';
+import { DevelopmentPlanSection } from './DevelopmentPlanSection';
+
+/** Appears only once the server has answered, so that a hidden plan shows no heading either. */
+function PermittedSections({ memberId, isAccessCertain }) {
+  const { isPending, error } = useDevelopmentPlan(memberId);
+  if (error?.status === 403 || (isPending && !isAccessCertain)) {
+    return null;
+  }
+  return (
+    <>
+      <DevelopmentPlanSection memberId={memberId} />
+      <AssessmentsSection memberId={memberId} />
+    </>
+  );
+}
+
+export function ProfileSections({ memberId }) {
+  const { isAdmin, isManager } = useRole();
+  const isOwnProfile = useMembership().memberId === memberId;
+  return (
+    (isOwnProfile || isManager) && (
+      <PermittedSections memberId={memberId} isAccessCertain={isOwnProfile || isAdmin} />
+    )
+  );
+}
