@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'gifted-charts-core',
   'immer',
   'lucide-react-native',
+  'marked',
   'react-redux',
 ];
 const [presetPattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;

@@ -45,3 +45,7 @@ export * from './states/QueryView';
 export * from './states/Skeleton';
 export * from './toast';
 export * from './Touchable';
+export * from './markdown/Markdown';
+export * from './ProgressRing';
+export * from './RecordMenu';
+export * from './states/PendingScreen';

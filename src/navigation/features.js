@@ -15,3 +15,6 @@ export { taskAttachmentsFeature } from '../features/taskAttachments';
 export { timerFeature } from '../features/timer';
 export { wikiFeature } from '../features/wiki';
 export { drivesFeature } from '../features/drives';
+export { coursesFeature } from '../features/courses';
+export { goalsFeature } from '../features/goals';
+export { growthFeature } from '../features/growth';
