@@ -9,11 +9,46 @@ import { convertMinutesToPoints } from '../lib/gridLayout';
 
 const LINE_HEIGHT = 16;
 const VERTICAL_PADDING = 4;
-const MAX_FONT_SCALE = 1.2;
 // Brings the shortest block up to a full touch target.
 const HIT_SLOP = { top: 6, bottom: 6 };
 
-/** `block` is an item of `layoutMeetings`. A narrow one, in the week view, shows only its title. */
+function BlockText({ textColor, ...textProps }) {
+  return (
+    <AppText
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+      style={{ color: textColor, lineHeight: LINE_HEIGHT }}
+      {...textProps}
+    />
+  );
+}
+
+/** One word a line: wrapping would break most words in the middle at this width. */
+function NarrowContent({ title, lineCount, textColor }) {
+  const words = title.split(/\s+/).slice(0, lineCount);
+  return words.map((word, index) => (
+    <BlockText key={index} variant="pill" ellipsizeMode="clip" textColor={textColor}>
+      {word}
+    </BlockText>
+  ));
+}
+
+function WideContent({ title, summary, lineCount, textColor }) {
+  return (
+    <>
+      <BlockText variant="label" numberOfLines={Math.max(1, lineCount - 1)} textColor={textColor}>
+        {title}
+      </BlockText>
+      {lineCount > 1 && (
+        <BlockText variant="meta" textColor={textColor}>
+          {summary}
+        </BlockText>
+      )}
+    </>
+  );
+}
+
+/** `block` is an item of `layoutMeetings`. `isNarrow` is for a column of the week view. */
 export function MeetingBlock({ block: { meeting, from, to, lane, laneCount }, isNarrow }) {
   const { formatMeetingSummary } = useCalendarFormat();
   const { openMeeting } = useOpenEvent();
@@ -27,11 +62,7 @@ export function MeetingBlock({ block: { meeting, from, to, lane, laneCount }, is
     left: `${(lane * 100) / laneCount}%`,
     width: `${100 / laneCount}%`,
   };
-  const textProps = {
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
-    style: { color: text, lineHeight: LINE_HEIGHT },
-  };
-  const hasSummary = !isNarrow && lineCount > 1;
+  const Content = isNarrow ? NarrowContent : WideContent;
 
   return (
     <View style={[styles.frame, frame]}>
@@ -45,26 +76,14 @@ export function MeetingBlock({ block: { meeting, from, to, lane, laneCount }, is
           { backgroundColor: fill, borderLeftColor: text },
         ]}
       >
-        <AppText
-          variant={isNarrow ? 'pill' : 'label'}
-          numberOfLines={hasSummary ? lineCount - 1 : lineCount}
-          ellipsizeMode={isNarrow ? 'clip' : 'tail'}
-          {...textProps}
-        >
-          {meeting.title}
-        </AppText>
-        {hasSummary && (
-          <AppText variant="meta" numberOfLines={1} {...textProps}>
-            {summary}
-          </AppText>
-        )}
+        <Content title={meeting.title} summary={summary} lineCount={lineCount} textColor={text} />
       </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', paddingTop: 1, paddingBottom: 1, paddingRight: 2 },
+  frame: { position: 'absolute', paddingVertical: 1, paddingRight: 2 },
   block: {
     flex: 1,
     gap: 2,
@@ -74,5 +93,12 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     overflow: 'hidden',
   },
-  narrowBlock: { paddingTop: VERTICAL_PADDING, paddingHorizontal: 2, borderLeftWidth: 2, borderRadius: 5 },
+  narrowBlock: {
+    gap: 0,
+    paddingTop: VERTICAL_PADDING,
+    paddingLeft: 2,
+    paddingRight: 0,
+    borderLeftWidth: 2,
+    borderRadius: 5,
+  },
 });

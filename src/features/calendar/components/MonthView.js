@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, EmptyState, RowGroup, ScrollBody, SectionHeader } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { useIsOnline } from '../../../store';
 import { filterDayEvents, getOccurrenceKey } from '../lib/dayEvents';
 import { listMonthWeeks } from '../lib/periods';
 import { DateGrid } from './DateGrid';
@@ -16,8 +14,6 @@ const getMonth = (date) => date.slice(0, 'YYYY-MM'.length);
 export function MonthView({ date, calendar, onSelectDate, onRefresh }) {
   const { t } = useTranslation('calendar');
   const { formatLongDate } = useFormat();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const events = filterDayEvents(calendar, date);
   const allDayRows = buildAllDayRows(events);
 
@@ -30,6 +26,7 @@ export function MonthView({ date, calendar, onSelectDate, onRefresh }) {
           selectedDate={date}
           isDateDimmed={(cellDate) => getMonth(cellDate) !== getMonth(date)}
           onSelect={onSelectDate}
+          style={styles.grid}
         />
       </Card>
       <SectionHeader title={formatLongDate(date)} />
@@ -42,13 +39,7 @@ export function MonthView({ date, calendar, onSelectDate, onRefresh }) {
         </RowGroup>
       )}
       {allDayRows.length + events.meetings.length === 0 && (
-        <EmptyState
-          icon={CalendarDays}
-          title={t('emptyDay.title')}
-          message={t('emptyDay.message')}
-          actionLabel={t('meeting.new')}
-          onAction={isOnline ? () => navigation.navigate('MeetingForm', { date }) : undefined}
-        />
+        <EmptyState icon={CalendarDays} title={t('emptyDay.title')} message={t('emptyDay.message')} />
       )}
     </ScrollBody>
   );
@@ -56,5 +47,6 @@ export function MonthView({ date, calendar, onSelectDate, onRefresh }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: 84 },
+  grid: { gap: 4 },
   gridCard: { paddingHorizontal: 6, paddingBottom: 4 },
 });

@@ -10,6 +10,7 @@ import { useOpenEvent } from '../hooks/useOpenEvent';
 import { getAbsenceTone } from '../lib/appearance';
 import { HOUR_LABEL_WIDTH, layoutAllDayEvents } from '../lib/gridLayout';
 import { DAYS_PER_WEEK, listWeekDates } from '../lib/periods';
+import { DateGrid } from './DateGrid';
 import { TimeGrid } from './TimeGrid';
 
 const LANE_HEIGHT = 28;
@@ -78,7 +79,7 @@ function DeadlineBar({ span }) {
   );
 }
 
-export function WeekView({ date, calendar, onRefresh }) {
+export function WeekView({ date, calendar, onOpenDay, onRefresh }) {
   const styles = useStyles();
   const dates = listWeekDates(date);
   const spans = layoutAllDayEvents(calendar, dates);
@@ -86,6 +87,7 @@ export function WeekView({ date, calendar, onRefresh }) {
 
   return (
     <View style={styles.container}>
+      <DateGrid weeks={[dates]} calendar={calendar} onSelect={onOpenDay} style={styles.dates} />
       {laneCount > 0 && (
         <ScrollView style={styles.allDay}>
           <View style={[styles.lanes, { height: laneCount * LANE_HEIGHT }]}>
@@ -99,7 +101,7 @@ export function WeekView({ date, calendar, onRefresh }) {
           </View>
         </ScrollView>
       )}
-      <View style={styles.container}>
+      <View style={styles.grid}>
         <TimeGrid key={dates[0]} dates={dates} calendar={calendar} onRefresh={onRefresh} />
       </View>
     </View>
@@ -108,12 +110,9 @@ export function WeekView({ date, calendar, onRefresh }) {
 
 const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, backgroundColor: colors.surface },
-  allDay: {
-    flexGrow: 0,
-    maxHeight: LANE_HEIGHT * MAX_VISIBLE_LANE_COUNT,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+  dates: { paddingTop: 10, paddingLeft: HOUR_LABEL_WIDTH },
+  allDay: { flexGrow: 0, maxHeight: LANE_HEIGHT * MAX_VISIBLE_LANE_COUNT },
+  grid: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
   lanes: { marginVertical: 4, marginLeft: HOUR_LABEL_WIDTH },
   barFrame: { position: 'absolute', height: LANE_HEIGHT, padding: 1.5 },
   bar: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 4, borderRadius: 6 },

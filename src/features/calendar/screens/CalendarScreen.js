@@ -20,7 +20,7 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useIsOnline, useMembership, useMemberValue, useRole, useToday } from '../../../store';
-import { radii, spacing } from '../../../theme';
+import { radii } from '../../../theme';
 import { CalendarToolbar } from '../components/CalendarToolbar';
 import { DateGrid } from '../components/DateGrid';
 import { DayView } from '../components/DayView';
@@ -29,7 +29,6 @@ import { SwipeArea } from '../components/SwipeArea';
 import { WeekView } from '../components/WeekView';
 import { OPEN_REQUESTS_FILTER, useAbsences, useCalendarMonth } from '../hooks/useCalendarQueries';
 import { EMPTY_CALENDAR } from '../lib/dayEvents';
-import { HOUR_LABEL_WIDTH } from '../lib/gridLayout';
 import { listWeekDates, shiftDate } from '../lib/periods';
 
 const VIEWS_BY_PERIOD = { day: DayView, week: WeekView, month: MonthView };
@@ -107,14 +106,14 @@ export function CalendarScreen({ navigation, route }) {
         value={period}
         onChange={setPeriod}
       />
-      {period !== 'month' && (
+      {period === 'day' && (
         <SwipeArea onSwipe={(count) => selectDate(shiftDate(date, 'week', count))}>
           <DateGrid
             weeks={[listWeekDates(date)]}
             calendar={query.data ?? EMPTY_CALENDAR}
-            selectedDate={period === 'day' ? date : today}
-            onSelect={openDay}
-            style={[styles.weekStrip, period === 'week' && styles.aboveColumns]}
+            selectedDate={date}
+            onSelect={selectDate}
+            style={styles.weekStrip}
           />
         </SwipeArea>
       )}
@@ -139,7 +138,13 @@ export function CalendarScreen({ navigation, route }) {
       <SwipeArea onSwipe={shiftPeriod} style={styles.body}>
         <QueryView query={query} skeleton={<CalendarSkeleton />}>
           {(calendar) => (
-            <PeriodView date={date} calendar={calendar} onSelectDate={selectDate} onRefresh={query.refetch} />
+            <PeriodView
+              date={date}
+              calendar={calendar}
+              onSelectDate={selectDate}
+              onOpenDay={openDay}
+              onRefresh={query.refetch}
+            />
           )}
         </QueryView>
       </SwipeArea>
@@ -150,7 +155,6 @@ export function CalendarScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   badge: { position: 'absolute', top: 3, right: 1 },
   weekStrip: { marginTop: 4, marginBottom: -6, marginHorizontal: -8 },
-  aboveColumns: { marginLeft: HOUR_LABEL_WIDTH - spacing.gutter, marginRight: -spacing.gutter },
   body: { flex: 1 },
   skeleton: { paddingTop: 0 },
 });

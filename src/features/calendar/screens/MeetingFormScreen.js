@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen, showToast } from '../../../components';
 import { convertToCalendarDate } from '../../../domain/dates';
+import { openTab } from '../../../lib/openScreen';
 import { useMembership } from '../../../store';
 import { MeetingForm } from '../components/MeetingForm';
 import { useCreateEvent, useUpdateMeeting } from '../hooks/useCalendarMutations';
 import { useCalendarEvent } from '../hooks/useCalendarQueries';
 import { getDefaultTimes } from '../lib/meetingTimes';
-import { openTab } from '../../../lib/openScreen';
 
 function NewMeetingForm({ date, hour }) {
   const { t } = useTranslation('calendar');
