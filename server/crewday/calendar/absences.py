@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
@@ -109,3 +109,8 @@ async def withdraw_absence(session: AsyncSession, caller: Caller, event_id: UUID
         await notify_absence_withdrawn(session, caller, absence)
     emit_calendar_changed(session, absence)
     await session.delete(absence)
+
+
+async def delete_member_absences(session: AsyncSession, member_id: UUID) -> None:
+    """For a deleted account: an absence's type and notes can be health data."""
+    await session.execute(delete(Absence).where(Absence.creator_id == member_id))

@@ -3,6 +3,7 @@
 from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewday.calendar.absences import delete_member_absences
 from crewday.core.clock import get_now
 from crewday.core.schemas import Locale
 from crewday.directory.events import emit_directory_changed
@@ -62,5 +63,6 @@ async def erase_member(session: AsyncSession, member: Member) -> None:
     member.phone = None
     member.position = None
     await delete_profile_photo(session, workspace.id, member.id)
+    await delete_member_absences(session, member.id)
     member.updated_at = get_now()
     emit_directory_changed(session, workspace.id)

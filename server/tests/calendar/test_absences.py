@@ -1,12 +1,24 @@
 import asyncio
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
+from crewday.auth.caller import find_caller
+from crewday.calendar import absences
+from crewday.calendar.models import AbsenceStatus
+from crewday.calendar.schemas import AbsenceReview
 from crewday.core.clock import get_today
+from crewday.core.database import begin_transaction
 from crewday.members.models import Role
-from tests.calendar.factories import create_absence, create_approved_absence, fetch_calendar, post_absence
+from tests.calendar.factories import (
+    create_absence,
+    create_approved_absence,
+    create_meeting,
+    fetch_calendar,
+    post_absence,
+)
+from tests.support.workspace import PASSWORD
 
 
 async def review_absence(client, absence, action="approve", **body):
@@ -54,13 +66,19 @@ async def test_overlapping_requests_approved_concurrently_leave_one_approved(wor
     first_request = await create_absence(workspace.member, "2047-05-03", "2047-05-05")
     second_request = await create_absence(workspace.member, "2047-05-05", "2047-05-07")
 
-    responses = await asyncio.gather(
-        review_absence(workspace.manager, first_request), review_absence(workspace.admin, second_request)
-    )
+    async with begin_transaction() as session:
+        manager = await find_caller(session, UUID(workspace.manager.id))
+        await absences.review_absence(
+            session, manager, UUID(first_request["id"]), AbsenceStatus.APPROVED, AbsenceReview()
+        )
+        # The second approval runs, or blocks, while the first is still uncommitted.
+        second_approval = asyncio.create_task(review_absence(workspace.admin, second_request))
+        await asyncio.wait([second_approval], timeout=1)
+    second_response = await second_approval
 
-    absences = (await fetch_calendar(workspace.member))["absences"]
-    assert sorted(response.status_code for response in responses) == [200, 409]
-    assert sorted(absence["absenceStatus"] for absence in absences) == ["approved", "requested"]
+    stored = (await fetch_calendar(workspace.member))["absences"]
+    assert second_response.status_code == 409
+    assert [absence["absenceStatus"] for absence in stored] == ["approved", "requested"]
 
 
 async def test_repeated_request_returns_the_stored_absence_after_its_approval(workspace):
@@ -203,3 +221,13 @@ async def test_directory_says_who_is_away_today(workspace):
     assert {item["id"]: item["awayUntil"] for item in members if item["awayUntil"]} == {
         workspace.member.id: end_date
     }
+
+
+async def test_deleting_an_account_deletes_its_absences_but_not_its_meetings(workspace):
+    await create_approved_absence(workspace.member, absenceType="sick_leave", notes="Surgery")
+    await create_meeting(workspace.member)
+
+    await workspace.member.fetch_json("POST", "/account/delete", {"currentPassword": PASSWORD})
+
+    page = await workspace.admin.fetch_json("GET", "/calendar-events")
+    assert [event["kind"] for event in page["items"]] == ["meeting"]
