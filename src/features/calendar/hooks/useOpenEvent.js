@@ -6,6 +6,6 @@ export function useOpenEvent() {
   return {
     openMeeting: ({ eventId, occurrenceDate }) => navigation.navigate('Meeting', { eventId, occurrenceDate }),
     openAbsence: ({ id }) => navigation.navigate('Absence', { eventId: id }),
-    openDeadline: ({ taskId }) => navigation.navigate('TaskDetail', { taskId }),
+    openDeadline: ({ taskId }) => navigation.navigate('Task', { taskId }),
   };
 }
