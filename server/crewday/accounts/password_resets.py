@@ -5,11 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.accounts.models import PasswordReset
 from crewday.accounts.ownership import find_account_locale
+from crewday.accounts.schemas import PasswordResetRequest
 from crewday.accounts.service import replace_password
 from crewday.auth.models import Account, AuthSession
 from crewday.auth.service import revoke_auth_sessions
 from crewday.core.clock import get_now
-from crewday.core.schemas import Locale
 from crewday.mail.links import build_link_request_limits, issue_token
 from crewday.mail.service import queue_link_mail, validate_mail_settings
 from crewday.rate_limits.service import record_attempt
@@ -22,13 +22,15 @@ async def send_reset_link(session: AsyncSession, reset: PasswordReset) -> None:
     queue_link_mail(session, reset, kind="password_reset", path=f"/reset-password/{token}")
 
 
-async def request_password_reset(session: AsyncSession, email: str, client_address: str) -> None:
-    """Mail a link if `email` has an account. The outcome is the same for the caller either way."""
+async def request_password_reset(
+    session: AsyncSession, body: PasswordResetRequest, client_address: str
+) -> None:
+    """Mail a link if the address has an account. The outcome is the same for the caller either way."""
     validate_mail_settings()
-    await record_attempt(build_link_request_limits("password-reset", email, client_address))
-    locale = await find_account_locale(session, email) or Locale.EN
-    if account_id := await session.scalar(select(Account.id).where(Account.email == email)):
-        reset = PasswordReset(account_id=account_id, email=email, locale=locale)
+    await record_attempt(build_link_request_limits("password-reset", body.email, client_address))
+    locale = await find_account_locale(session, body.email) or body.locale
+    if account_id := await session.scalar(select(Account.id).where(Account.email == body.email)):
+        reset = PasswordReset(account_id=account_id, email=body.email, locale=locale)
         await send_reset_link(session, reset)
         session.add(reset)
 

@@ -11,7 +11,7 @@ router = create_router("account")
 async def request_password_reset(
     session: Session, client_address: ClientAddress, body: PasswordResetRequest
 ) -> None:
-    await password_resets.request_password_reset(session, body.email, client_address)
+    await password_resets.request_password_reset(session, body, client_address)
 
 
 @router.post("/account/password", status_code=204)

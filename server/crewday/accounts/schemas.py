@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import StringConstraints
 
 from crewday.auth.schemas import Password
-from crewday.core.schemas import WITHOUT_NUL, Schema
+from crewday.core.schemas import WITHOUT_NUL, Locale, Schema
 from crewday.mail.schemas import RecipientAddress
 
 MIN_PASSWORD_LENGTH = 8
@@ -15,6 +15,8 @@ NewPassword = Annotated[
 
 class PasswordResetRequest(Schema):
     email: RecipientAddress
+    # The mail's language if the account is in no workspace, and therefore has none of its own.
+    locale: Locale = Locale.EN
 
 
 class PasswordChoice(Schema):

@@ -20,7 +20,7 @@ async def serve_reset_request(session: Session, page: CurrentPage, client_addres
         return page.render_notice("mail_not_configured", icon="alert", status_code=409)
     if form := page.parse_form(PasswordResetRequest):
         try:
-            await password_resets.request_password_reset(session, form.email, client_address)
+            await password_resets.request_password_reset(session, form, client_address)
             return page.render_notice("reset_requested", icon="mail", email=form.email)
         except RateLimitedError:
             page.form_error = "rate_limited"

@@ -2,6 +2,7 @@ import pytest
 
 from tests.accounts.factories import NEW_PASSWORD, generate_email, sign_in
 from tests.pages.factories import expire_links, submit_form
+from tests.support.workspace import create_account
 
 
 async def request_reset(client, email):
@@ -80,3 +81,12 @@ async def test_mail_is_in_the_members_language(workspace, anonymous_client, mail
 
     [message] = await mailbox.receive_messages(member.email)
     assert message["Subject"] == "Відновлення пароля Crewday"
+
+
+async def test_account_without_a_workspace_gets_the_language_of_the_request(anonymous_client, mailbox):
+    account = await create_account()
+
+    await anonymous_client.post("/account/password-reset", json={"email": account.email, "locale": "pl"})
+
+    [message] = await mailbox.receive_messages(account.email)
+    assert message["Subject"] == "Zresetuj hasło do Crewday"

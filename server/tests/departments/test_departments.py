@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.invitations.factories import create_invitation
+from tests.objectives.factories import create_objective
 
 
 async def test_list_counts_active_members_and_boards(workspace):
@@ -48,3 +49,12 @@ async def test_invitations_and_deactivated_members_do_not_block_deletion(workspa
     await create_invitation(workspace.admin, departmentId=department_id)
 
     assert (await workspace.admin.delete(f"/departments/{department_id}")).status_code == 204
+
+
+async def test_department_with_a_goal_cannot_be_deleted(workspace):
+    department_id = await workspace.add_department()
+    await create_objective(workspace.admin, scope="team", departmentId=department_id)
+
+    response = await workspace.admin.delete(f"/departments/{department_id}")
+
+    assert response.json()["message"].endswith("is referenced by objectives")

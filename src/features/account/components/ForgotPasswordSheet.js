@@ -16,12 +16,12 @@ import {
 import { requestPasswordReset } from '../api/accountApi';
 
 export function ForgotPasswordSheet({ initialEmail, onClose }) {
-  const { t } = useTranslation('account');
+  const { t, i18n } = useTranslation('account');
   const form = useForm({ defaultValues: { email: initialEmail } });
   const [requestedEmail, setRequestedEmail] = useState(null);
 
   async function requestLink({ email }) {
-    await requestPasswordReset({ email });
+    await requestPasswordReset({ email, locale: i18n.language });
     setRequestedEmail(email.trim());
   }
 

@@ -1,6 +1,7 @@
+import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet, showErrorToast, showToast, useMemberOptions } from '../../../components';
+import { IconTile, OptionSheet, showErrorToast, showToast, useMemberOptions } from '../../../components';
 import { useReassignOpenTasks } from '../hooks/useAdministration';
 
 export function ReassignTasksSheet({ member, onClose }) {
@@ -15,7 +16,10 @@ export function ReassignTasksSheet({ member, onClose }) {
   return (
     <OptionSheet
       title={t('reassignment.title', { count: member.openTaskCount })}
-      options={[...colleagueOptions, { value: null, label: t('reassignment.nobody') }]}
+      options={[
+        ...colleagueOptions,
+        { value: null, label: t('reassignment.nobody'), leading: <IconTile icon={UserX} tone="grey" /> },
+      ]}
       onChange={reassignTasks}
       onClose={onClose}
     />

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
+  Divider,
   FeatureSlot,
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
@@ -86,7 +87,7 @@ export function AdministrationScreen({ navigation }) {
               subtitle={t('workspace.description')}
               onPress={() => navigation.navigate('EditWorkspace')}
             />
-            <FeatureSlot name="administrationRows" />
+            <FeatureSlot name="administrationRows" separator={<Divider />} />
           </>
         </RowGroup>
       </ScrollBody>

@@ -30,7 +30,6 @@ function NoWorkspace({ email }) {
       <AppText variant="message" align="center">
         {t('noWorkspace.explanation')}
       </AppText>
-      <FeatureSlot name="noWorkspaceActions" />
       <Button
         variant="neutral"
         icon={RotateCw}
@@ -38,6 +37,7 @@ function NoWorkspace({ email }) {
         isLoading={isChecking}
         onPress={checkAgain}
       />
+      <FeatureSlot name="noWorkspaceActions" />
     </WelcomeLayout>
   );
 }

@@ -1,9 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
 import { useMembership } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
+import { ProfileAction } from '../../people';
 import { useOpenPersonalChat } from '../hooks/useChatMutations';
 
 export function ProfileMessageButton({ memberId }) {
@@ -15,8 +15,7 @@ export function ProfileMessageButton({ memberId }) {
     return null;
   }
   return (
-    <Button
-      variant="soft"
+    <ProfileAction
       icon={MessageCircle}
       label={t('writeMessage')}
       onPress={() => openPersonalChat(memberId)}

@@ -18,7 +18,7 @@ export function ProfileAction({ icon: Icon, label, tone = 'brand', ...touchableP
 
 const styles = StyleSheet.create({
   action: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: 68,
     minHeight: 60,
     alignItems: 'center',
