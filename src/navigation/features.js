@@ -12,6 +12,7 @@ export { peopleFeature } from '../features/people';
 export { profilePhotoFeature } from '../features/profilePhoto';
 export { settingsFeature } from '../features/settings';
 export { taskAttachmentsFeature } from '../features/taskAttachments';
+export { tasksFeature } from '../features/tasks';
 export { timerFeature } from '../features/timer';
 export { wikiFeature } from '../features/wiki';
 export { drivesFeature } from '../features/drives';

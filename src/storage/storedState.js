@@ -1,5 +1,5 @@
 // The mapping between the Redux state and the stored values, in both directions.
-import { EMPTY_SNAPSHOT } from '../sync/snapshot';
+import { EMPTY_SNAPSHOT, isOlderDoneTask } from '../sync/snapshot';
 import { listKeys, readValue } from './storage';
 import {
   getCacheKey,
@@ -18,12 +18,14 @@ function indexById(records) {
 
 /** What My Day needs is essential. The other tasks are cached per board, and each other field alone. */
 function splitSnapshot(snapshot, serverUrl, memberId) {
-  const { tasks, planItems, timeEntries, loadedPlanDate, ...otherFields } = snapshot;
+  const { tasks, loadedBoards, planItems, timeEntries, loadedPlanDate, ...otherFields } = snapshot;
   const getKey = (name) => getCacheKey(serverUrl, memberId, SNAPSHOT_CACHE_NAME + name);
 
-  const tasksByBoardId = {};
+  const tasksByBoardId = Object.fromEntries(Object.keys(loadedBoards).map((boardId) => [boardId, []]));
   for (const task of Object.values(tasks)) {
-    (tasksByBoardId[task.boardId] ??= []).push(task);
+    if (!isOlderDoneTask(task, loadedBoards[task.boardId])) {
+      (tasksByBoardId[task.boardId] ??= []).push(task);
+    }
   }
   const isOwnEntry = (entry) => entry.memberId === memberId;
   const plannedTasks = Object.values(planItems).flatMap((item) => tasks[item.taskId] ?? []);
@@ -33,7 +35,8 @@ function splitSnapshot(snapshot, serverUrl, memberId) {
     ...Object.entries(otherFields).map(([name, value]) => ({ key: getKey(name), value: { [name]: value } })),
     ...Object.entries(tasksByBoardId).map(([boardId, boardTasks]) => ({
       key: getKey(`board|${boardId}`),
-      value: { tasks: boardTasks },
+      // In one value, so that an evicted board reads as not loaded instead of empty.
+      value: { tasks: boardTasks, loadedBoards: { [boardId]: loadedBoards[boardId] } },
     })),
     { key: getKey('timeEntries'), value: { timeEntries: entries.filter((entry) => !isOwnEntry(entry)) } },
     {
@@ -70,6 +73,7 @@ async function readSnapshot(serverUrl, memberId) {
   const parts = await Promise.all([...cacheKeys, getDayKey(serverUrl, memberId)].map(readValue));
   return {
     ...Object.assign({}, EMPTY_SNAPSHOT, ...parts),
+    loadedBoards: Object.assign({}, ...parts.map((part) => part?.loadedBoards)),
     tasks: indexById(parts.flatMap((part) => part?.tasks ?? [])),
     timeEntries: indexById(parts.flatMap((part) => part?.timeEntries ?? [])),
   };

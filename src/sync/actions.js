@@ -21,13 +21,20 @@ export const describeTask = (task) => ({ taskId: task.id, taskTitle: task.title 
 /** Returns the new task's id. */
 export const createTask = (fields) => (dispatch) => {
   const taskId = randomUUID();
-  dispatch(enqueueMutation('createTask', { taskId, taskTitle: fields.title, fields }));
+  dispatch(
+    enqueueMutation('createTask', { taskId, taskTitle: fields.title, boardId: fields.boardId, fields }),
+  );
   return taskId;
 };
 
 /** `task` is the version that the member saw: a form passes the one it was opened with. */
 export const updateTask = (task, fields) =>
-  enqueueMutation('updateTask', { ...describeTask(task), fields, updatedAt: task.updatedAt });
+  enqueueMutation('updateTask', {
+    ...describeTask(task),
+    boardId: fields.boardId ?? task.boardId,
+    fields,
+    updatedAt: task.updatedAt,
+  });
 
 export const planTask = (task, plannedMin) => (dispatch, getState) =>
   dispatch(
@@ -67,6 +74,46 @@ export const startTimer = (task) => (dispatch) => {
   const startedAt = new Date(now).toISOString();
   dispatch(enqueueMutation('createEntry', { ...describeTask(task), entryId: randomUUID(), startedAt }));
 };
+
+export const deleteTask = (task) => (dispatch, getState) => {
+  // The server would stop the timer only when the deletion reaches it.
+  if (selectRunningEntry(getState())?.taskId === task.id) {
+    dispatch(stopTimer());
+  }
+  dispatch(enqueueMutation('deleteTask', describeTask(task)));
+};
+
+export const restoreTask = (task) => enqueueMutation('restoreTask', { ...describeTask(task), task });
+
+/** `fields` has `startedAt`, `stoppedAt` and `billable`. */
+export const createEntry = (task, fields) =>
+  enqueueMutation('createEntry', { ...describeTask(task), entryId: randomUUID(), ...fields });
+
+const describeEntry = ({ id, taskId, taskTitle }) => ({ entryId: id, taskId, taskTitle });
+
+export const updateEntry = (entry, fields) =>
+  enqueueMutation('updateEntry', { ...describeEntry(entry), fields, updatedAt: entry.updatedAt });
+
+export const deleteEntry = (entry) => enqueueMutation('deleteEntry', describeEntry(entry));
+
+export const createComment = (task, text) =>
+  enqueueMutation('createComment', { ...describeTask(task), commentId: randomUUID(), fields: { text } });
+
+export const updateComment = (task, { id: commentId, updatedAt }, text) =>
+  enqueueMutation('updateComment', { ...describeTask(task), commentId, fields: { text }, updatedAt });
+
+export const deleteComment = (task, comment) =>
+  enqueueMutation('deleteComment', { ...describeTask(task), commentId: comment.id });
+
+/** Returns the new board's id. */
+export const createBoard = (fields) => (dispatch) => {
+  const boardId = randomUUID();
+  dispatch(enqueueMutation('createBoard', { boardId, boardName: fields.name, fields }));
+  return boardId;
+};
+
+export const updateBoard = ({ id: boardId, name: boardName, updatedAt }, fields) =>
+  enqueueMutation('updateBoard', { boardId, boardName, fields, updatedAt });
 
 /** Queues a refused change again, on top of the version that the member sees now. */
 export const reapplyRejection =

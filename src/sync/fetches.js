@@ -1,12 +1,12 @@
 // Thunks that bring the server's state into the snapshot.
 import { createNextState } from '@reduxjs/toolkit';
 
-import { fetchAllPages, sendRequest } from '../api/client';
+import { sendRequest } from '../api/client';
 import { selectToday } from '../store/deviceSlice';
 import { selectMembership } from '../store/sessionSlice';
 import { fetchSettled } from './queueSlice';
-import { getFetchKey, selectIsPlannedToday, selectSnapshot } from './selectors';
-import { replaceRecords, storeDayPlan, storeRecord } from './snapshot';
+import { getFetchKey, selectSnapshot } from './selectors';
+import { storeDayPlan, storeRecord } from './snapshot';
 import { snapshotReplaced } from './snapshotsSlice';
 
 export const updateSnapshot = (workspaceId, changeDraft) => (dispatch, getState) => {
@@ -17,6 +17,9 @@ export const updateSnapshot = (workspaceId, changeDraft) => (dispatch, getState)
 };
 
 const latestFetchesByKey = new Map();
+
+export const isFetchInFlight = (state, name) =>
+  latestFetchesByKey.has(getFetchKey(state.session.workspaceId, name));
 
 /**
  * Runs `fetchData(membership)` and stores its result with `storeData(snapshot, data, membership)`.
@@ -43,10 +46,14 @@ export const fetchIntoSnapshot = (name, fetchData, storeData) => async (dispatch
       data = await fetchData(membership);
     } while (settledCount !== getState().queue.settledCount && !isSuperseded());
   } catch (error) {
-    dispatch(fetchSettled({ fetchKey, errorCode: error.code ?? 'internal_error' }));
+    if (!isSuperseded()) {
+      latestFetchesByKey.delete(fetchKey);
+      dispatch(fetchSettled({ fetchKey, errorCode: error.code ?? 'internal_error' }));
+    }
     return false;
   }
   if (!isSuperseded()) {
+    latestFetchesByKey.delete(fetchKey);
     dispatch(updateSnapshot(membership.id, (snapshot) => storeData(snapshot, data, membership)));
     dispatch(fetchSettled({ fetchKey, errorCode: undefined }));
   }
@@ -71,23 +78,3 @@ export const fetchDirectory = () =>
     ({ id }) => sendRequest({ url: '/directory', workspaceId: id }),
     (snapshot, directory) => storeRecord(snapshot, directory, 'directory'),
   );
-
-export const fetchAssignedTasks = () => (dispatch, getState) =>
-  dispatch(
-    fetchIntoSnapshot(
-      'assignedTasks',
-      ({ id, memberId }) =>
-        fetchAllPages({ url: '/tasks', params: { performerId: memberId, isDone: false }, workspaceId: id }),
-      (snapshot, tasks, { memberId }) =>
-        // A planned task stays: the day plan's own fetch says whether it was finished or deleted.
-        replaceRecords(
-          snapshot.tasks,
-          tasks,
-          (task) =>
-            task.performerId === memberId && !task.doneAt && !selectIsPlannedToday(getState(), task.id),
-        ),
-    ),
-  );
-
-/** What a catch-up refetches after the queue has drained. */
-export const CATCH_UP_FETCHES = [fetchDayPlan, fetchDirectory, fetchAssignedTasks];

@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './boardFetches';
 export * from './fetches';
 export * from './hooks';
 export { fetchMemberships } from './membershipSync';
@@ -6,3 +7,4 @@ export { MUTATION_DEFINITIONS } from './mutations';
 export { rejectionRemoved } from './queueSlice';
 export * from './selectors';
 export * from './snapshot';
+export * from './taskFetches';

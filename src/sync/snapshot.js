@@ -5,6 +5,11 @@ export const EMPTY_SNAPSHOT = {
   /** @type {import('../api/schema').components['schemas']['DirectoryRead']} */
   directory: { members: [], departments: [], boards: [], clients: [], projects: [] },
   tasks: {},
+  comments: {},
+  /** `{doneSince, olderDoneCount}` by the id of each board whose tasks are all in `tasks`. */
+  loadedBoards: {},
+  /** The server's `{openCount, overdueCount}` by board id. */
+  boardCounts: {},
   timeEntries: {},
   /** By `getPlanItemKey`, in the order in which they were planned. */
   planItems: {},
@@ -13,6 +18,10 @@ export const EMPTY_SNAPSHOT = {
 };
 
 export const getPlanItemKey = (planDate, taskId) => `${planDate}|${taskId}`;
+
+/** True for a done task that its board's response omits. `loadedBoard` may be undefined. */
+export const isOlderDoneTask = (task, loadedBoard) =>
+  Boolean(loadedBoard && task.doneAt) && Date.parse(task.doneAt) < Date.parse(loadedBoard.doneSince);
 
 /** Keeps an equal record's identity, so that a refetch re-renders and rewrites only what changed. */
 export function storeRecord(recordsByKey, record, key = record.id) {

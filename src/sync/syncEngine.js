@@ -6,10 +6,20 @@ import { serializeRuns } from '../lib/serializeRuns';
 import { deviceChanged } from '../store/deviceSlice';
 import { selectMembership } from '../store/sessionSlice';
 import { carryOverToToday } from './actions';
+import { fetchBoardCounts, fetchDirectoryAndBoards } from './boardFetches';
 import { drainQueue } from './drainQueue';
-import { CATCH_UP_FETCHES } from './fetches';
+import { fetchDayPlan } from './fetches';
 import { fetchMemberships, reportDeviceSettings } from './membershipSync';
+import { fetchOpenTasks } from './taskFetches';
 
+/** What a catch-up refetches after the queue has drained. */
+const CATCH_UP_FETCHES = [
+  fetchDayPlan,
+  fetchDirectoryAndBoards,
+  fetchBoardCounts,
+  fetchOpenTasks,
+  fetchMemberships,
+];
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -48,9 +58,7 @@ export function createSyncEngine({ store, persistence }) {
       return;
     }
     await dispatch(reportDeviceSettings());
-    const results = await Promise.all(
-      [...CATCH_UP_FETCHES, fetchMemberships].map((fetch) => dispatch(fetch())),
-    );
+    const results = await Promise.all(CATCH_UP_FETCHES.map((fetch) => dispatch(fetch())));
     if (isDrained && results.every(Boolean)) {
       failureCount = 0;
     } else {

@@ -14,6 +14,7 @@ from crewday.core.schemas import Schema
 from crewday.members.models import Role
 from fake_server.instance import Instance, Script, create_instance
 from fake_server.routes import CurrentInstance, router
+from fake_server.task_routes import router as task_router
 
 CallNext = Callable[[Request], Awaitable[Response]]
 
@@ -104,3 +105,4 @@ async def apply_scripts(request: Request, call_next: CallNext) -> Response:
 register_error_handlers(app)
 app.include_router(control_router, prefix="/{instance_id}")
 app.include_router(router, prefix="/{instance_id}")
+app.include_router(task_router, prefix="/{instance_id}")

@@ -9,6 +9,7 @@ from fastapi import Response
 
 from crewday.auth.schemas import MembershipRead
 from crewday.boards.columns import build_default_columns
+from crewday.comments.schemas import CommentRead
 from crewday.core.clock import get_now
 from crewday.core.schemas import Locale, Schema
 from crewday.day_plan.rules import PlanItem
@@ -32,6 +33,8 @@ class Instance:
     memberships: list[MembershipRead]
     directory: dict[str, list[dict[str, Any]]]
     tasks: dict[UUID, TaskRead] = field(default_factory=dict)
+    deleted_tasks: dict[UUID, TaskRead] = field(default_factory=dict)
+    comments: dict[UUID, CommentRead] = field(default_factory=dict)
     entries: dict[UUID, TimeEntryRead] = field(default_factory=dict)
     plan_items: dict[tuple[date, UUID], PlanItem] = field(default_factory=dict)
     stored_responses: dict[str, Response] = field(default_factory=dict)

@@ -8,10 +8,9 @@ from fastapi import APIRouter, Depends, Header, Query, Request
 from crewday.auth.errors import InvalidCredentialsError
 from crewday.auth.schemas import LoginRequest, LoginResponse, MembershipRead, RefreshRequest, TokenPair
 from crewday.core.clock import get_now
-from crewday.core.errors import NotFoundError, UnauthorizedError, build_conflict_error
+from crewday.core.errors import NotFoundError, UnauthorizedError
 from crewday.day_plan.rules import PlanItem, build_carried_items
 from crewday.day_plan.schemas import DayPlanItemRead, DayPlanItemUpdate
-from crewday.tasks.schemas import TaskCreate, TaskRead, TaskUpdate
 from crewday.time_entries.minutes import calculate_minutes
 from crewday.time_entries.schemas import TimeEntryCreate, TimeEntryRead, TimeEntryStop
 from fake_server.instance import Instance
@@ -46,12 +45,6 @@ def get_record(records: dict[UUID, Any], record_id: UUID) -> Any:
     if record_id not in records:
         raise NotFoundError(f"Record {record_id} does not exist")
     return records[record_id]
-
-
-def save_task(instance: Instance, values: dict[str, Any]) -> TaskRead:
-    done_at = (values.get("done_at") or get_now()) if values["status"] == "done" else None
-    task = instance.tasks[values["id"]] = TaskRead(**values | {"done_at": done_at, "updated_at": get_now()})
-    return task
 
 
 def read_plan_item(instance: Instance, item: PlanItem) -> DayPlanItemRead:
@@ -92,46 +85,6 @@ async def get_directory(instance: CurrentInstance, _: Membership) -> dict[str, A
     return instance.directory
 
 
-@router.get("/tasks")
-async def list_tasks(
-    instance: CurrentInstance,
-    _: Membership,
-    performer_id: Annotated[UUID | None, Query(alias="performerId")] = None,
-) -> dict[str, Any]:
-    tasks = [task for task in instance.tasks.values() if performer_id in (None, task.performer_id)]
-    return {"items": tasks, "nextCursor": None}
-
-
-@router.post("/tasks")
-async def create_task(instance: CurrentInstance, membership: Membership, body: TaskCreate) -> TaskRead:
-    derived = {"position": body.position or len(instance.tasks) + 1, "logged_minutes": 0, "comment_count": 0}
-    access = {
-        "creator_id": membership.member_id,
-        "created_at": get_now(),
-        "can_edit": True,
-        "can_delete": True,
-    }
-    return instance.tasks.get(body.id) or save_task(instance, dict(body) | derived | access)
-
-
-@router.get("/tasks/{task_id}")
-async def get_task(instance: CurrentInstance, _: Membership, task_id: UUID) -> TaskRead:
-    return get_record(instance.tasks, task_id)
-
-
-@router.patch("/tasks/{task_id}")
-async def update_task(instance: CurrentInstance, _: Membership, task_id: UUID, body: TaskUpdate) -> TaskRead:
-    task = get_record(instance.tasks, task_id)
-    if body.updated_at != task.updated_at:
-        raise build_conflict_error(task)
-    return save_task(instance, dict(task) | body.get_changes())
-
-
-@router.delete("/tasks/{task_id}", status_code=204)
-async def delete_task(instance: CurrentInstance, _: Membership, task_id: UUID) -> None:
-    del instance.tasks[get_record(instance.tasks, task_id).id]
-
-
 @router.post("/day-plan/{plan_date}/carry-over")
 async def carry_over_day_plan(instance: CurrentInstance, _: Membership, plan_date: date) -> dict[str, Any]:
     live_items = [item for item in instance.plan_items.values() if item.task_id in instance.tasks]
@@ -165,15 +118,18 @@ async def remove_planned_task(
 
 
 @router.get("/time-entries")
-async def list_entries(instance: CurrentInstance, _: Membership) -> dict[str, Any]:
-    return {"items": list(instance.entries.values()), "nextCursor": None}
+async def list_entries(
+    instance: CurrentInstance, _: Membership, task_id: Annotated[UUID | None, Query(alias="taskId")] = None
+) -> dict[str, Any]:
+    entries = [entry for entry in instance.entries.values() if task_id in (None, entry.task_id)]
+    return {"items": entries, "nextCursor": None}
 
 
 @router.post("/time-entries")
 async def create_entry(
     instance: CurrentInstance, membership: Membership, body: TimeEntryCreate
 ) -> TimeEntryRead:
-    task_title = get_record(instance.tasks, body.task_id).title
+    task_title = get_record(instance.tasks | instance.deleted_tasks, body.task_id).title
     state = {
         "minutes": 0,
         "billed": False,

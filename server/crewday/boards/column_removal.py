@@ -14,22 +14,23 @@ from crewday.tasks.ordering import POSITION_STEP, get_end_position
 
 
 async def move_column_tasks(session: AsyncSession, board: Board, source_key: str, target_key: str) -> None:
-    """Append the tasks of `source_key` to `target_key` in their order, deleted ones too, for undo."""
+    """Append the tasks of `source_key` to `target_key` in their order, deleted ones too, for undo.
+
+    `updated_at` stays, so that edits which were queued for these tasks do not conflict.
+    """
     end_position = await get_end_position(session, board.id, target_key)
     ranks = (
         select(Task.id, func.row_number().over(order_by=(Task.position, Task.id)).label("rank"))
         .where(Task.board_id == board.id, Task.status == source_key)
         .subquery()
     )
-    now = get_now()
     await session.execute(
         update(Task)
         .where(Task.id == ranks.c.id)
         .values(
             status=target_key,
             position=end_position + ranks.c.rank * POSITION_STEP,
-            done_at=now if target_key == LAST_COLUMN_KEY else None,
-            updated_at=now,
+            done_at=get_now() if target_key == LAST_COLUMN_KEY else None,
         )
     )
 

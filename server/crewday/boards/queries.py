@@ -9,7 +9,7 @@ from crewday.auth.caller import Caller
 from crewday.boards.access import get_board
 from crewday.boards.models import Board
 from crewday.boards.schemas import BoardRead, BoardSummary
-from crewday.core.clock import get_now, get_today
+from crewday.core.clock import get_day_start, get_today
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.core.records import build_not_found_error
 from crewday.core.responses import dump_rows
@@ -22,7 +22,8 @@ RECENTLY_DONE_PERIOD = timedelta(days=14)
 
 
 def get_done_cutoff() -> datetime:
-    return get_now() - RECENTLY_DONE_PERIOD
+    """The cutoff moves once a day, so that it does not change the ETag of every response."""
+    return get_day_start(get_today("UTC") - RECENTLY_DONE_PERIOD, "UTC")
 
 
 def count_board_tasks(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
@@ -63,7 +64,7 @@ async def read_board_tasks(session: AsyncSession, caller: Caller, board_id: UUID
         .where(Task.board_id == board_id, or_(Task.done_at.is_(None), Task.done_at >= cutoff))
         .order_by(Task.position, Task.id)
     )
-    return {"items": dump_rows(rows), "olderDoneCount": older_done_count}
+    return {"items": dump_rows(rows), "doneSince": cutoff, "olderDoneCount": older_done_count}
 
 
 async def list_older_done_tasks(

@@ -46,6 +46,7 @@ class TaskRead(Schema):
 
 class BoardTasksRead(Schema):
     items: list[TaskRead] = Field(description="The open and recently done tasks, by position and then id.")
+    done_since: datetime = Field(description="Tasks that were done before this instant are omitted.")
     older_done_count: int
 
 

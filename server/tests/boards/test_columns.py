@@ -1,7 +1,7 @@
 import pytest
 
 from tests.boards.factories import build_columns, list_column_tasks, list_column_titles, patch_board
-from tests.tasks.factories import create_task
+from tests.tasks.factories import create_task, patch_task
 
 WITHOUT_REVIEW = build_columns("new", "in_progress", "done")
 
@@ -73,3 +73,10 @@ async def test_column_removal_reaches_open_boards(connect_socket, workspace):
     await patch_board(workspace.manager, columns=WITHOUT_REVIEW)
 
     assert await socket.receive_event("board:changed") == {"boardId": workspace.board_id}
+
+
+async def test_column_removal_causes_no_conflict(workspace):
+    task = await create_task(workspace.member, status="review")
+    await patch_board(workspace.manager, columns=WITHOUT_REVIEW, taskDestinations={"review": "new"})
+
+    assert (await patch_task(workspace.member, task, title="Renamed")).status_code == 200

@@ -1,6 +1,10 @@
 import asyncio
 
+import pytest
+
+from crewday.tasks.ordering import calculate_position
 from tests.boards.factories import create_board, list_column_tasks, list_column_titles, patch_board
+from tests.support.cases import load_cases
 from tests.tasks.factories import create_task, patch_task
 
 DROP_COUNT = 100
@@ -14,6 +18,11 @@ async def create_tasks(client, *titles, **fields):
 async def drop_after(client, previous_task, drop_count):
     for task in await create_tasks(client, *map(str, range(drop_count)), status="review"):
         await patch_task(client, task, status="new", previousTaskId=previous_task["id"])
+
+
+@pytest.mark.parametrize("case", load_cases("positions"), ids=lambda case: case["name"])
+def test_position_of_an_insertion(case):
+    assert calculate_position(case["positions"], case["index"]) == case["expected"]
 
 
 async def test_equal_positions_sort_by_id(workspace):

@@ -17,6 +17,7 @@ export { default as people } from './people.json';
 export { default as profilePhoto } from './profilePhoto.json';
 export { default as settings } from './settings.json';
 export { default as taskAttachments } from './taskAttachments.json';
+export { default as tasks } from './tasks.json';
 export { default as timer } from './timer.json';
 export { default as trash } from './trash.json';
 export { default as wiki } from './wiki.json';

@@ -1,3 +1,5 @@
+import { boardMutations } from './boardMutations';
+import { commentMutations } from './commentMutations';
 import { dayPlanMutations } from './dayPlanMutations';
 import { taskMutations } from './taskMutations';
 import { timerMutations } from './timerMutations';
@@ -17,9 +19,16 @@ import { timerMutations } from './timerMutations';
  * @property {(payload: object) => string[]} [listTypedTexts] The member's text, for "Not saved".
  * @property {boolean} [isAutomatic] The app made it, so it is neither counted nor shown as "Not saved".
  *
- * Every payload has `taskId` and `taskTitle` unless it is automatic; "Not saved" describes it with the
- * translation `offline:changes.<type>`. A payload with `updatedAt` follows the member's own saved changes.
+ * A payload has `taskId` and `taskTitle`, or `boardName`, unless it is automatic. "Not saved" describes it
+ * with the translation `offline:changes.<type>`.
+ * A payload with `updatedAt` follows the member's own saved changes.
  */
 
 /** @type {Record<string, MutationDefinition>} */
-export const MUTATION_DEFINITIONS = { ...dayPlanMutations, ...taskMutations, ...timerMutations };
+export const MUTATION_DEFINITIONS = {
+  ...boardMutations,
+  ...commentMutations,
+  ...dayPlanMutations,
+  ...taskMutations,
+  ...timerMutations,
+};

@@ -1,22 +1,29 @@
-import { FIRST_COLUMN_KEY, LAST_COLUMN_KEY } from '../../domain/columns';
+import { FIRST_COLUMN_KEY } from '../../domain/columns';
 import { storeRecord } from '../snapshot';
+import { getBoardKey } from './boardMutations';
+import { buildVersionedBody } from './buildVersionedBody';
+import { assignTaskFields } from './taskFields';
 
 export const getTaskKey = ({ taskId }) => `task:${taskId}`;
 
 const storeTask = (snapshot, task) => storeRecord(snapshot.tasks, task);
-const listTypedTexts = ({ fields }) => [fields.title, fields.description].filter(Boolean);
+const removeTask = (snapshot, { taskId }) => delete snapshot.tasks[taskId];
 
-function assignFields(task, fields, changedAt) {
-  Object.assign(task, fields);
-  task.doneAt = task.status === LAST_COLUMN_KEY ? (task.doneAt ?? changedAt) : null;
-}
+const listTypedTexts = ({ fields }) => {
+  const checklistText = fields.checklist?.map((item) => item.title).join('; ');
+  return [fields.title, fields.description, checklistText].filter(Boolean);
+};
+
+const taskWriteOrdering = {
+  getRecordKey: getTaskKey,
+  getDependencyKeys: ({ boardId }) => [getBoardKey({ boardId })],
+};
 
 function buildNewTask(taskId, { memberId, createdAt }) {
   return {
     id: taskId,
     description: '',
     status: FIRST_COLUMN_KEY,
-    position: Number.MAX_SAFE_INTEGER,
     checklist: [],
     performerId: null,
     creatorId: memberId,
@@ -25,6 +32,7 @@ function buildNewTask(taskId, { memberId, createdAt }) {
     deadline: null,
     estimateMin: 0,
     loggedMinutes: 0,
+    commentCount: 0,
     createdAt,
     updatedAt: null,
     canEdit: true,
@@ -35,11 +43,11 @@ function buildNewTask(taskId, { memberId, createdAt }) {
 export const taskMutations = {
   /** `fields` is a {@link import('../../api/schema').components['schemas']['TaskCreate']}. */
   createTask: {
-    getRecordKey: getTaskKey,
+    ...taskWriteOrdering,
     apply(snapshot, { taskId, fields }, mutation) {
       if (!snapshot.tasks[taskId]) {
         snapshot.tasks[taskId] = buildNewTask(taskId, mutation);
-        assignFields(snapshot.tasks[taskId], fields, mutation.createdAt);
+        assignTaskFields(snapshot, snapshot.tasks[taskId], fields, mutation.createdAt);
       }
     },
     buildRequest: ({ taskId, fields }) => ({
@@ -53,21 +61,36 @@ export const taskMutations = {
 
   /** `fields` with `updatedAt` is a {@link import('../../api/schema').components['schemas']['TaskUpdate']}. */
   updateTask: {
-    getRecordKey: getTaskKey,
+    ...taskWriteOrdering,
     apply(snapshot, { taskId, fields }, mutation) {
       if (snapshot.tasks[taskId]) {
-        assignFields(snapshot.tasks[taskId], fields, mutation.createdAt);
+        assignTaskFields(snapshot, snapshot.tasks[taskId], fields, mutation.createdAt);
       }
     },
-    buildRequest: ({ taskId, fields, updatedAt }) => ({
+    buildRequest: (payload) => ({
       method: 'PATCH',
-      url: `/tasks/${taskId}`,
-      // A task whose creation was refused has no version; the epoch lets the server answer 404.
-      data: { ...fields, updatedAt: updatedAt ?? new Date(0).toISOString() },
+      url: `/tasks/${payload.taskId}`,
+      data: buildVersionedBody(payload),
     }),
     storeResponse: storeTask,
-    removeRecord: (snapshot, { taskId }) => delete snapshot.tasks[taskId],
+    removeRecord: removeTask,
     findRecord: (snapshot, { taskId }) => snapshot.tasks[taskId],
     listTypedTexts,
+  },
+
+  deleteTask: {
+    getRecordKey: getTaskKey,
+    apply: removeTask,
+    buildRequest: ({ taskId }) => ({ method: 'DELETE', url: `/tasks/${taskId}` }),
+  },
+
+  /** `task` is the record as it was when the member deleted it. */
+  restoreTask: {
+    getRecordKey: getTaskKey,
+    apply(snapshot, { task }) {
+      snapshot.tasks[task.id] ??= { ...task };
+    },
+    buildRequest: ({ taskId }) => ({ method: 'POST', url: `/tasks/${taskId}/restore` }),
+    storeResponse: storeTask,
   },
 };

@@ -1,5 +1,6 @@
 import { calculateMinutes } from '../../domain/minutes';
 import { storeRecord } from '../snapshot';
+import { buildVersionedBody } from './buildVersionedBody';
 import { getTaskKey } from './taskMutations';
 
 export const getEntryKey = ({ entryId }) => `entry:${entryId}`;
@@ -17,6 +18,14 @@ function storeEntry(snapshot, { stoppedEntry, ...entry }) {
   storeRecord(snapshot.timeEntries, entry);
   if (stoppedEntry) {
     storeRecord(snapshot.timeEntries, stoppedEntry);
+  }
+}
+
+function removeEntry(snapshot, { entryId }) {
+  const entry = snapshot.timeEntries[entryId];
+  if (entry) {
+    setEntryInterval(snapshot, entry, entry.startedAt, null);
+    delete snapshot.timeEntries[entryId];
   }
 }
 
@@ -61,6 +70,33 @@ export const timerMutations = {
       data: { stoppedAt },
     }),
     storeResponse: storeEntry,
-    removeRecord: (snapshot, { entryId }) => delete snapshot.timeEntries[entryId],
+    removeRecord: removeEntry,
+  },
+
+  /** `fields` with `updatedAt` is a {@link import('../../api/schema').components['schemas']['TimeEntryUpdate']}. */
+  updateEntry: {
+    getRecordKey: getEntryKey,
+    apply(snapshot, { entryId, fields }) {
+      const entry = snapshot.timeEntries[entryId];
+      if (entry) {
+        const { startedAt, stoppedAt, billable } = { ...entry, ...fields };
+        setEntryInterval(snapshot, entry, startedAt, stoppedAt);
+        entry.billable = billable;
+      }
+    },
+    buildRequest: (payload) => ({
+      method: 'PATCH',
+      url: `/time-entries/${payload.entryId}`,
+      data: buildVersionedBody(payload),
+    }),
+    storeResponse: storeEntry,
+    removeRecord: removeEntry,
+    findRecord: (snapshot, { entryId }) => snapshot.timeEntries[entryId],
+  },
+
+  deleteEntry: {
+    getRecordKey: getEntryKey,
+    apply: removeEntry,
+    buildRequest: ({ entryId }) => ({ method: 'DELETE', url: `/time-entries/${entryId}` }),
   },
 };

@@ -15,7 +15,7 @@ function NotSavedNotice({ rejection }) {
   return (
     <Notice
       title={t('notSaved')}
-      message={`${t(`changes.${type}`, { title: payload.taskTitle })} ${cause}`}
+      message={`${t(`changes.${type}`, { title: payload.taskTitle ?? payload.boardName })} ${cause}`}
       actions={[
         { label: t('applyAgain'), onPress: () => dispatch(reapplyRejection(rejection)) },
         { label: t('discard'), onPress: () => dispatch(rejectionRemoved(id)) },

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipBar, FieldFrame, useConfirm } from '../../../components';
+import { useTemplates } from '../hooks/useTemplates';
+import { convertTemplateToValues } from '../lib/taskValues';
+
+/** Fills the task form from a template. Renders nothing if the workspace has none. */
+export function TemplateChips({ form }) {
+  const { t } = useTranslation('tasks');
+  const confirm = useConfirm();
+  const { data: templates = [] } = useTemplates();
+  const [appliedTemplate, setAppliedTemplate] = useState(null);
+
+  function hasOwnText() {
+    const { title, description } = form.getValues();
+    return title !== (appliedTemplate?.title ?? '') || description !== (appliedTemplate?.description ?? '');
+  }
+
+  async function applyTemplate(templateId) {
+    const template = templates.find(({ id }) => id === templateId);
+    const prompt = {
+      title: t('templates.replacePrompt'),
+      confirmLabel: t('templates.use'),
+      isDestructive: false,
+    };
+    if (!hasOwnText() || (await confirm(prompt))) {
+      form.reset({ ...form.getValues(), ...convertTemplateToValues(template) }, { keepDefaultValues: true });
+      setAppliedTemplate(template);
+    }
+  }
+
+  return (
+    templates.length > 0 && (
+      <FieldFrame label={t('templates.startFrom')} style={{ gap: 2 }}>
+        <ChipBar
+          isOnSurface
+          options={templates.map(({ id, title }) => ({ value: id, label: title }))}
+          value={appliedTemplate?.id}
+          onChange={applyTemplate}
+        />
+      </FieldFrame>
+    )
+  );
+}
