@@ -51,7 +51,7 @@ LATEST_NOTES = {
 # department, name, unit, target, lower is better, and the source or the weekly values
 KPIS = [
     (None, "New clients", "", 20, False, [4, 6, 6, 9, 11, 12, 14]),
-    (None, "Hours logged", "h", 120, False, KpiSource.HOURS_LOGGED),
+    (None, "Hours logged", "h", 80, False, KpiSource.HOURS_LOGGED),
     (None, "Client satisfaction", "%", 90, False, [84, 87, 85, 89, 88, 91, 92]),
     (None, "Done by the deadline", "%", 85, False, KpiSource.DONE_ON_TIME),
     ("Development", "Tasks done", "", 8, False, KpiSource.TASKS_DONE),

@@ -41,7 +41,7 @@ export function KpiCard({ kpi }) {
   return (
     <Card onPress={() => navigation.navigate('Kpi', { kpiId: kpi.id })} style={styles.card}>
       <Row gap={6} style={styles.header}>
-        <AppText numberOfLines={2} style={styles.name}>
+        <AppText numberOfLines={3} style={styles.name}>
           {kpi.name}
         </AppText>
         <AttainmentPill attainment={kpi.attainment} />

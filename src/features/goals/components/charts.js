@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
 
 import { AppText, Row } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
@@ -28,6 +30,8 @@ function AreaChart({
 }) {
   const fill = useTheme().colors[color];
   const [width, setWidth] = useState(0);
+  // The library's own gradient has one id for all charts.
+  const gradientId = useId().replace(/\W/g, '');
   const plotWidth = width - axisWidth;
 
   return (
@@ -52,10 +56,13 @@ function AreaChart({
           xAxisLabelsHeight={0}
           color={fill}
           dataPointsColor={fill}
-          startFillColor={fill}
-          endFillColor={fill}
-          startOpacity={0.2}
-          endOpacity={0.06}
+          areaGradientId={gradientId}
+          areaGradientComponent={() => (
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={fill} stopOpacity={0.2} />
+              <Stop offset="1" stopColor={fill} stopOpacity={0.06} />
+            </LinearGradient>
+          )}
           {...chartProps}
         />
       )}
@@ -82,9 +89,34 @@ export function Sparkline({ values, color }) {
   );
 }
 
+/** Centres each label under its point, except the outer two, which align with the edges. */
+function AxisLabels({ labels }) {
+  function getLayout(index) {
+    const isInner = labels.length === 1 || (index > 0 && index < labels.length - 1);
+    return isInner
+      ? { flex: 1, textAlign: 'center' }
+      : { flex: 0.6, textAlign: index === 0 ? 'left' : 'right' };
+  }
+  return (
+    <Row gap={0} style={styles.axis}>
+      {labels.map((label, index) => (
+        <AppText
+          key={index}
+          variant="meta"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.axisLabel, getLayout(index)]}
+        >
+          {label}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
 /** Draws `points` (`{label, value}`), evenly spaced, with a dashed line at `target`. */
 export function TrendChart({ points, target, color, label }) {
   const { colors } = useTheme();
+  const { t } = useTranslation('goals');
   const { formatNumber } = useFormat();
   const values = points.map((point) => point.value);
   const ticks = calculateTicks([...values, target]);
@@ -114,20 +146,20 @@ export function TrendChart({ points, target, color, label }) {
         rulesColor={colors.border}
         showReferenceLine1
         referenceLine1Position={target - ticks[0]}
-        referenceLine1Config={{ color: colors.muted, thickness: 1.5, dashWidth: 5, dashGap: 4 }}
+        referenceLine1Config={{
+          type: 'dashed',
+          color: colors.control,
+          thickness: 1.5,
+          dashWidth: 5,
+          dashGap: 4,
+        }}
       />
-      <Row justify={points.length === 1 ? 'center' : 'space-between'} gap={2} style={styles.dates}>
-        {labelledPoints.map((point, index) => (
-          <AppText
-            key={index}
-            variant="meta"
-            maxFontSizeMultiplier={1.2}
-            numberOfLines={1}
-            style={styles.date}
-          >
-            {point.label}
-          </AppText>
+      <AxisLabels labels={labelledPoints.map((point) => point.label)} />
+      <Row gap={3} justify="flex-end" style={styles.legend}>
+        {[0, 1, 2].map((index) => (
+          <View key={index} style={[styles.dash, { backgroundColor: colors.control }]} />
         ))}
+        <AppText variant="meta">{t('keyResult.target')}</AppText>
       </Row>
     </View>
   );
@@ -135,6 +167,8 @@ export function TrendChart({ points, target, color, label }) {
 
 const styles = StyleSheet.create({
   chart: { pointerEvents: 'none' },
-  dates: { marginTop: 8, marginLeft: AXIS_LABEL_WIDTH },
-  date: { flexShrink: 1, fontSize: 11 },
+  axis: { alignItems: 'flex-start', marginTop: 8, marginLeft: AXIS_LABEL_WIDTH },
+  axisLabel: { fontSize: 11 },
+  legend: { marginTop: 4 },
+  dash: { width: 5, height: 1.5 },
 });

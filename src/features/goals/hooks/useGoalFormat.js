@@ -27,6 +27,8 @@ export function useGoalFormat() {
     },
     formatOwner: (departmentId) =>
       departmentId ? (departments.find(({ id }) => id === departmentId)?.name ?? t('teams')) : t('company'),
+    /** Leaves out the year, for which a chart's axis has no room. */
+    formatAxisDate: (date) => formatDateWith(date, { day: 'numeric', month: 'short' }),
     formatKpiDate: (kpi, date, month = 'short') =>
       kpi.source === 'manual' ? formatDate(date) : formatDateWith(date, { month }),
     /** A computed KPI's unit follows from its source, and is translated. */

@@ -59,8 +59,8 @@ function CheckInCard({ checkIn, unit, canDelete }) {
 
 function KeyResultSummary({ keyResult, checkIns }) {
   const { t } = useTranslation('goals');
-  const { formatDate } = useFormat();
-  const checkInPoints = checkIns.map(({ createdAt, value }) => ({ label: formatDate(createdAt), value }));
+  const { formatAxisDate } = useGoalFormat();
+  const checkInPoints = checkIns.map(({ createdAt, value }) => ({ label: formatAxisDate(createdAt), value }));
   return (
     <>
       <Card style={{ gap: 16 }}>
