@@ -38,8 +38,20 @@ function createFormatters(language) {
   }
   const getYearOption = (value) => (dayjs(value).year() === dayjs().year() ? {} : { year: 'numeric' });
 
+  /** "1 – 30 Apr 2027". The first date leaves out the month and year that the two share. */
+  function formatDateRange(firstDate, lastDate) {
+    const lastText = formatDateWith(lastDate, { day: 'numeric', month: 'short', year: 'numeric' });
+    const firstText = formatDateWith(firstDate, {
+      day: 'numeric',
+      ...(!dayjs(firstDate).isSame(lastDate, 'month') && { month: 'short' }),
+      ...(!dayjs(firstDate).isSame(lastDate, 'year') && { year: 'numeric' }),
+    });
+    return firstDate === lastDate ? lastText : `${firstText} – ${lastText}`;
+  }
+
   return {
     formatDateWith,
+    formatDateRange,
     /** "3 May", with the year if it is not this one. */
     formatDate: (value) => formatDateWith(value, { day: 'numeric', month: 'short', ...getYearOption(value) }),
     /** "Fri 7 May". */
@@ -51,6 +63,11 @@ function createFormatters(language) {
     formatTime: (value) => dayjs(value).format('HH:mm'),
     /** `options` are those of Intl.NumberFormat. */
     formatNumber: (number, options = {}) => getIntlFormatter(Intl.NumberFormat, options).format(number),
+    /** `amount` is the API's decimal string, which has two decimals in every currency. */
+    formatMoney(amount, currency) {
+      const options = { style: 'currency', currency, minimumFractionDigits: 2, maximumFractionDigits: 2 };
+      return getIntlFormatter(Intl.NumberFormat, options).format(Number(amount));
+    },
     /** 207 → "3 h 27 min". */
     formatDuration(totalMinutes) {
       const hours = Math.floor(totalMinutes / 60);

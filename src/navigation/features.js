@@ -19,3 +19,7 @@ export { drivesFeature } from '../features/drives';
 export { coursesFeature } from '../features/courses';
 export { goalsFeature } from '../features/goals';
 export { growthFeature } from '../features/growth';
+export { clientsFeature } from '../features/clients';
+export { invoicesFeature } from '../features/invoices';
+export { projectsFeature } from '../features/projects';
+export { reportsFeature } from '../features/reports';

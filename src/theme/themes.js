@@ -13,6 +13,7 @@ const sharedColors = {
 const sharedValues = {
   heroGradient: ['#B5380A', '#C8440E', '#F16733'],
   logoGradient: ['#F16733', '#C2410C'],
+  chartColors: ['#F16733', '#3B82F6', '#10B981', '#8B5CF6', '#EAB308', '#EC4899', '#06B6D4'],
   avatarColors: ['#6D28D9', '#1D4ED8', '#BE185D', '#0E7490', '#047857', '#B45309', '#4338CA'],
 };
 

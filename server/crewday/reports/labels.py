@@ -20,7 +20,7 @@ TRANSLATIONS_BY_KEY = {
     "no_project": ("No project", "Без проєкту", "Bez projektu"),
     "planned_minutes": ("Planned, min", "План, хв", "Plan, min"),
     "project": ("Project", "Проєкт", "Projekt"),
-    "started_at": ("Timer started", "Таймер запущено", "Start stopera"),
+    "started_at": ("Timer started", "Таймер запущено", "Start licznika"),
     "task": ("Task", "Завдання", "Zadanie"),
     "total": ("Total", "Разом", "Razem"),
     "unbilled": ("Unbilled time", "Невиставлений час", "Niezafakturowany czas"),

@@ -7,7 +7,11 @@ const isBlank = (value) => value === null || value === undefined || String(value
  * Returns react-hook-form rules with the limits that the server declares for `fieldName` of `schemaName`.
  * Text with a minimum length is required. `formatLimit` writes a numeric limit in the message.
  */
-export function buildRules(schemaName, fieldName, { isRequired, formatLimit = String } = {}) {
+export function buildRules(
+  schemaName,
+  fieldName,
+  { isRequired, formatLimit = String, maxFractionDigits } = {},
+) {
   const limits = fieldLimits[schemaName]?.[fieldName] ?? {};
   const { minLength = 0, maxLength = Infinity, minimum = -Infinity, maximum = Infinity } = limits;
 
@@ -16,6 +20,11 @@ export function buildRules(schemaName, fieldName, { isRequired, formatLimit = St
       return (isRequired ?? minLength > 0) ? i18n.t('errors:required') : true;
     }
     if (typeof value === 'number') {
+      if (maxFractionDigits !== undefined && Number(value.toFixed(maxFractionDigits)) !== value) {
+        return maxFractionDigits === 0
+          ? i18n.t('validation.integer')
+          : i18n.t('validation.fractionDigits', { limit: maxFractionDigits });
+      }
       if (value < minimum) {
         return i18n.t('validation.minimum', { limit: formatLimit(minimum) });
       }

@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppText,
+  Button,
+  Card,
+  CardList,
+  Column,
+  EmptyState,
+  ListRow,
+  QueryView,
+  Row,
+  RowGroup,
+  SectionHeader,
+} from '../../../components';
+import { formatHoursAndMinutes, useFormat } from '../../../i18n/useFormat';
+import { useIsOnline } from '../../../store';
+import { useUnbilledReport } from '../hooks/useInvoices';
+import { GenerateInvoiceSheet } from './GenerateInvoiceSheet';
+
+function UnbilledProjectCard({ project, onGenerate }) {
+  const { t } = useTranslation('invoices');
+  const isOnline = useIsOnline();
+  const { formatDateRange, formatDuration, formatMoney } = useFormat();
+  return (
+    <Card style={{ gap: 0, paddingBottom: 2 }}>
+      <Row>
+        <Column fill gap={1}>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {project.name}
+          </AppText>
+          {Boolean(project.clientName) && <AppText numberOfLines={1}>{project.clientName}</AppText>}
+        </Column>
+        <Column gap={1}>
+          <AppText variant="cardTitle" align="right" isTabular>
+            {formatMoney(project.amount, project.currency)}
+          </AppText>
+          <AppText align="right" isTabular>
+            {formatDuration(project.minutes)}
+          </AppText>
+        </Column>
+      </Row>
+      <Row>
+        <AppText variant="meta" style={{ flex: 1 }}>
+          {formatDateRange(project.firstDate, project.lastDate)}
+        </AppText>
+        <Button
+          variant="link"
+          icon={FilePlus}
+          label={t('unbilled.bill')}
+          aria-label={`${t('unbilled.bill')}: ${project.name}`}
+          disabled={!isOnline}
+          onPress={onGenerate}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function UnassignedTaskCard({ task }) {
+  const { t } = useTranslation('invoices');
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        title={task.title}
+        subtitle={task.isDeleted && t('reports:deletedTask')}
+        value={formatHoursAndMinutes(task.minutes)}
+        onPress={task.isDeleted ? undefined : () => navigation.navigate('Task', { taskId: task.taskId })}
+      />
+    </RowGroup>
+  );
+}
+
+function buildItems({ projects, tasksWithoutProject }) {
+  return [
+    ...projects.map((project) => ({ type: 'project', id: project.projectId, project })),
+    ...(tasksWithoutProject.length > 0 ? [{ type: 'heading', id: 'heading' }] : []),
+    ...tasksWithoutProject.map((task) => ({ type: 'task', id: task.taskId, task })),
+  ];
+}
+
+export function UnbilledList() {
+  const { t } = useTranslation('invoices');
+  const query = useUnbilledReport();
+  const [billedProject, setBilledProject] = useState(null);
+
+  function renderItem({ item }) {
+    if (item.type === 'project') {
+      return <UnbilledProjectCard project={item.project} onGenerate={() => setBilledProject(item.project)} />;
+    }
+    if (item.type === 'task') {
+      return <UnassignedTaskCard task={item.task} />;
+    }
+    return (
+      <Column>
+        <SectionHeader title={t('unbilled.noProject')} />
+        <AppText variant="meta">{t('unbilled.noProjectHint')}</AppText>
+      </Column>
+    );
+  }
+
+  return (
+    <>
+      <QueryView query={query}>
+        {(report) => (
+          <CardList
+            data={buildItems(report)}
+            query={query}
+            getItemType={(item) => item.type}
+            renderItem={renderItem}
+            emptyState={
+              <EmptyState
+                icon={CircleCheck}
+                title={t('unbilled.empty.title')}
+                message={t('unbilled.empty.message')}
+              />
+            }
+          />
+        )}
+      </QueryView>
+      {billedProject && (
+        <GenerateInvoiceSheet
+          projectId={billedProject.projectId}
+          projectName={billedProject.name}
+          unbilled={billedProject}
+          onClose={() => setBilledProject(null)}
+        />
+      )}
+    </>
+  );
+}

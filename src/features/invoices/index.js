@@ -1,0 +1,31 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+
+import { BillingSettingsScreen } from './screens/BillingSettingsScreen';
+import { InvoiceEntriesScreen } from './screens/InvoiceEntriesScreen';
+import { InvoiceScreen } from './screens/InvoiceScreen';
+import { InvoicesScreen } from './screens/InvoicesScreen';
+
+export { GenerateInvoiceSheet } from './components/GenerateInvoiceSheet';
+export { InvoiceList } from './components/InvoiceList';
+export { PartyFields } from './components/PartyFields';
+export { useUnbilledReport } from './hooks/useInvoices';
+
+export const invoicesFeature = {
+  order: 46,
+  sections: [
+    {
+      name: 'Invoices',
+      screen: InvoicesScreen,
+      labelKey: 'invoices:title',
+      icon: ReceiptText,
+      tone: 'green',
+      group: 'company',
+      minimumRole: 'admin',
+    },
+  ],
+  fullScreens: {
+    BillingSettings: BillingSettingsScreen,
+    Invoice: InvoiceScreen,
+    InvoiceEntries: InvoiceEntriesScreen,
+  },
+};

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipBar, FloatingButton, IconButton, Screen, Segments } from '../../../components';
+import { ExportButton } from '../../reports';
+import { UNBILLED_REPORT_URL } from '../api/invoicesApi';
+import { InvoiceList } from '../components/InvoiceList';
+import { UnbilledList } from '../components/UnbilledList';
+
+const FILTERS_BY_NAME = {
+  all: {},
+  draft: { status: 'draft' },
+  issued: { status: 'issued' },
+  overdue: { isOverdue: true },
+  paid: { status: 'paid' },
+  void: { status: 'void' },
+};
+
+export function InvoicesScreen() {
+  const { t } = useTranslation('invoices');
+  const navigation = useNavigation();
+  const [isUnbilledShown, setIsUnbilledShown] = useState(false);
+  const [filterName, setFilterName] = useState('all');
+
+  const tabOptions = [
+    { value: false, label: t('title') },
+    { value: true, label: t('unbilled.title') },
+  ];
+  const filterOptions = Object.keys(FILTERS_BY_NAME).map((value) => ({
+    value,
+    label: t(`filters.${value}`),
+  }));
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        <>
+          {isUnbilledShown && <ExportButton url={UNBILLED_REPORT_URL} title={t('unbilled.title')} />}
+          <IconButton
+            icon={Settings}
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('BillingSettings')}
+          />
+        </>
+      }
+      headerContent={
+        <>
+          <Segments options={tabOptions} value={isUnbilledShown} onChange={setIsUnbilledShown} />
+          {!isUnbilledShown && (
+            <ChipBar isOnSurface options={filterOptions} value={filterName} onChange={setFilterName} />
+          )}
+        </>
+      }
+      floatingButton={
+        !isUnbilledShown && (
+          <FloatingButton icon={Plus} label={t('newInvoice')} onPress={() => setIsUnbilledShown(true)} />
+        )
+      }
+    >
+      {isUnbilledShown ? (
+        <UnbilledList />
+      ) : (
+        <InvoiceList key={filterName} filter={FILTERS_BY_NAME[filterName]} />
+      )}
+    </Screen>
+  );
+}

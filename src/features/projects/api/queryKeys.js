@@ -1,0 +1,8 @@
+export const projectKeys = {
+  all: ['projects'],
+  lists: ['projects', 'list'],
+  list: (filter) => ['projects', 'list', filter],
+  detail: (projectId) => ['projects', 'detail', projectId],
+  tasks: (filter) => ['projects', 'tasks', filter],
+  currencies: (language) => ['currencies', language],
+};

@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  buildRules,
+  FormScreen,
+  IconButton,
+  NumberField,
+  QueryView,
+  REQUIRED,
+  Screen,
+  SelectField,
+  showErrorToast,
+  SwitchField,
+  TextField,
+  useConfirm,
+} from '../../../components';
+import { useMemberValue } from '../../../store';
+import { useClientOptions } from '../hooks/useClientOptions';
+import { useCurrencies, useDeleteProject, useProject, useSaveProject } from '../hooks/useProjects';
+
+const COMMON_CURRENCIES = ['EUR', 'PLN', 'UAH', 'USD', 'GBP'];
+
+/** Offers the common currencies first. They and `currentCode` are there before the full list has loaded. */
+function useCurrencyOptions(currentCode) {
+  const currencies = useCurrencies().data?.items ?? [];
+  const namesByCode = new Map(currencies.map(({ code, name }) => [code, name]));
+  const codes = new Set([...COMMON_CURRENCIES, currentCode, ...namesByCode.keys()]);
+  return [...codes].map((code) => ({ value: code, label: code, subtitle: namesByCode.get(code) }));
+}
+
+function DeleteProjectButton({ project, onDeleted }) {
+  const { t } = useTranslation('projects');
+  const confirm = useConfirm();
+  const { mutate: deleteProject } = useDeleteProject();
+
+  async function confirmDeletion() {
+    if (await confirm({ title: t('deleteTitle', { name: project.name }), confirmLabel: t('delete') })) {
+      deleteProject(project.id, { onSuccess: onDeleted, onError: showErrorToast });
+    }
+  }
+
+  return <IconButton icon={Trash2} label={t('deleteProject')} onPress={confirmDeletion} />;
+}
+
+function ProjectForm({ project, clientId = null }) {
+  const { t } = useTranslation('projects');
+  const navigation = useNavigation();
+  const [newId] = useState(randomUUID);
+  const [lastCurrency, setLastCurrency] = useMemberValue('lastProjectCurrency', COMMON_CURRENCIES[0]);
+  const { mutateAsync: saveProject } = useSaveProject();
+  const defaultValues = project
+    ? {
+        id: project.id,
+        updatedAt: project.updatedAt,
+        name: project.name,
+        clientId: project.clientId,
+        hourlyRate: Number(project.hourlyRate),
+        currency: project.currency,
+        isClosed: project.status === 'closed',
+      }
+    : { id: newId, name: '', clientId, hourlyRate: null, currency: lastCurrency, isClosed: false };
+  const form = useForm({ defaultValues });
+  const { control } = form;
+  const clientOptions = useClientOptions(defaultValues.clientId);
+  const currencyOptions = useCurrencyOptions(defaultValues.currency);
+
+  async function submitProject({ isClosed, hourlyRate, ...values }) {
+    await saveProject({
+      ...values,
+      hourlyRate: hourlyRate.toFixed(2),
+      status: isClosed ? 'closed' : 'active',
+    });
+    setLastCurrency(values.currency);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={project ? t('editProject') : t('newProject')}
+      actions={
+        project?.taskCount === 0 && (
+          <DeleteProjectButton project={project} onDeleted={() => navigation.popTo('Projects')} />
+        )
+      }
+      form={form}
+      onSubmit={submitProject}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        rules={buildRules('ProjectCreate', 'name')}
+      />
+      <SelectField
+        control={control}
+        name="clientId"
+        label={t('client')}
+        placeholder={t('noClient')}
+        hint={project && t('form.clientHint')}
+        options={clientOptions}
+        isClearable
+      />
+      <NumberField
+        control={control}
+        name="hourlyRate"
+        label={t('form.hourlyRate')}
+        hint={t('form.hourlyRateHint')}
+        rules={buildRules('ProjectCreate', 'hourlyRate', { isRequired: true, maxFractionDigits: 2 })}
+      />
+      <SelectField
+        control={control}
+        name="currency"
+        label={t('form.currency')}
+        rules={REQUIRED}
+        options={currencyOptions}
+      />
+      {project && (
+        <SwitchField
+          control={control}
+          name="isClosed"
+          label={t('form.isClosed')}
+          hint={t('form.isClosedHint')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+/** Edits `projectId`, or creates a project, for `clientId` if that is given. */
+export function ProjectFormScreen({ route }) {
+  const { projectId, clientId } = route.params ?? {};
+  const { t } = useTranslation('projects');
+  const query = useProject(projectId);
+  return !projectId || query.data ? (
+    <ProjectForm project={query.data} clientId={clientId} />
+  ) : (
+    <Screen title={t('editProject')}>
+      <QueryView query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+export const reportKeys = {
+  project: (projectId, params) => ['reports', 'project', projectId, params],
+  week: (params) => ['reports', 'week', params],
+  department: (params) => ['reports', 'department', params],
+  activity: (params) => ['reports', 'activity', params],
+};

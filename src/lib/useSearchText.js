@@ -1,0 +1,11 @@
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+const DEBOUNCE_MS = 250;
+
+/** Returns the `fieldProps` of a `SearchField`, and its trimmed `searchText` once typing pauses. */
+export function useSearchText() {
+  const [value, onChangeText] = useState('');
+  const [searchText] = useDebounce(value.trim(), DEBOUNCE_MS);
+  return { searchText, fieldProps: { value, onChangeText } };
+}
