@@ -1,4 +1,4 @@
-const { createPlannedTask, getCalendarDate, signIn } = require('./support/actions');
+const { createPlannedTask, createTask, getCalendarDate, signIn } = require('./support/actions');
 const { createApprovedAbsence, createMeeting, pickValue, requestAbsence } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 
@@ -105,4 +105,30 @@ test('My Day warns as soon as an invitation overbooks the day', async ({ page, w
   });
 
   await expect(page.getByText('Today is overbooked by 30 min')).toBeVisible();
+});
+
+test('a deadline opens its task', async ({ page, workspace }) => {
+  const { member } = workspace;
+  await createTask(workspace, member, {
+    title: 'Send the estimate',
+    description: 'Include the photo shoot',
+    performerId: member.id,
+    deadline: '2047-05-06',
+  });
+  await signIn(page, member);
+  await page.goto('/calendar?date=2047-05-06');
+
+  await page.getByRole('button', { name: 'Send the estimate' }).click();
+
+  await expect(page.getByText('Include the photo shoot')).toBeVisible();
+});
+
+test('the performer picker marks a colleague who is away', async ({ page, workspace }) => {
+  await createApprovedAbsence(workspace, workspace.colleague, getCalendarDate(), getCalendarDate(2));
+  await signIn(page, workspace.member);
+  await page.goto(`/task-form?boardId=${workspace.boardId}`);
+
+  await page.getByRole('button', { name: /^Performer/ }).click();
+
+  await expect(page.getByRole('radio', { name: /Tomasz Baran.*Away until/ })).toBeVisible();
 });
