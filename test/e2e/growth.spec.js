@@ -59,6 +59,18 @@ test('a Manager writes an assessment that the person then reads', async ({ page,
   await expect(memberPage.getByText('Led the checkout work with care')).toBeVisible();
 });
 
+test('a Manager can retry a plan that failed to load', async ({ page, workspace }) => {
+  await signIn(page, workspace.manager);
+  await page.route('**/development-plan', (route) => route.abort());
+  await page.goto(`/profile?memberId=${workspace.member.id}`);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await page.unrouteAll();
+
+  await pressButton(page, 'Retry');
+
+  await expect(page.getByText('No plan yet')).toBeVisible();
+});
+
 test('a member ticks off a step of their development plan', async ({ page, workspace }) => {
   const { manager, member } = workspace;
   const step = { title: 'Lead a client demo', dueDate: getCalendarDate(30) };

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildRules, FormScreen, PendingScreen, SwitchField, TextField } from '../../../components';
+import { buildRules, FormScreen, FormLoader, SwitchField, TextField } from '../../../components';
 import { useCourse, useCreateCourse, useUpdateCourse } from '../hooks/courseQueries';
 
 /** Edits `course`, or creates one if it is undefined. */
@@ -56,9 +56,12 @@ export function CourseFormScreen({ route }) {
   const courseId = route.params?.courseId;
   const { t } = useTranslation('courses');
   const query = useCourse(courseId);
-  return courseId && !query.data ? (
-    <PendingScreen title={t('course.edit')} query={query} />
-  ) : (
-    <CourseForm course={query.data} />
+  if (!courseId) {
+    return <CourseForm />;
+  }
+  return (
+    <FormLoader title={t('course.edit')} query={query}>
+      {(course) => <CourseForm course={course} />}
+    </FormLoader>
   );
 }

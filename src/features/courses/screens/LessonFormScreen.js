@@ -11,7 +11,7 @@ import {
   FieldError,
   FormScreen,
   Markdown,
-  PendingScreen,
+  FormLoader,
   Segments,
   TextField,
 } from '../../../components';
@@ -82,10 +82,14 @@ export function LessonFormScreen({ route }) {
   const { lessonId, courseId } = route.params;
   const { t } = useTranslation('courses');
   const query = useLesson(lessonId);
-  if (lessonId && !query.data) {
-    return <PendingScreen title={t('lesson.edit')} query={query} />;
+  if (!lessonId) {
+    return <LessonForm courseId={courseId} />;
   }
-  return <LessonForm lesson={query.data} courseId={courseId} />;
+  return (
+    <FormLoader title={t('lesson.edit')} query={query}>
+      {(lesson) => <LessonForm lesson={lesson} />}
+    </FormLoader>
+  );
 }
 
 const styles = StyleSheet.create({ body: { minHeight: 280 } });

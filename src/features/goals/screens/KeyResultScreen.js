@@ -10,7 +10,6 @@ import {
   Column,
   ErrorState,
   MemberAvatar,
-  PendingScreen,
   QueryView,
   RecordMenu,
   Row,
@@ -87,7 +86,11 @@ export function KeyResultScreen({ route }) {
   const title = t('keyResult.singular');
 
   if (!objectiveQuery.data) {
-    return <PendingScreen title={title} query={objectiveQuery} />;
+    return (
+      <Screen title={title}>
+        <QueryView query={objectiveQuery} />
+      </Screen>
+    );
   }
   const { keyResults, canEdit } = objectiveQuery.data;
   const keyResult = keyResults.find(({ id }) => id === keyResultId);

@@ -4,14 +4,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  buildRules,
-  FormScreen,
-  PendingScreen,
-  SelectField,
-  SwitchField,
-  TextField,
-} from '../../../components';
+import { buildRules, FormScreen, FormLoader, SelectField, SwitchField, TextField } from '../../../components';
 import { GoalValueField } from '../components/GoalValueField';
 import { useCreateKpi, useKpi, useUpdateKpi } from '../hooks/goalQueries';
 import { useGoalFormat } from '../hooks/useGoalFormat';
@@ -85,8 +78,12 @@ export function KpiFormScreen({ route }) {
   const { kpiId, departmentId = null } = route.params ?? {};
   const { t } = useTranslation('goals');
   const query = useKpi(kpiId);
-  if (kpiId && !query.data) {
-    return <PendingScreen title={t('kpi.edit')} query={query} />;
+  if (!kpiId) {
+    return <KpiForm departmentId={departmentId} />;
   }
-  return <KpiForm kpi={query.data} departmentId={query.data?.departmentId ?? departmentId} />;
+  return (
+    <FormLoader title={t('kpi.edit')} query={query}>
+      {(kpi) => <KpiForm kpi={kpi} departmentId={kpi.departmentId} />}
+    </FormLoader>
+  );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildRules, FormScreen, PendingScreen, SelectField, TextField } from '../../../components';
+import { buildRules, FormScreen, FormLoader, SelectField, TextField } from '../../../components';
 import { useToday } from '../../../store/hooks';
 import { KeyResultFields, NEW_KEY_RESULT } from '../components/KeyResultFields';
 import { useCreateObjective, useObjective, useUpdateObjective } from '../hooks/goalQueries';
@@ -66,23 +66,23 @@ function EditObjectiveForm({ objectiveId }) {
   const navigation = useNavigation();
   const query = useObjective(objectiveId);
   const updateObjective = useUpdateObjective();
-  if (!query.data) {
-    return <PendingScreen title={t('objective.edit')} query={query} />;
-  }
 
   async function saveObjective(values) {
     await updateObjective.mutateAsync({ id: objectiveId, ...values });
     navigation.goBack();
   }
 
-  const { departmentId, title, period, keyResults, updatedAt } = query.data;
   return (
-    <ObjectiveForm
-      title={t('objective.edit')}
-      departmentId={departmentId}
-      defaultValues={{ title, period, keyResults, updatedAt }}
-      onSubmit={saveObjective}
-    />
+    <FormLoader title={t('objective.edit')} query={query}>
+      {({ departmentId, title, period, keyResults, updatedAt }) => (
+        <ObjectiveForm
+          title={t('objective.edit')}
+          departmentId={departmentId}
+          defaultValues={{ title, period, keyResults, updatedAt }}
+          onSubmit={saveObjective}
+        />
+      )}
+    </FormLoader>
   );
 }
 

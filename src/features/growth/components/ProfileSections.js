@@ -1,3 +1,4 @@
+import { ErrorState } from '../../../components';
 import { useMembership, useRole } from '../../../store/hooks';
 import { useDevelopmentPlan } from '../hooks/growthQueries';
 import { AssessmentsSection } from './AssessmentsSection';
@@ -5,9 +6,12 @@ import { DevelopmentPlanSection } from './DevelopmentPlanSection';
 
 /** Appears only once the server has answered, so that a hidden plan shows no heading either. */
 function PermittedSections({ memberId, isAccessCertain }) {
-  const { isPending, error } = useDevelopmentPlan(memberId);
-  if (error?.status === 403 || (isPending && !isAccessCertain)) {
+  const { data, error, refetch } = useDevelopmentPlan(memberId);
+  if (error?.status === 403) {
     return null;
+  }
+  if (!data && !isAccessCertain) {
+    return error && <ErrorState error={error} onRetry={refetch} />;
   }
   return (
     <>

@@ -10,7 +10,7 @@ import {
   FormScreen,
   ListRow,
   MemberAvatar,
-  PendingScreen,
+  FormLoader,
   TextField,
 } from '../../../components';
 import { useToday } from '../../../store/hooks';
@@ -68,8 +68,12 @@ export function AssessmentFormScreen({ route }) {
   const { assessmentId, memberId } = route.params;
   const { t } = useTranslation('growth');
   const query = useAssessment(assessmentId);
-  if (assessmentId && !query.data) {
-    return <PendingScreen title={t('assessments.edit')} query={query} />;
+  if (!assessmentId) {
+    return <AssessmentForm memberId={memberId} />;
   }
-  return <AssessmentForm assessment={query.data} memberId={query.data?.memberId ?? memberId} />;
+  return (
+    <FormLoader title={t('assessments.edit')} query={query}>
+      {(assessment) => <AssessmentForm assessment={assessment} memberId={assessment.memberId} />}
+    </FormLoader>
+  );
 }
