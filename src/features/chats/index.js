@@ -1,7 +1,7 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 
 import { ChatSync } from './components/ChatSync';
-import { ClientChatButton } from './components/ClientChatButton';
+import { ClientChatRow } from './components/ClientChatRow';
 import { ProfileMessageButton } from './components/ProfileMessageButton';
 import { UnreadBadge } from './components/UnreadBadge';
 import { ChatDetailsScreen } from './screens/ChatDetailsScreen';
@@ -26,6 +26,6 @@ export const chatsFeature = {
   slots: {
     workspaceOverlay: ChatSync,
     profileActions: ProfileMessageButton,
-    clientActions: ClientChatButton,
+    clientActions: ClientChatRow,
   },
 };

@@ -3,16 +3,13 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Card, Column, CountBadge, FeatureSlot, Row } from '../../../components';
+import { AppText, Card, Column, CountBadge, Row } from '../../../components';
 import { addDays, convertToCalendarDate } from '../../../domain/dates';
 import { useFormat } from '../../../i18n/useFormat';
-import { useMembership, useToday } from '../../../store';
-import { useDirectoryRecord } from '../../../sync';
+import { useToday } from '../../../store';
 import { radii, useTheme } from '../../../theme';
-import { useStoredDraft } from '../hooks/useDraft';
-import { useMessagePreview } from '../hooks/useMessagePreview';
-import { useOutboxEntries } from '../hooks/useOutbox';
 import { ChatAvatar } from './ChatAvatar';
+import { ChatPreview } from './ChatPreview';
 
 function ActivityTime({ instant }) {
   const { t } = useTranslation();
@@ -26,38 +23,6 @@ function ActivityTime({ instant }) {
     return t('yesterday');
   }
   return date > addDays(today, -7) ? formatDateWith(date, { weekday: 'long' }) : formatDate(date);
-}
-
-function Preview({ chat }) {
-  const { t } = useTranslation('chats');
-  const { memberId } = useMembership();
-  const getPreview = useMessagePreview();
-  const [draft] = useStoredDraft(chat.id);
-  const outboxEntries = useOutboxEntries(chat.id);
-  const failedEntry = outboxEntries.find((entry) => entry.errorCode);
-  const message = outboxEntries.at(-1) ?? chat.lastMessage;
-  const sender = useDirectoryRecord('members', message?.senderId);
-  const hasDraft = chat.unreadCount === 0 && (draft.text.trim() !== '' || draft.file);
-
-  if (failedEntry || hasDraft) {
-    return (
-      <>
-        <AppText color="danger">{failedEntry ? t('status.failed') : t('draft')}: </AppText>
-        {getPreview(failedEntry ?? draft)}
-      </>
-    );
-  }
-  if (!message) {
-    return t('noMessages.title');
-  }
-  if (message.kind === 'call') {
-    return <FeatureSlot name="callMessagePreview" message={message} />;
-  }
-  const isOwn = message.senderId === memberId;
-  const hasAuthor = message.kind === 'text' && (isOwn || (sender && chat.kind !== 'personal'));
-  return hasAuthor
-    ? `${isOwn ? t('you') : sender.name.split(' ')[0]}: ${getPreview(message)}`
-    : getPreview(message);
 }
 
 export function ChatRow({ chat }) {
@@ -89,7 +54,7 @@ export function ChatRow({ chat }) {
             numberOfLines={1}
             style={[styles.preview, isUnread && styles.unread]}
           >
-            <Preview chat={chat} />
+            <ChatPreview chat={chat} />
           </AppText>
           <CountBadge count={chat.unreadCount} color={chat.isMuted ? 'offlineSurface' : 'brandFill'} />
         </Row>

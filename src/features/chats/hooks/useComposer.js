@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useIsOnline, useMembership } from '../../../store';
+import { useUploads } from '../../files';
 import { createQuote } from '../lib/history';
 import { countCharacters, findMentionIds, MAX_MESSAGE_LENGTH } from '../lib/messageText';
 import { addEntry } from '../lib/outbox';
@@ -19,10 +20,24 @@ export function useComposer(chat) {
   const [draft, changeDraft] = useDraft(chat.id);
   const [editedMessage, setEditedMessage] = useState(null);
   const edit = useEditMessage();
+  const { uploads, startUploads } = useUploads(`chat:${chat.id}`);
 
   const { text, file } = editedMessage ?? draft;
   const excessLength = countCharacters(text) - MAX_MESSAGE_LENGTH;
   const hasContent = text.trim() !== '' || Boolean(file);
+
+  function enqueueMessage(content) {
+    const origin = { chatId: chat.id, senderId: memberId, createdAt: new Date().toISOString() };
+    dispatch(addEntry({ kind: 'text', replyTo: draft.replyTo, ...origin, ...content }));
+  }
+
+  /** Each file becomes a message of its own once it is uploaded. The typed text stays in the draft. */
+  function sendFiles(files) {
+    startUploads(files, (storedFile, id) =>
+      enqueueMessage({ id, text: '', mentionIds: [], file: storedFile }),
+    );
+    changeDraft({ replyTo: null });
+  }
 
   function submit() {
     const content = { text: text.trim(), mentionIds: findMentionIds(text, otherMembers) };
@@ -31,18 +46,7 @@ export function useComposer(chat) {
       edit.mutate({ id, chatId, updatedAt, ...content }, { onSuccess: () => setEditedMessage(null) });
       return;
     }
-    const createdAt = new Date().toISOString();
-    dispatch(
-      addEntry({
-        ...draft,
-        ...content,
-        id: randomUUID(),
-        chatId: chat.id,
-        kind: 'text',
-        senderId: memberId,
-        createdAt,
-      }),
-    );
+    enqueueMessage({ id: randomUUID(), ...content });
     changeDraft(EMPTY_DRAFT);
   }
 
@@ -52,6 +56,8 @@ export function useComposer(chat) {
     changeDraft,
     excessLength,
     submit,
+    uploads,
+    sendFiles,
     canSubmit: isOnline && hasContent && excessLength <= 0 && !edit.isPending,
     isEditing: editedMessage !== null,
     changeText: (newText) =>

@@ -5,7 +5,7 @@ import { useMemberValue } from '../../../store';
 
 const SAVE_DELAY_MS = 400;
 
-export const EMPTY_DRAFT = { text: '', replyTo: null, file: null };
+export const EMPTY_DRAFT = { text: '', replyTo: null };
 
 export function useStoredDraft(chatId) {
   return useMemberValue(`chatDraft:${chatId}`, EMPTY_DRAFT);
@@ -18,7 +18,7 @@ export function useDraft(chatId) {
   const saveDraft = useDebouncedCallback(setStoredDraft, SAVE_DELAY_MS, { flushOnExit: true });
 
   useEffect(() => {
-    const isEmpty = draft.text === '' && !draft.replyTo && !draft.file;
+    const isEmpty = draft.text === '' && !draft.replyTo;
     saveDraft(isEmpty ? undefined : draft);
     // A message that was just sent must not come back as a draft after a crash.
     if (isEmpty) {

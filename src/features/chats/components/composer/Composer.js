@@ -11,6 +11,7 @@ import { createStyles } from '../../../../theme';
 import { useComposer } from '../../hooks/useComposer';
 import { completeMention, findMentionQuery, MAX_MESSAGE_LENGTH } from '../../lib/messageText';
 import { Quote } from '../messages/Quote';
+import { AttachButton, UploadList } from './Attachments';
 import { ComposerBar } from './ComposerBar';
 import { MentionSuggestions } from './MentionSuggestions';
 
@@ -45,6 +46,7 @@ export function Composer({ ref, chat }) {
 
   return (
     <>
+      {composer.uploads.length > 0 && <UploadList uploads={composer.uploads} />}
       {mentionQuery !== null && (
         <MentionSuggestions chat={chat} query={mentionQuery} onSelect={insertMention} />
       )}
@@ -70,6 +72,7 @@ export function Composer({ ref, chat }) {
         />
       )}
       <Row style={styles.row}>
+        <AttachButton disabled={isEditing} onPick={composer.sendFiles} />
         <Input
           ref={inputRef}
           isRound

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row } from '../../../../components';
 import { useTheme } from '../../../../theme';
 
-/** A line above the input for what the message quotes, edits or carries. */
+/** A line above the input for what the message quotes or edits. */
 export function ComposerBar({ icon: Icon, cancelLabel, onCancel, children }) {
   const { colors } = useTheme();
   return (

@@ -39,10 +39,8 @@ export function MessageActionsSheet({ chat, message, onReply, onEdit, onClose })
   }
 
   function createTask() {
-    navigation.navigate('TaskForm', {
-      ...convertToTaskFields(message.text),
-      clientId: chat.clientId ?? undefined,
-    });
+    const initialValues = { ...convertToTaskFields(message.text), clientId: chat.clientId };
+    navigation.navigate('TaskForm', { initialValues });
   }
 
   async function deleteMessage() {

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText, Touchable } from '../../../../components';
 import { playImpactHaptic } from '../../../../lib/haptics';
 import { createStyles } from '../../../../theme';
+import { MessageFile } from './MessageFile';
 import { MessageMeta } from './MessageMeta';
 import { MessageText } from './MessageText';
 import { Quote } from './Quote';
@@ -14,6 +15,8 @@ export function MessageBubble({ message, status, authorName, onOpenActions, onOp
   const { t } = useTranslation('chats');
   const styles = useStyles();
   const isOwn = status !== null;
+  // A file's row and thumbnail are drawn for a light ground, so the member's own get a tint, not the fill.
+  const isOnFill = isOwn && !message.file;
 
   if (message.deletedAt) {
     return (
@@ -39,6 +42,7 @@ export function MessageBubble({ message, status, authorName, onOpenActions, onOp
       style={({ pressed }) => [
         styles.bubble,
         isOwn ? [styles.own, styles.ownCorner] : [styles.other, styles.otherCorner],
+        isOnFill && styles.filled,
         pressed && styles.pressed,
       ]}
     >
@@ -49,23 +53,24 @@ export function MessageBubble({ message, status, authorName, onOpenActions, onOp
       )}
       {message.replyTo && (
         <Touchable onPress={() => onOpenQuote(message.replyTo.id)} onLongPress={openActions}>
-          <Quote quote={message.replyTo} isOnFill={isOwn} />
+          <Quote quote={message.replyTo} isOnFill={isOnFill} />
         </Touchable>
       )}
-      {message.text !== '' && <MessageText message={message} isOwn={isOwn} onLongPress={openActions} />}
+      {message.file && <MessageFile file={message.file} onLongPress={openActions} />}
+      {message.text !== '' && <MessageText message={message} isOnFill={isOnFill} onLongPress={openActions} />}
       <Pressable
         role="button"
         accessibilityHint={t('messageActions')}
         onPress={openActions}
         onLongPress={openActions}
       >
-        <MessageMeta message={message} status={status} color={isOwn ? 'onFill' : 'muted'} />
+        <MessageMeta message={message} status={status} color={isOnFill ? 'onFill' : 'muted'} />
       </Pressable>
     </Pressable>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, tones }) => ({
   bubble: {
     maxWidth: '100%',
     gap: 3,
@@ -74,7 +79,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderRadius: 18,
   },
-  own: { borderColor: colors.brandFill, backgroundColor: colors.brandFill },
+  own: { borderColor: tones.active.fill, backgroundColor: tones.brand.fill },
+  filled: { borderColor: colors.brandFill, backgroundColor: colors.brandFill },
   other: { borderColor: colors.border, backgroundColor: colors.surface },
   ownCorner: { borderBottomRightRadius: 4 },
   otherCorner: { borderBottomLeftRadius: 4 },

@@ -6,7 +6,7 @@ import { useDirectory } from '../../../../sync';
 import { splitText } from '../../lib/messageText';
 
 /** A message's text, with links that open in the browser and mentions that open a profile. */
-export function MessageText({ message, isOwn, onLongPress }) {
+export function MessageText({ message, isOnFill, onLongPress }) {
   const navigation = useNavigation();
   const mentionedMembers = useDirectory().members.filter(({ id }) => message.mentionIds.includes(id));
 
@@ -19,7 +19,7 @@ export function MessageText({ message, isOwn, onLongPress }) {
         key={index}
         role="link"
         variant="message"
-        color={isOwn ? 'onFill' : 'brandText'}
+        color={isOnFill ? 'onFill' : 'brandText'}
         style={url ? styles.link : styles.mention}
         onPress={() =>
           url ? Linking.openURL(url).catch(showErrorToast) : navigation.navigate('Profile', { memberId })
@@ -32,7 +32,7 @@ export function MessageText({ message, isOwn, onLongPress }) {
   }
 
   return (
-    <AppText variant="message" color={isOwn ? 'onFill' : 'title'}>
+    <AppText variant="message" color={isOnFill ? 'onFill' : 'title'}>
       {splitText(message.text, mentionedMembers).map(renderSegment)}
     </AppText>
   );
