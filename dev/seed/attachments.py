@@ -33,7 +33,7 @@ def draw_portrait(background: str, hair: str, clothes: str) -> bytes:
     canvas.ellipse((130, 570, 670, 1050), clothes)
     canvas.rounded_rectangle((345, 460, 455, 640), 55, "#E8B590")
     canvas.ellipse((265, 200, 535, 540), "#F5CBA7")
-    canvas.chord((245, 160, 555, 440), 170, 350, hair)
+    canvas.chord((245, 150, 555, 400), 168, 356, hair)
     for left in (335, 441):
         canvas.ellipse((left, 355, left + 24, 383), "#1F2937")
     canvas.arc((350, 400, 450, 475), 25, 155, "#9A3412", 10)

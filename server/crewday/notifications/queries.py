@@ -22,10 +22,10 @@ def match_listed_notifications(caller: Caller) -> ColumnElement[bool]:
 
 
 async def list_notifications(
-    session: AsyncSession, caller: Caller, page: PageRequest, *, is_unread_only: bool
+    session: AsyncSession, caller: Caller, page: PageRequest, *, locale: Locale, is_unread_only: bool
 ) -> Page[NotificationRead]:
-    """List the caller's notifications in their language, newest first."""
-    texts = Notification.texts[caller.locale.value]
+    """List the caller's notifications in `locale`, newest first."""
+    texts = Notification.texts[locale.value]
     statement = select(
         *STORED_COLUMNS, texts["title"].astext.label("title"), texts["body"].astext.label("body")
     ).where(match_listed_notifications(caller))

@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Query
+from fastapi import Depends, Query
 
 from crewday.auth.dependencies import AccountSession, MemberCaller
 from crewday.core.pagination import Page, PageParameters
 from crewday.core.records import get_workspace_record
 from crewday.core.routing import Session, create_router
+from crewday.core.schemas import Locale
 from crewday.notifications import devices, preferences, queries, service
 from crewday.notifications.models import Notification
 from crewday.notifications.schemas import (
@@ -22,14 +23,25 @@ from crewday.notifications.schemas import (
 router = create_router("notifications")
 
 
+async def resolve_locale(caller: MemberCaller, locale: Locale | None = None) -> Locale:
+    """The app names its language, which can be newer than the member's stored one."""
+    return locale or caller.locale
+
+
+ReaderLocale = Annotated[Locale, Depends(resolve_locale)]
+
+
 @router.get("/notifications")
 async def list_notifications(
     session: Session,
     caller: MemberCaller,
     page: PageParameters,
+    locale: ReaderLocale,
     is_unread_only: Annotated[bool, Query(alias="isUnreadOnly")] = False,
 ) -> Page[NotificationRead]:
-    return await queries.list_notifications(session, caller, page, is_unread_only=is_unread_only)
+    return await queries.list_notifications(
+        session, caller, page, locale=locale, is_unread_only=is_unread_only
+    )
 
 
 @router.get("/notifications/unread-count")
@@ -55,8 +67,10 @@ async def mark_notification_read(session: Session, caller: MemberCaller, notific
 
 
 @router.get("/notification-settings")
-async def list_notification_settings(session: Session, caller: MemberCaller) -> NotificationSettingList:
-    return NotificationSettingList(items=await preferences.list_settings(session, caller))
+async def list_notification_settings(
+    session: Session, caller: MemberCaller, locale: ReaderLocale
+) -> NotificationSettingList:
+    return NotificationSettingList(items=await preferences.list_settings(session, caller, locale))
 
 
 @router.put("/notification-settings/{kind}")

@@ -12,7 +12,7 @@ from crewday.tasks.notification_kinds import TASK_ASSIGNED, TASK_COMMENTED
 
 
 def build_task_target(task_id: UUID) -> NotificationTarget:
-    return NotificationTarget(screen="TaskDetail", params={"taskId": task_id})
+    return NotificationTarget(screen="Task", params={"taskId": task_id})
 
 
 def get_comment_key(comment_id: UUID) -> str:

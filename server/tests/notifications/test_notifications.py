@@ -33,6 +33,14 @@ async def test_list_follows_a_change_of_language(workspace):
     assert notification["title"] == "Piotr Nowak przypisuje Ci zadanie"
 
 
+async def test_locale_parameter_overrides_the_members_language(workspace):
+    await send_notification(workspace.member)
+
+    [notification] = await list_notifications(workspace.member, locale="uk")
+
+    assert notification["title"] == "Piotr Nowak призначає вам завдання"
+
+
 async def test_instant_shows_in_the_recipients_zone_and_a_date_does_not_shift(workspace):
     member = await workspace.add_member(locale=Locale.UK, time_zone="Europe/Kyiv")
     template = NotificationTemplate(TASK_ASSIGNED.kind, title="{start}", body="{day}")

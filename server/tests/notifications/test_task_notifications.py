@@ -28,7 +28,7 @@ async def test_performer_of_a_new_task_gets_a_notification_that_opens_it(workspa
     [notification] = await list_notifications(workspace.member)
 
     assert (notification["title"], notification["body"]) == ("Piotr Nowak assigned you a task", task["title"])
-    assert notification["target"] == {"screen": "TaskDetail", "params": {"taskId": task["id"]}}
+    assert notification["target"] == {"screen": "Task", "params": {"taskId": task["id"]}}
 
 
 async def test_repeated_create_and_later_edits_notify_once(workspace):

@@ -31,8 +31,8 @@ export function markAllNotificationsRead() {
 }
 
 /** @returns {Promise<Schemas['NotificationSettingList']>} */
-export function fetchNotificationSettings() {
-  return sendRequest({ url: '/notification-settings' });
+export function fetchNotificationSettings(locale) {
+  return sendRequest({ url: '/notification-settings', params: { locale } });
 }
 
 /** @returns {Promise<Schemas['NotificationSettingRead']>} */

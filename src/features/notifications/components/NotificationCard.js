@@ -18,7 +18,7 @@ function Sender({ notification }) {
     <View>
       <MemberAvatar memberId={notification.actorId} size={AVATAR_SIZE} />
       <View style={styles.kindBadge}>
-        <IconTile {...appearance} size={22} />
+        <IconTile {...appearance} size={20} />
       </View>
     </View>
   );
@@ -59,8 +59,8 @@ const useStyles = createStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
   kindBadge: {
     position: 'absolute',
-    right: -7,
-    bottom: -7,
+    right: -8,
+    bottom: -9,
     padding: 2,
     borderRadius: 9,
     backgroundColor: colors.surface,

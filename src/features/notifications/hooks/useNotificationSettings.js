@@ -12,7 +12,7 @@ export function useNotificationSettings() {
   const { language } = useTranslation().i18n;
   return useQuery({
     queryKey: [...notificationKeys.settings, language],
-    queryFn: fetchNotificationSettings,
+    queryFn: () => fetchNotificationSettings(language),
     select: (list) => list.items,
   });
 }

@@ -10,7 +10,7 @@ export function useNotifications(isUnreadOnly) {
   const { language } = useTranslation().i18n;
   return usePagedQuery({
     queryKey: notificationKeys.list(isUnreadOnly, language),
-    fetchPage: (cursor) => api.fetchNotifications({ cursor, isUnreadOnly }),
+    fetchPage: (cursor) => api.fetchNotifications({ cursor, isUnreadOnly, locale: language }),
   });
 }
 
