@@ -65,3 +65,20 @@ test('cancelling an upload aborts its request and attaches nothing', async ({ pa
   await expect.poll(() => request.failure()?.errorText).toBe('net::ERR_ABORTED');
   await expect(page.getByText('plan.txt')).toBeHidden();
 });
+
+test('a new profile photo reaches a colleague’s open screen', async ({ page, openPage, workspace }) => {
+  const colleaguePage = await openPage();
+  await Promise.all([signIn(page, workspace.member), signIn(colleaguePage, workspace.colleague)]);
+  await colleaguePage.goto(`/profile?memberId=${workspace.member.id}`);
+  await page.goto('/edit-profile');
+
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await pickFiles(
+    page,
+    page.getByRole('button', { name: 'Photo library' }),
+    await capturePhoto(page, 'me.png'),
+  );
+
+  await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
+  await expect(colleaguePage.locator('img[src^="blob:"]')).toBeVisible();
+});

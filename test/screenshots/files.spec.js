@@ -43,3 +43,12 @@ test('upload states', async ({ page, context, workspace }) => {
   await page.getByRole('button', { name: 'Attach' }).click();
   await captureScreen(page, 'files/offline');
 });
+
+test('profile photo', async ({ page }) => {
+  await signIn(page, logins.member);
+  await page.goto('/edit-profile');
+  await page.getByRole('button', { name: 'Add a photo' }).waitFor();
+  await captureScreen(page, 'files/profile-photo');
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await captureScreen(page, 'files/profile-photo-sheet');
+});

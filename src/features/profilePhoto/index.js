@@ -1,3 +1,3 @@
 import { ProfilePhotoEditor } from './components/ProfilePhotoEditor';
 
-export const profilePhotoFeature = { slots: { ownProfilePhoto: ProfilePhotoEditor } };
+export const profilePhotoFeature = { slots: { profileFormFields: ProfilePhotoEditor } };
