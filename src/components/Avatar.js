@@ -25,7 +25,7 @@ function hashName(name) {
 
 function AvatarPhoto({ photoKey }) {
   const { data: uri } = useThumbnailUri(photoKey);
-  return uri && <Image source={{ uri }} alt="" style={StyleSheet.absoluteFill} />;
+  return uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />;
 }
 
 /** Initials on a colour that follows from `name`, covered by the photo once it has loaded. */

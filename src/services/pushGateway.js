@@ -102,6 +102,9 @@ export const pushGateway = {
 
   /** @param {Notification} notification */
   async present(notification) {
+    if (!(await pushGateway.isPermissionGranted())) {
+      return;
+    }
     // In the background the system shows a push without telling the app.
     const trayItems = await Notifications.getPresentedNotificationsAsync();
     if (trayItems.some(({ request }) => request.identifier.includes(notification.id))) {

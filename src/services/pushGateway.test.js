@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -25,7 +26,10 @@ const buildSystemNotification = (trigger) => ({
   request: { identifier: NOTIFICATION.id, trigger, content: { data: NOTIFICATION } },
 });
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+});
 
 test('a presented notification has the identifier that its push has', async () => {
   Notifications.getPresentedNotificationsAsync.mockResolvedValue([]);

@@ -12,7 +12,7 @@ export function FileThumbnail({ file, style }) {
   const { data: uri, isError } = useThumbnailUri(file.fileKey);
   return (
     <View testID="file-thumbnail" style={[styles.frame, style]}>
-      {uri && <Image source={{ uri }} recyclingKey={file.fileKey} alt="" style={StyleSheet.absoluteFill} />}
+      {uri && <Image source={{ uri }} recyclingKey={file.fileKey} style={StyleSheet.absoluteFill} />}
       {!uri && isError && <ImageOff size={20} color={colors.control} />}
     </View>
   );

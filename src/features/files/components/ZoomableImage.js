@@ -43,7 +43,8 @@ export function ZoomableImage({ uri, label }) {
         <Animated.View style={[styles.fill, transformStyle]}>
           <Image
             source={{ uri }}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             contentFit="contain"
             allowDownscaling={false}
             style={styles.fill}

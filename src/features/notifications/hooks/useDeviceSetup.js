@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices, useSocketEvent } from '../../../runtime';
+import { useServices, useSocket } from '../../../runtime';
 import { useMemberValue } from '../../../store';
 import { notificationKeys } from '../api/notificationsApi';
 import { GROUPS } from '../lib/groups';
@@ -44,16 +44,19 @@ export function usePermissionRequest() {
 /** Sends the push token whenever the socket connects, which also retries a registration that failed. */
 export function useTokenRegistration() {
   const { pushGateway } = useServices();
+  const socket = useSocket();
 
-  useEffect(
-    () => pushGateway.onTokenChange((token) => pushGateway.register(token).catch(() => {})),
-    [pushGateway],
-  );
-
-  useSocketEvent('connect', async () => {
-    const token = await pushGateway.getToken();
-    if (token) {
-      await pushGateway.register(token).catch(() => {});
+  useEffect(() => {
+    const registerToken = (token) => token && pushGateway.register(token).catch(() => {});
+    const registerCurrentToken = () => pushGateway.getToken().then(registerToken);
+    if (socket.connected) {
+      registerCurrentToken();
     }
-  });
+    socket.on('connect', registerCurrentToken);
+    const unsubscribe = pushGateway.onTokenChange(registerToken);
+    return () => {
+      socket.off('connect', registerCurrentToken);
+      unsubscribe();
+    };
+  }, [pushGateway, socket]);
 }

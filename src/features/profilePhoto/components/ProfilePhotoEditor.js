@@ -93,7 +93,7 @@ const useStyles = createStyles(({ colors }) => ({
     bottom: -2,
     padding: 6,
     borderWidth: 2,
-    borderColor: colors.background,
+    borderColor: colors.surface,
     borderRadius: radii.round,
     backgroundColor: colors.brandFill,
   },
