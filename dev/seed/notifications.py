@@ -36,6 +36,7 @@ def build_notification(
     recipient_id: UUID | None = None,
 ) -> Notification:
     values = {"actor": actor.name if actor else "", "task": task.title, "comment": comment}
+    target = build_task_target(task.id, tab="comments") if comment else build_task_target(task.id)
     return Notification(
         workspace_id=task.workspace_id,
         member_id=recipient_id or task.performer_id,
@@ -43,7 +44,7 @@ def build_notification(
         kind=template.kind.name,
         group=template.kind.group,
         texts=render_texts(template, values, "UTC"),
-        target=build_task_target(task.id).model_dump(mode="json"),
+        target=target.model_dump(mode="json"),
         is_listed=True,
         read_at=created_at if created_at < get_now() - UNREAD_PERIOD else None,
         expires_at=created_at + template.lifetime,

@@ -10,8 +10,9 @@ test('attachments of the demo company', async ({ page }) => {
   await signIn(page, logins.member);
   await page.getByRole('button', { name: /^Notifications/ }).click();
   await page.getByRole('button', { name: /The error states are ready/ }).click();
+  await page.getByRole('tab', { name: 'Details' }).click();
   await page.getByText('Delivery prices.csv').scrollIntoViewIfNeeded();
-  const taskUrl = page.url();
+  const taskUrl = page.url().replace('&tab=comments', '');
   await captureScreen(page, 'files/attachments');
   await page.getByRole('button', { name: 'Checkout.png', exact: true }).click();
   await captureScreen(page, 'files/viewer');

@@ -11,8 +11,8 @@ from crewday.tasks.models import Task
 from crewday.tasks.notification_kinds import TASK_ASSIGNED, TASK_COMMENTED
 
 
-def build_task_target(task_id: UUID) -> NotificationTarget:
-    return NotificationTarget(screen="Task", params={"taskId": task_id})
+def build_task_target(task_id: UUID, **other_params: str) -> NotificationTarget:
+    return NotificationTarget(screen="Task", params={"taskId": task_id, **other_params})
 
 
 def get_comment_key(comment_id: UUID) -> str:
@@ -37,7 +37,7 @@ async def notify_task_commented(session: AsyncSession, caller: Caller, task: Tas
         session,
         TASK_COMMENTED,
         [task.performer_id, task.creator_id, *author_ids],
-        target=build_task_target(task.id),
+        target=build_task_target(task.id, tab="comments"),
         values={"actor": caller.name, "task": task.title, "comment": comment.text},
         actor_id=caller.member_id,
         key=get_comment_key(comment.id),

@@ -65,6 +65,15 @@ async def test_comment_notifies_the_performer_the_creator_and_earlier_commenters
     assert await list_kinds(workspace.admin) == []
 
 
+async def test_comment_notification_opens_the_comments(workspace):
+    task = await create_task(workspace.member)
+
+    await add_comment(workspace.colleague, task)
+
+    [notification] = await list_notifications(workspace.member)
+    assert notification["target"]["params"] == {"taskId": task["id"], "tab": "comments"}
+
+
 async def test_deleted_comment_leaves_no_notification(workspace):
     comment = await add_comment(workspace.colleague, await create_task(workspace.member))
 
