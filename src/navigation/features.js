@@ -2,9 +2,14 @@
 export { accountFeature } from '../features/account';
 export { administrationFeature } from '../features/administration';
 export { authFeature } from '../features/auth';
-export { filesFeature } from '../features/files';
-export { chatsFeature } from '../features/chats';
+export { boardsFeature } from '../features/boards';
 export { calendarFeature } from '../features/calendar';
+export { chatsFeature } from '../features/chats';
+export { coursesFeature } from '../features/courses';
+export { drivesFeature } from '../features/drives';
+export { filesFeature } from '../features/files';
+export { goalsFeature } from '../features/goals';
+export { growthFeature } from '../features/growth';
 export { myDayFeature } from '../features/myDay';
 export { notificationsFeature } from '../features/notifications';
 export { offlineFeature } from '../features/offline';

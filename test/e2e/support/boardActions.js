@@ -1,0 +1,18 @@
+const { expect } = require('@playwright/test');
+
+async function openBoard(page, name = 'Website') {
+  await page.getByRole('tab', { name: 'Boards' }).click();
+  await page.getByRole('button', { name }).click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+const findCard = (page, title) => page.getByRole('region').getByRole('button').filter({ hasText: title });
+
+/** Presses the card until it lifts, and keeps the mouse button down. */
+async function liftCard(page, title) {
+  await findCard(page, title).hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('dropSlot')).toBeVisible();
+}
+
+module.exports = { findCard, liftCard, openBoard };
