@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { CACHE_PREFIX } from './storageKeys';
+import { BOARD_CACHE_NAME, CACHE_PREFIX } from './storageKeys';
 
 /** Stored with every value. A change of format raises it and adds a migration to `readValue`. */
 const FORMAT_VERSION = 1;
@@ -44,7 +44,9 @@ export async function writeEssentialValue(key, data) {
   try {
     await AsyncStorage.setItem(key, text);
   } catch (error) {
-    const [evictedKey] = await listKeys(CACHE_PREFIX);
+    const cacheKeys = await listKeys(CACHE_PREFIX);
+    // Boards go first: they are large, and no screen works offline without the small directory.
+    const evictedKey = cacheKeys.find((cacheKey) => cacheKey.includes(BOARD_CACHE_NAME)) ?? cacheKeys[0];
     if (!evictedKey) {
       throw error;
     }

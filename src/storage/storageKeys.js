@@ -4,6 +4,7 @@ export const SESSION_KEY = 'session';
 export const PREFERENCES_KEY = 'preferences';
 
 export const CACHE_PREFIX = 'cache|';
+export const BOARD_CACHE_NAME = 'board|';
 export const DAY_PREFIX = 'day|';
 
 export const getQueueKey = (serverUrl, accountId) => `queue|${serverUrl}|${accountId}`;

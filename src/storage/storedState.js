@@ -2,6 +2,7 @@
 import { EMPTY_SNAPSHOT, isOlderDoneTask } from '../sync/snapshot';
 import { listKeys, readValue } from './storage';
 import {
+  BOARD_CACHE_NAME,
   getCacheKey,
   getDayKey,
   getMemberValuesKey,
@@ -34,7 +35,7 @@ function splitSnapshot(snapshot, serverUrl, memberId) {
   return [
     ...Object.entries(otherFields).map(([name, value]) => ({ key: getKey(name), value: { [name]: value } })),
     ...Object.entries(tasksByBoardId).map(([boardId, boardTasks]) => ({
-      key: getKey(`board|${boardId}`),
+      key: getKey(BOARD_CACHE_NAME + boardId),
       // In one value, so that an evicted board reads as not loaded instead of empty.
       value: { tasks: boardTasks, loadedBoards: { [boardId]: loadedBoards[boardId] } },
     })),

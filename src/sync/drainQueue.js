@@ -56,7 +56,7 @@ function shouldStayQueued(error) {
  * Sends the queued changes of all workspaces in order. A change that fails for now holds back only the
  * changes that depend on it. Resolves to true if nothing is left to retry.
  */
-export async function drainQueue({ store, persistence }) {
+export async function drainQueue({ store, persistence, canConnect }) {
   const { accountId } = store.getState().session;
   const heldIds = new Set();
   const heldRecordKeys = new Set();
@@ -78,6 +78,9 @@ export async function drainQueue({ store, persistence }) {
     if ([mutation.recordKey, ...dependencyKeys].some((key) => heldRecordKeys.has(key))) {
       holdMutation(mutation);
       continue;
+    }
+    if (!canConnect()) {
+      return false;
     }
     // If storage is failing, the server is the only place left that can keep the change.
     await persistence.flush().catch(() => {});

@@ -44,7 +44,7 @@ export function createSyncEngine({ store, persistence }) {
   }
 
   const sendQueue = serializeRuns(async () => {
-    const isDrained = canConnect() && (await drainQueue({ store, persistence }));
+    const isDrained = canConnect() && (await drainQueue({ store, persistence, canConnect }));
     dispatch(deviceChanged({ isQueueStalled: !isDrained }));
     if (!isDrained && canConnect()) {
       scheduleRetry();

@@ -104,8 +104,10 @@ test('a card held at the bottom edge scrolls its column to the end', async ({ pa
   await signIn(page, workspace.member);
   await openBoard(page);
 
+  const columnBox = await page.getByRole('region', { name: 'New' }).boundingBox();
+
   await liftCard(page, 'Card 1.');
-  await page.mouse.move(150, 780, { steps: 5 });
+  await page.mouse.move(150, columnBox.y + columnBox.height - 5, { steps: 5 });
   await expect(findCard(page, 'Card 14.')).toBeInViewport({ ratio: 1 });
   await page.mouse.up();
 

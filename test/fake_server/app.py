@@ -40,6 +40,11 @@ async def list_requests(instance: CurrentInstance) -> list[dict[str, Any]]:
     return instance.requests
 
 
+@control_router.get("/applied-bodies")
+async def list_applied_bodies(instance: CurrentInstance) -> list[str]:
+    return instance.applied_bodies
+
+
 @control_router.post("/scripts")
 async def add_script(instance: CurrentInstance, script: Script) -> None:
     instance.scripts.insert(0, script)
@@ -71,14 +76,18 @@ def take_script(instance: Instance, line: str) -> Script | None:
 
 async def run_idempotently(instance: Instance, request: Request, call_next: CallNext) -> Response:
     key = request.headers.get("idempotency-key")
-    if key in instance.stored_responses:
-        return instance.stored_responses[key]
-    streamed = await call_next(request)
-    body = b"".join([chunk async for chunk in streamed.body_iterator])
-    response = Response(body, streamed.status_code, media_type="application/json")
-    if key and response.status_code < 400:
-        instance.stored_responses[key] = response
-    return response
+    if key is None:
+        return await call_next(request)
+    async with instance.write_lock:
+        if key in instance.stored_responses:
+            return instance.stored_responses[key]
+        streamed = await call_next(request)
+        body = b"".join([chunk async for chunk in streamed.body_iterator])
+        response = Response(body, streamed.status_code, media_type="application/json")
+        if response.status_code < 400:
+            instance.stored_responses[key] = response
+            instance.applied_bodies.append((await request.body()).decode(errors="replace"))
+        return response
 
 
 @app.middleware("http")

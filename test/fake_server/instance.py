@@ -1,5 +1,6 @@
 """The in-memory data of one test. It has one account, so records are not separated by member."""
 
+from asyncio import Lock
 from dataclasses import dataclass, field
 from datetime import date
 from typing import Any
@@ -38,6 +39,9 @@ class Instance:
     entries: dict[UUID, TimeEntryRead] = field(default_factory=dict)
     plan_items: dict[tuple[date, UUID], PlanItem] = field(default_factory=dict)
     stored_responses: dict[str, Response] = field(default_factory=dict)
+    # The bodies of the writes that took effect, without replays.
+    applied_bodies: list[str] = field(default_factory=list)
+    write_lock: Lock = field(default_factory=Lock)
     scripts: list[Script] = field(default_factory=list)
     requests: list[dict[str, Any]] = field(default_factory=list)
     token_generation: int = 0

@@ -31,7 +31,7 @@ test('boards with the demo company', async ({ page }) => {
   await page.mouse.up();
   await captureScreen(page, 'boards/move');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Search');
+  await pressButton(page, /^Search$/);
   await page.getByPlaceholder('Search this board').fill('pay');
   await captureScreen(page, 'boards/search');
   await pressButton(page, 'Edit board');

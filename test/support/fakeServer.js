@@ -23,6 +23,12 @@ export async function createFakeServer({ role = 'member', workspaceCount = 1 } =
     memberId: memberships[0]?.memberId,
     fetchJson,
     createTask: (fields) => fetchJson('POST', '/tasks', { boardId: directory.boards[0].id, ...fields }),
+    /** Edits the task's current version, as a colleague would. */
+    async updateTask(taskId, fields) {
+      const { updatedAt } = await fetchJson('GET', `/tasks/${taskId}`);
+      return fetchJson('PATCH', `/tasks/${taskId}`, { ...fields, updatedAt });
+    },
+    listTasks: async () => (await fetchJson('GET', '/tasks')).items,
     /** Resolves to the app's requests so far, each `{line: "GET /tasks", query, body}`. */
     listRequests: () => fetchJson('GET', '/control/requests'),
     expireAccessTokens: () => fetchJson('POST', '/control/expire-access-tokens'),

@@ -78,7 +78,7 @@ export function BoardColumn({
   return (
     <View role="region" aria-label={column.title} style={[styles.column, { width }]}>
       <ColumnHeader column={column} />
-      <View testID={`cards:${column.key}`} style={styles.fill} onLayout={measureViewport}>
+      <View style={styles.fill} onLayout={measureViewport}>
         <FlashList
           ref={listRef}
           data={column.tasks}

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import { BOARD_PADDING_TOP, calculateScrollStep, clampValue } from '../lib/boardLayout';
 
@@ -10,7 +10,7 @@ export function useColumnHandle(columnHandles, columnKey) {
   const listRef = useRef(null);
   const viewportRef = useRef({ top: 0, height: 0 });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const convertToViewportY = (y) => y - viewportRef.current.top;
     const getScrollOffset = () => listRef.current.getAbsoluteLastScrollOffset();
 

@@ -14,10 +14,10 @@ export function useColumnPager(columnCount) {
   const clampIndex = (index) => clampValue(index, 0, columnCount - 1);
   const getCurrentIndex = () => clampIndex(Math.round(offsetRef.current / layout.columnInterval));
 
-  function scrollToColumn(index) {
+  function scrollToColumn(index, isAnimated = !isMotionReduced) {
     scrollViewRef.current?.scrollTo({
       x: clampIndex(index) * layout.columnInterval,
-      animated: !isMotionReduced,
+      animated: isAnimated,
     });
   }
 
@@ -30,6 +30,8 @@ export function useColumnPager(columnCount) {
     scrollViewProps: {
       ref: scrollViewRef,
       snapToInterval: layout.columnInterval,
+      // An empty state replaces the scroll view; the next one must return to the column in front.
+      onContentSizeChange: () => scrollToColumn(getCurrentIndex(), false),
       onScroll(event) {
         offsetRef.current = event.nativeEvent.contentOffset.x;
         setColumnIndex(getCurrentIndex());

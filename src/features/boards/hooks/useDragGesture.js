@@ -26,7 +26,6 @@ export function useDragGesture({ onStart, onEnd }) {
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId('cardDrag')
         .activateAfterLongPress(LONG_PRESS_MS)
         .maxPointers(1)
         .onStart(({ x, y }) => {

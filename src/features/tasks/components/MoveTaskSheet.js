@@ -12,6 +12,7 @@ import { listColumnTasks } from '../../../domain/columns';
 import { selectTasksById, useDirectoryRecord } from '../../../sync';
 import { useTheme } from '../../../theme';
 import { useMoveTask } from '../hooks/useMoveTask';
+import { getColumnAppearance } from '../lib/getColumnAppearance';
 
 /** Does what dragging does. `visibleTasks` are the cards that a filter leaves; by default, all. */
 export function MoveTaskSheet({ task, visibleTasks, onClose }) {
@@ -55,6 +56,7 @@ export function MoveTaskSheet({ task, visibleTasks, onClose }) {
         {board?.columns.map((column) => (
           <ListRow
             key={column.key}
+            {...getColumnAppearance(column.key)}
             role="radio"
             aria-checked={column.key === task.status}
             title={column.title}

@@ -1,0 +1,178 @@
+import { createFakeServer } from '../../test/support/fakeServer';
+import { ATTEMPT_COUNT, startOfflineApp, UNAVAILABLE } from '../../test/support/offlineApp';
+import { listColumnTasks } from '../domain/columns';
+import {
+  createComment,
+  createTask,
+  deleteTask,
+  reapplyRejection,
+  rejectionRemoved,
+  restoreTask,
+  selectRunningEntry,
+  selectTasksById,
+  startTimer,
+} from './index';
+
+const LOST_RESPONSE = { ...UNAVAILABLE, isApplied: true, count: ATTEMPT_COUNT };
+
+let server;
+let app;
+let first;
+let second;
+
+beforeEach(async () => {
+  server = await createFakeServer();
+  first = await server.createTask({ title: 'First' });
+  second = await server.createTask({ title: 'Second' });
+  app = await startOfflineApp(server);
+  await app.disconnect();
+});
+
+const listServerTitles = async () => (await server.listTasks()).map((task) => task.title);
+const listRejectedTitles = () => app.getQueue().rejections.map(({ payload }) => payload.fields.title);
+
+test('a task created offline exists once after a restart and a lost response', async () => {
+  app.dispatch(createTask({ boardId: first.boardId, title: 'Third' }));
+  await app.restart();
+  await server.scriptResponse('POST /tasks', LOST_RESPONSE);
+
+  await app.reconnect();
+  await app.catchUp();
+
+  expect(await listServerTitles()).toEqual(['First', 'Second', 'Third']);
+  expect(app.getQueue()).toMatchObject({ mutations: [], rejections: [] });
+});
+
+test('a title changed twice offline is saved without a conflict', async () => {
+  app.editTask(first.id, { title: 'B' });
+  app.editTask(first.id, { title: 'C' });
+
+  await app.reconnect();
+
+  expect(await listServerTitles()).toEqual(['C', 'Second']);
+  expect(listRejectedTitles()).toEqual([]);
+});
+
+test('an edit of a deleted task is not saved and does not block the next', async () => {
+  app.editTask(first.id, { title: 'X' });
+  app.editTask(second.id, { title: 'Y' });
+  await server.fetchJson('DELETE', `/tasks/${first.id}`);
+
+  await app.reconnect();
+
+  expect(listRejectedTitles()).toEqual(['X']);
+  expect(await listServerTitles()).toEqual(['Y']);
+  expect(app.getQueue().mutations).toEqual([]);
+});
+
+describe('when a colleague changed the task first', () => {
+  beforeEach(async () => {
+    app.editTask(first.id, { title: 'Mine' });
+    await server.updateTask(first.id, { title: 'Theirs' });
+    await app.reconnect();
+    await app.restart();
+  });
+
+  test('the server version shows, and "Not saved" keeps the text across a restart', () => {
+    expect(app.getTask(first.id).title).toBe('Theirs');
+    expect(listRejectedTitles()).toEqual(['Mine']);
+  });
+
+  test('"Apply again" saves the text', async () => {
+    app.dispatch(reapplyRejection(app.getQueue().rejections[0]));
+    await app.catchUp();
+
+    expect(await listServerTitles()).toEqual(['Mine', 'Second']);
+    expect(listRejectedTitles()).toEqual([]);
+  });
+
+  test('"Discard" removes the text for good', async () => {
+    app.dispatch(rejectionRemoved(app.getQueue().rejections[0].id));
+    await app.restart();
+
+    expect(listRejectedTitles()).toEqual([]);
+  });
+});
+
+test("a colleague's comment and logged time cause no conflict", async () => {
+  app.editTask(first.id, { title: 'Mine' });
+  await server.fetchJson('POST', `/tasks/${first.id}/comments`, { text: 'Looks good' });
+  const interval = { startedAt: '2026-05-04T09:00:00Z', stoppedAt: '2026-05-04T09:45:00Z' };
+  await server.fetchJson('POST', '/time-entries', { taskId: first.id, ...interval });
+
+  await app.reconnect();
+
+  expect(app.getTask(first.id)).toMatchObject({ title: 'Mine', commentCount: 1, loggedMinutes: 45 });
+});
+
+test('a task that was deleted while offline is gone after reconnecting', async () => {
+  await server.fetchJson('DELETE', `/tasks/${first.id}`);
+
+  await app.reconnect();
+
+  expect(Object.keys(app.select(selectTasksById))).toEqual([second.id]);
+});
+
+test("an edit queued behind a lost response does not overwrite a colleague's", async () => {
+  app.editTask(first.id, { title: 'Lost response' });
+  app.editTask(first.id, { title: 'Second edit' });
+  await server.scriptResponse('PATCH /tasks/.*', { ...LOST_RESPONSE, count: null });
+  await app.reconnect();
+  await server.updateTask(first.id, { title: 'Theirs' });
+  await server.clearScripts();
+
+  await app.catchUp();
+
+  expect(listRejectedTitles()).toEqual(['Second edit']);
+  expect(await listServerTitles()).toEqual(['Theirs', 'Second']);
+});
+
+test('a change that keeps failing holds back only its own task', async () => {
+  app.editTask(first.id, { title: 'Failing' });
+  app.editTask(second.id, { title: 'Saved' });
+  await server.scriptResponse(`PATCH /tasks/${first.id}`, UNAVAILABLE);
+
+  await app.reconnect();
+
+  expect(await listServerTitles()).toEqual(['First', 'Saved']);
+  expect(app.getQueue().mutations).toHaveLength(1);
+});
+
+test('a deletion that is undone offline leaves the task editable', async () => {
+  app.dispatch(deleteTask(first));
+  app.dispatch(restoreTask(first));
+  app.editTask(first.id, { title: 'Restored' });
+
+  await app.reconnect();
+
+  expect(await listServerTitles()).toEqual(['Second', 'Restored']);
+});
+
+test('deleting a task offline stops its timer at once', () => {
+  app.dispatch(startTimer(first));
+
+  app.dispatch(deleteTask(first));
+
+  expect(app.select(selectRunningEntry)).toBeUndefined();
+});
+
+test('a comment on a deleted task keeps its text in "Not saved"', async () => {
+  app.dispatch(createComment(first, 'Ready for review'));
+  await server.fetchJson('DELETE', `/tasks/${first.id}`);
+
+  await app.reconnect();
+
+  expect(app.getQueue().rejections).toMatchObject([{ payload: { fields: { text: 'Ready for review' } } }]);
+});
+
+test('100 offline drops into one gap keep their order', () => {
+  const titles = Array.from({ length: 100 }, (_, index) => String(index));
+
+  for (const title of titles) {
+    const taskId = app.dispatch(createTask({ boardId: first.boardId, title }));
+    app.editTask(taskId, { previousTaskId: first.id });
+  }
+
+  const columnTasks = listColumnTasks(Object.values(app.select(selectTasksById)), first.boardId, 'new');
+  expect(columnTasks.map((task) => task.title)).toEqual(['First', ...titles.reverse(), 'Second']);
+});
