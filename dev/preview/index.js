@@ -17,6 +17,9 @@ window.pushGateway = createScriptedPushGateway({
   isGranted: !window.CREWDAY_REFUSES_NOTIFICATIONS,
 });
 
+// A phone's multiline input starts at one line and grows with its text.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
 const services = {
   createSocket: io,
   DatePicker: BrowserDatePicker,

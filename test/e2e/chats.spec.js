@@ -158,3 +158,36 @@ test('a message in a new client chat becomes a task for that client', async ({ p
     .poll(async () => (await workspace.member.fetchJson('GET', '/tasks')).items)
     .toMatchObject([{ title: 'Add parcel lockers', clientId: client.id }]);
 });
+
+test('a chat opened from a profile starts at its first unread message', async ({ page, workspace }) => {
+  const chat = await createPersonalChat(workspace);
+  for (let number = 1; number <= 30; number += 1) {
+    await postMessage(workspace.colleague, chat, `Update ${number}`);
+  }
+  await signIn(page, workspace.member);
+  await page.goto(`/profile?memberId=${workspace.colleague.id}`);
+
+  await page.getByRole('button', { name: 'Message', exact: true }).click();
+
+  await expect(getMessage(page, 'Unread messages')).toBeInViewport();
+  await expect(getMessage(page, 'Update 1')).toBeInViewport();
+});
+
+test('colleagues see a team chat being renamed, joined and left', async ({ page, workspace }) => {
+  const chat = await workspace.member.fetchJson('POST', '/chats', { kind: 'team', title: 'Launch' });
+  await signIn(page, workspace.member);
+  await page.goto(`/chat-details?chatId=${chat.id}`);
+
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Spring launch');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByRole('radio', { name: 'Tomasz Baran' }).click();
+  await page.getByText('2 members').waitFor();
+  await page.getByRole('button', { name: 'Leave chat' }).click();
+  await page.getByRole('button', { name: 'Leave', exact: true }).click();
+
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  const lines = await listMessages(workspace.colleague, chat);
+  expect(lines.map((line) => line.details.action)).toEqual(['renamed', 'added', 'left']);
+});

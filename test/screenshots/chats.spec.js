@@ -36,6 +36,7 @@ test('chats of the demo company', async ({ page }) => {
   const conversationUrl = page.url();
   await page.getByRole('button', { name: 'Chat details' }).click();
   await captureScreen(page, 'chats/details');
+  await page.getByRole('switch', { name: 'Mute' }).click();
 
   await reopenInLanguage(page, 'uk', conversationUrl);
   await page.getByTestId('message-list').waitFor();
@@ -70,11 +71,19 @@ test('conversation states', async ({ context, page, workspace }) => {
   await page.goto(`/conversation?chatId=${chat.id}`);
   await page.getByText('No messages yet').waitFor();
   await captureScreen(page, 'chats/conversation-empty');
+  await page.getByRole('button', { name: 'Attach' }).click();
+  const chooserPromise = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Document' }).click();
+  const file = { name: 'Estimate.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(240_000) };
+  await (await chooserPromise).setFiles(file);
+  await page.getByRole('img', { name: 'Sent' }).waitFor();
   await failRequests(page, /\/messages$/);
   await page.getByPlaceholder('Message').fill('I’m on the train, back at two');
   await page.getByRole('button', { name: 'Send' }).click();
   await page.getByText('Not sent. Tap to retry').waitFor();
   await context.setOffline(true);
-  await page.getByPlaceholder('Message').fill('The signal is gone again');
+  await page
+    .getByPlaceholder('Message')
+    .fill('The signal is gone again, so I will finish this thought at the station');
   await captureScreen(page, 'chats/offline');
 });

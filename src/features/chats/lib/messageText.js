@@ -3,6 +3,7 @@ import fieldLimits from '../../../api/fieldLimits.json';
 export const MAX_MESSAGE_LENGTH = fieldLimits.MessageCreate.text.maxLength;
 
 const URL_PATTERN = String.raw`\b(?:https?://|www\.)[^\s<>«»"]+`;
+const LETTER_PATTERN = '[A-Za-zÀ-žЀ-ӿ]';
 const TRAILING_PUNCTUATION = /[.,;:!?'’”\]]$/;
 // At most two words, so that the suggestions close once the sentence goes on.
 const MENTION_QUERY_PATTERN = /(?:^|\s)@((?:[^\s@]+(?: [^\s@]*)?)?)$/;
@@ -27,11 +28,11 @@ function trimUrl(url) {
 export function splitText(text, members) {
   // The longest name comes first, so that "@Anna Maria" is not read as "@Anna".
   const mentionPatterns = members
-    .map(({ name }) => `@${escapePattern(name)}(?!\\p{L})`)
+    .map(({ name }) => `@${escapePattern(name)}(?!${LETTER_PATTERN})`)
     .sort((first, second) => second.length - first.length);
   const segments = [];
   let offset = 0;
-  for (const match of text.matchAll(new RegExp([URL_PATTERN, ...mentionPatterns].join('|'), 'gu'))) {
+  for (const match of text.matchAll(new RegExp([URL_PATTERN, ...mentionPatterns].join('|'), 'g'))) {
     const member = members.find(({ name }) => match[0] === `@${name}`);
     const segmentText = member ? match[0] : trimUrl(match[0]);
     const target = member ? { memberId: member.id } : { url: segmentText.replace(/^www/, 'https://www') };

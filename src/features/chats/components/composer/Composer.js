@@ -23,9 +23,8 @@ export function Composer({ ref, chat }) {
   const composer = useComposer(chat);
   const { text, draft, changeDraft, isEditing, excessLength } = composer;
   const inputRef = useRef(null);
-  // Counted from the end, where it stays the same while the member types.
-  const [lengthAfterCursor, setLengthAfterCursor] = useState(0);
-  const cursorIndex = text.length - lengthAfterCursor;
+  // Infinity stands for the end of the text, until the input reports its selection.
+  const [cursorIndex, setCursorIndex] = useState(Infinity);
   const mentionQuery = chat.kind === 'personal' ? null : findMentionQuery(text, cursorIndex);
 
   useImperativeHandle(ref, () => ({
@@ -41,6 +40,7 @@ export function Composer({ ref, chat }) {
 
   function insertMention(member) {
     composer.changeText(completeMention(text, cursorIndex, member.name));
+    setCursorIndex(Infinity);
     inputRef.current.focus();
   }
 
@@ -77,15 +77,12 @@ export function Composer({ ref, chat }) {
           ref={inputRef}
           isRound
           multiline
-          rows={1}
           aria-label={t('message')}
           placeholder={t('message')}
           value={text}
           hasError={excessLength > 0}
           onChangeText={composer.changeText}
-          onSelectionChange={({ nativeEvent }) =>
-            setLengthAfterCursor(Math.max(0, text.length - nativeEvent.selection.end))
-          }
+          onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
           style={styles.frame}
           inputStyle={styles.input}
         />
