@@ -55,6 +55,6 @@ test('drive states', async ({ page, context, workspace }) => {
   await (await chooserPromise).setFiles(['Supply contract.pdf', 'Annex 1.pdf'].map(buildFile));
   await captureScreen(page, 'drives/uploading');
   await context.setOffline(true);
-  await clickButton(page, 'Add files');
+  await clickButton(page, 'Add');
   await captureScreen(page, 'drives/offline');
 });

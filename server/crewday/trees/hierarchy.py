@@ -24,9 +24,9 @@ def build_path_cte(model: type[TreeNode], node_id: UUID) -> CTE:
     """Select `node_id` and its ancestors, with each one's `distance` from it."""
     start = select(model.id, model.parent_id, literal(0).label("distance")).where(model.id == node_id)
     path = start.cte(recursive=True)
-    return path.union_all(
-        select(model.id, model.parent_id, path.c.distance + 1).where(model.id == path.c.parent_id)
-    )
+    parents = select(model.id, model.parent_id, path.c.distance + 1).where(model.id == path.c.parent_id)
+    # Ends the recursion if `node_id` is part of a cycle, which only a write without `lock_tree` can cause.
+    return path.union_all(parents.where(model.id != node_id))
 
 
 def match_subtree(node: TreeNode) -> ColumnElement[bool]:

@@ -44,6 +44,8 @@ async def test_simultaneous_moves_form_no_cycle(workspace, tree):
     second_root = await tree.create_node(workspace.manager, "Second")
     first_child = await tree.create_node(workspace.manager, "Child", first_root)
     second_child = await tree.create_node(workspace.manager, "Child", second_root)
+    # Opens two pooled connections, so that neither move waits for one while the other finishes.
+    await asyncio.gather(*(tree.get_node(workspace.admin, node) for node in (first_root, second_root)))
 
     responses = await asyncio.gather(
         tree.move_node(workspace.manager, first_root, second_child),

@@ -28,6 +28,7 @@ export function DriveItemList({ drive, directoryId, searchText, sort, uploads, o
   });
   const [selectedItemId, setSelectedItemId] = useState(null);
   const selectedItem = query.data?.find((item) => item.id === selectedItemId);
+  const hasRows = query.data?.length > 0 || uploads.length > 0;
 
   const renderItem = ({ item }) => (
     <DriveItemRow
@@ -68,11 +69,11 @@ export function DriveItemList({ drive, directoryId, searchText, sort, uploads, o
             getItemType={getItemType}
             contentContainerStyle={LIST_PADDING}
             header={uploadRows}
-            emptyState={emptyState}
+            emptyState={uploads.length === 0 && emptyState}
           />
         )}
       </QueryView>
-      {drive.canWrite && query.data?.length > 0 && !searchText && (
+      {drive.canWrite && hasRows && !searchText && (
         <FloatingButton icon={Plus} label={t('add')} onPress={onAdd} />
       )}
       {selectedItem && <DriveItemActions item={selectedItem} onClose={() => setSelectedItemId(null)} />}

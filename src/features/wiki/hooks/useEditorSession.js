@@ -11,6 +11,7 @@ const CHANGE_INTERVAL_MS = 250;
  */
 export function useEditorSession(onContentChange) {
   const editorRef = useRef(null);
+  const knownJsonRef = useRef(null);
   const [status, setStatus] = useState('loading');
   const [formatState, setFormatState] = useState({});
 
@@ -36,9 +37,17 @@ export function useEditorSession(onContentChange) {
     return content ?? null;
   }
 
+  async function handleReady() {
+    setStatus('ready');
+    knownJsonRef.current = JSON.stringify(await editorRef.current?.getContent());
+  }
+
+  // TenTap also reports a change when it only sets the editor's options, which must not create a draft.
   const reportChange = useThrottledCallback(async () => {
     const content = await editorRef.current?.getContent();
-    if (content) {
+    const json = JSON.stringify(content);
+    if (content && json !== knownJsonRef.current) {
+      knownJsonRef.current = json;
       onContentChange(content);
     }
   }, CHANGE_INTERVAL_MS);
@@ -51,7 +60,7 @@ export function useEditorSession(onContentChange) {
     runCommand: (name, argument) => editorRef.current.runCommand(name, argument),
     editorProps: {
       ref: editorRef,
-      onReady: () => setStatus('ready'),
+      onReady: handleReady,
       onError: () => setStatus('failed'),
       onChange: reportChange,
       onStateChange: setFormatState,

@@ -12,7 +12,7 @@ export function getHeadingText(level) {
 }
 
 /** Selectors start with `.ProseMirror` to outrank TenTap's own style sheets. */
-export function buildEditorCss({ colors, tones }, { fontScale, placeholder }) {
+export function buildEditorCss({ colors, tones, isDark }, { fontScale, placeholder }) {
   const formatFont = ({ fontSize, lineHeight }) =>
     `font-size: ${fontSize * fontScale}px; line-height: ${lineHeight / fontSize};`;
   const headingRules = HEADING_FONT_SIZES.map(
@@ -20,7 +20,7 @@ export function buildEditorCss({ colors, tones }, { fontScale, placeholder }) {
       `.ProseMirror h${index + 1} { ${formatFont(getHeadingText(index + 1))} color: ${colors.title}; }`,
   );
   return `
-    body { background: ${colors.surface}; }
+    body { background: ${colors.surface}; color-scheme: ${isDark ? 'dark' : 'light'}; }
     .ProseMirror {
       box-sizing: border-box; padding: 4px ${spacing.gutter}px 32px; ${formatFont(BODY_TEXT)}
       font-family: -apple-system, Roboto, sans-serif; color: ${colors.body}; caret-color: ${colors.brand};
@@ -29,10 +29,13 @@ export function buildEditorCss({ colors, tones }, { fontScale, placeholder }) {
     ${headingRules.join('')}
     .ProseMirror :is(ul, ol) { padding-left: 28px; }
     .ProseMirror li p { margin-bottom: ${LIST_ITEM_GAP}px; }
-    .ProseMirror strong { color: ${colors.title}; }
     .ProseMirror a { color: ${colors.brandText}; }
     .ProseMirror code { padding: 0 2px; color: ${tones.violet.text}; background: ${colors.mutedSurface}; }
-    .ProseMirror blockquote { padding-left: 12px; border-left: 3px solid ${colors.brand}; }
+    .ProseMirror li::marker { color: ${colors.brandText}; font-weight: 700; }
+    .ProseMirror blockquote {
+      padding: 12px 12px 1px; border-left: 3px solid ${colors.brand}; border-radius: 0 10px 10px 0;
+      background: ${tones.brand.fill};
+    }
     .ProseMirror ul[data-type="taskList"] { padding-left: 0; }
     .ProseMirror ul[data-type="taskList"] li > div > p { margin-bottom: ${LIST_ITEM_GAP}px; }
     .ProseMirror ul[data-type="taskList"] li > label > input {
