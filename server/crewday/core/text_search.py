@@ -16,13 +16,18 @@ def fold_text(text: SQLColumnExpression[Any] | str) -> ColumnElement[str]:
     return func.fold_text(text, type_=Text)
 
 
-def match_query(query: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-    """Match rows where each word of `query` occurs in one of `columns`. An empty query matches all rows."""
+def match_folded_query(query: str, *folded_columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """`match_query` for columns that hold the result of `fold_text`, which is slow on long text."""
     patterns = ["%" + re.sub(r"([\\%_])", r"\\\1", word) + "%" for word in query.split()]
     word_matches = [
-        or_(*(fold_text(column).like(fold_text(pattern)) for column in columns)) for pattern in patterns
+        or_(*(column.like(fold_text(pattern)) for column in folded_columns)) for pattern in patterns
     ]
     return and_(true(), *word_matches)
+
+
+def match_query(query: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Match rows where each word of `query` occurs in one of `columns`. An empty query matches all rows."""
+    return match_folded_query(query, *map(fold_text, columns))
 
 
 def collate_for_locale(column: SQLColumnExpression[str], locale: Locale) -> ColumnElement[str]:

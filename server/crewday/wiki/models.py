@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import Computed, ForeignKey
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -16,6 +16,7 @@ class WikiPage(TreeNode):
     content: Mapped[dict[str, Any]] = mapped_column(JSONB)
     # The text of `content` with one line per paragraph, for search.
     plain_text: Mapped[str]
+    folded_text: Mapped[str] = mapped_column(Computed("fold_text(plain_text)", persisted=True), deferred=True)
     version_number: Mapped[int] = mapped_column(default=1)
     updated_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
 

@@ -9,7 +9,7 @@ from crewday.core.errors import NotFoundError
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.core.records import build_not_found_error
 from crewday.core.responses import dump_rows
-from crewday.core.text_search import collate_for_locale, fold_text, match_query
+from crewday.core.text_search import collate_for_locale, fold_text, match_folded_query, match_query
 from crewday.members.models import Member
 from crewday.trees.access import match_owned_nodes
 from crewday.trees.hierarchy import list_ancestors
@@ -36,7 +36,7 @@ def select_tree_nodes(caller: Caller) -> Select[*tuple[Any, ...]]:
 def build_excerpt(query: str) -> ColumnElement[str]:
     """Cut the plain text from just before the first word of `query`, or from its start."""
     first_word = next(iter(query.split()), "")
-    start = func.strpos(fold_text(WikiPage.plain_text), fold_text(first_word)) - EXCERPT_LEAD_LENGTH
+    start = func.strpos(WikiPage.folded_text, fold_text(first_word)) - EXCERPT_LEAD_LENGTH
     excerpt = func.substr(WikiPage.plain_text, func.greatest(start, 1), EXCERPT_LENGTH)
     return func.concat(case((start > 1, "…"), else_=""), func.replace(excerpt, "\n", " "))
 
@@ -53,7 +53,7 @@ async def list_pages(
     statement = (
         select_tree_nodes(caller)
         .add_columns(build_excerpt(query).label("excerpt"))
-        .where(match_query(query, WikiPage.title, WikiPage.plain_text))
+        .where(match_folded_query(query, fold_text(WikiPage.title), WikiPage.folded_text))
     )
     rank = case((match_query(query, WikiPage.title), 0), else_=1)
     sort_keys = [rank, collate_for_locale(WikiPage.title, caller.locale), WikiPage.id]
