@@ -1,5 +1,5 @@
 const { createPlannedTask, createTask, signIn } = require('./support/actions');
-const { findCard, liftCard, openBoard } = require('./support/boardActions');
+const { findCard, liftCard, openBoard, pressButton } = require('./support/boardActions');
 const { expect, test } = require('./support/fixtures');
 
 const getTask = (member, task) => member.fetchJson('GET', `/tasks/${task.id}`);
@@ -147,26 +147,25 @@ test('a board, task, time and comment made offline all reach the server', async 
   workspace,
 }) => {
   const { manager } = workspace;
-  const pressButton = (name) => page.getByRole('button', { name }).filter({ visible: true }).last().click();
   await signIn(page, manager);
   await page.getByRole('tab', { name: 'Boards' }).click();
   await page.getByRole('button', { name: 'Website' }).waitFor();
   await context.setOffline(true);
 
-  await pressButton('New board');
+  await pressButton(page, 'New board');
   await page.getByLabel('Name', { exact: true }).fill('Campaigns');
-  await pressButton('Create board');
-  await pressButton('Campaigns');
-  await pressButton('New task');
+  await pressButton(page, 'Create board');
+  await pressButton(page, 'Campaigns');
+  await pressButton(page, 'New task');
   await page.getByLabel('Title').fill('Brief');
-  await pressButton('Create task');
+  await pressButton(page, 'Create task');
   await findCard(page, 'Brief').click();
   await page.getByRole('tab', { name: 'Time' }).click();
-  await pressButton('Add time');
-  await pressButton('Save');
+  await pressButton(page, 'Add time');
+  await pressButton(page, 'Save');
   await page.getByRole('tab', { name: 'Comments' }).click();
   await page.getByLabel('Write a comment').fill('Draft is ready');
-  await pressButton('Send comment');
+  await pressButton(page, 'Send comment');
   await context.setOffline(false);
 
   await expect

@@ -1,11 +1,9 @@
 const logins = require('../../dev/logins.json');
 const { createTask, signIn } = require('../e2e/support/actions');
-const { findCard, liftCard, openBoard } = require('../e2e/support/boardActions');
+const { findCard, liftCard, openBoard, pressButton } = require('../e2e/support/boardActions');
 const { test } = require('../e2e/support/fixtures');
 const { captureScreen, failRequests, reopenInLanguage, stallRequests } = require('./support/capture');
 
-const pressButton = (page, name) =>
-  page.getByRole('button', { name }).filter({ visible: true }).last().click();
 const pressTab = (page, name) => page.getByRole('tab', { name }).click();
 const getAppPath = (page) => page.url().replace(/^https?:\/\/[^/]+/, '');
 

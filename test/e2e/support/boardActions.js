@@ -6,6 +6,10 @@ async function openBoard(page, name = 'Website') {
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
+/** Presses the button of the topmost screen or sheet, since the screens below it may have one too. */
+const pressButton = (page, name) =>
+  page.getByRole('button', { name }).filter({ visible: true }).last().click();
+
 const findCard = (page, title) => page.getByRole('region').getByRole('button').filter({ hasText: title });
 
 /** Presses the card until it lifts, and keeps the mouse button down. */
@@ -15,4 +19,4 @@ async function liftCard(page, title) {
   await expect(page.getByTestId('dropSlot')).toBeVisible();
 }
 
-module.exports = { findCard, liftCard, openBoard };
+module.exports = { findCard, liftCard, openBoard, pressButton };
