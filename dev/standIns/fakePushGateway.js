@@ -16,6 +16,7 @@ export function createFakePushGateway({ token = null, isGranted = true, onPresen
 
   const gateway = {
     tray: [],
+    token,
     isGranted,
     hasOpenedSettings: false,
 
@@ -33,7 +34,7 @@ export function createFakePushGateway({ token = null, isGranted = true, onPresen
     openSettings: async () => {
       gateway.hasOpenedSettings = true;
     },
-    getToken: async () => token,
+    getToken: async () => gateway.token,
     onTokenChange: () => () => {},
     register: (deviceToken) => registerDevice({ token: deviceToken, platform: 'android' }),
     unregister: async () => {

@@ -12,7 +12,7 @@ test('attachments of the demo company', async ({ page }) => {
   await page.getByRole('button', { name: /The error states are ready/ }).click();
   await page.getByRole('tab', { name: 'Details' }).click();
   await page.getByText('Delivery prices.csv').scrollIntoViewIfNeeded();
-  const taskUrl = page.url().replace('&tab=comments', '');
+  const taskUrl = `/task?taskId=${new URL(page.url()).searchParams.get('taskId')}`;
   await captureScreen(page, 'files/attachments');
   await page.getByRole('button', { name: 'Checkout.png', exact: true }).click();
   await captureScreen(page, 'files/viewer');

@@ -1,17 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createFakePushGateway } from '../../../dev/standIns/fakePushGateway';
 import { createFakeServer } from '../../../test/support/fakeServer';
 import { createPhone } from '../../../test/support/phone';
 import { openSection, pressButton, renderApp, renderSignedInApp } from '../../../test/support/renderApp';
 import { startSignedInRuntime, stopRuntime } from '../../../test/support/startRuntime';
 import { workspaceSelected } from '../../store';
 
-async function createPhoneWithServer({ workspaceCount, ...gatewayOptions } = {}) {
+async function createPhoneWithServer({ workspaceCount, ...gatewayState } = {}) {
   const server = await createFakeServer({ workspaceCount });
-  const pushGateway = createFakePushGateway(gatewayOptions);
-  const phone = createPhone(server, { pushGateway });
+  const phone = createPhone(server);
+  const pushGateway = Object.assign(phone.services.pushGateway, gatewayState);
   await server.scriptResponse('POST /notifications/.*read', { status: 204 });
   return { server, phone, pushGateway };
 }
