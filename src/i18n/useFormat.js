@@ -46,7 +46,9 @@ function createFormatters(language) {
       ...(!dayjs(firstDate).isSame(lastDate, 'month') && { month: 'short' }),
       ...(!dayjs(firstDate).isSame(lastDate, 'year') && { year: 'numeric' }),
     });
-    return firstDate === lastDate ? lastText : `${firstText} – ${lastText}`;
+    const texts = firstDate === lastDate ? [lastText] : [firstText, lastText];
+    // Non-breaking spaces make a long range wrap at its dash.
+    return texts.map((text) => text.replaceAll(' ', '\u00a0')).join(' – ');
   }
 
   return {

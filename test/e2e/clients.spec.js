@@ -18,6 +18,19 @@ test('a member adds a contact to a client', async ({ page, workspace }) => {
   await expect(page.getByRole('button', { name: 'Call Alicja Sikora' })).toBeVisible();
 });
 
+test('archiving a client can be undone', async ({ page, workspace }) => {
+  const client = await createClient(workspace);
+  await signIn(page, workspace.admin);
+  await page.goto(`/client?clientId=${client.id}`);
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Archive client' }).click();
+  await page.getByText('In the archive').waitFor();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByText('In the archive')).toBeHidden();
+});
+
 test('an Admin creates a client and its project, with a decimal comma in the rate', async ({
   page,
   workspace,

@@ -32,8 +32,8 @@ test('time logged after the preview is issued only after a fresh preview', async
   const { project, task } = await createLoggedProject(workspace, [30]);
   await signIn(page, workspace.admin);
   await openInvoicePreview(page, project);
-  await page.waitForLoadState('networkidle');
-  await logMinutes(workspace.colleague, task, 15);
+  const logTimeFirst = (route) => logMinutes(workspace.colleague, task, 15).then(() => route.fallback());
+  await page.route('**/issue', logTimeFirst, { times: 1 });
 
   await pressButton(page, 'Issue invoice');
   await pressButton(page, 'Refresh preview');
@@ -78,4 +78,20 @@ test('a specification is shared as a PDF in the chosen language', async ({ page,
   const download = await downloadPromise;
   expect(download.suggestedFilename()).toBe('Specyfikacja Robocza.pdf');
   expect(readFileSync(await download.path(), 'latin1')).toMatch(/^%PDF-[^]*\/Lang \(pl\)/);
+});
+
+test('a tax rate set from the preview is added once the preview is refreshed', async ({
+  page,
+  workspace,
+}) => {
+  const { project } = await createLoggedProject(workspace, [90]);
+  await signIn(page, workspace.admin);
+  await openInvoicePreview(page, project);
+
+  await page.getByRole('button', { name: /no bank account yet/ }).click();
+  await page.getByLabel('Tax rate, %').fill('7,5');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Refresh preview');
+
+  await expect(page.getByText('€64.50').first()).toBeVisible();
 });

@@ -1,6 +1,11 @@
 const logins = require('../../dev/logins.json');
 const { createTask, signIn } = require('../e2e/support/actions');
-const { createLoggedProject, logMinutes, openInvoicePreview } = require('../e2e/support/billing');
+const {
+  createLoggedProject,
+  createProject,
+  logMinutes,
+  openInvoicePreview,
+} = require('../e2e/support/billing');
 const { test } = require('../e2e/support/fixtures');
 const { captureScreen, failRequests, reopenInLanguage, stallRequests } = require('./support/capture');
 
@@ -113,6 +118,23 @@ test('reports', async ({ page }) => {
   await captureWithText(page, 'By project', 'reports/team');
   await reopenInLanguage(page, 'pl', '/reports');
   await captureWithText(page, 'Według zadań', 'reports/week.pl');
+});
+
+test('a task’s client and project', async ({ page, workspace }) => {
+  const { task } = await createLoggedProject(workspace, [30]);
+  const client = await workspace.admin.fetchJson('POST', '/clients', { name: 'Baltic Foods' });
+  await createProject(workspace, { name: 'Spring campaign', clientId: client.id });
+  await signIn(page, workspace.member);
+  await page.goto(`/task-form?taskId=${task.id}`);
+  await pressButton(page, 'Project: Online shop');
+  await page.getByRole('radio', { name: /Spring campaign/ }).click();
+  await page.getByRole('button', { name: 'Client: Baltic Foods' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'projects/task-form');
+  await pressButton(page, 'Save');
+  await page.goto(`/task?taskId=${task.id}`);
+  await captureWithText(page, 'Baltic Foods', 'projects/task-rows');
+  await pressButton(page, /Spring campaign/);
+  await captureWithText(page, 'Hours by day', 'projects/member-report');
 });
 
 test('who is working now', async ({ page, workspace }) => {

@@ -49,6 +49,7 @@ def test_font_covers_the_three_alphabets_and_currency_signs(font_name):
     ("locale", "currency", "expected_texts"),
     [
         ("en", "EUR", ["Invoice", "1 May 2027 – 31 May 2027", "0:30 €2,800.00 €1,400.00"]),
+        ("en", "PLN", ["0:30 PLN 2,800.00 PLN 1,400.00"]),
         ("uk", "UAH", ["Рахунок", "01.05.2027 – 31.05.2027", "0:30 2 800,00 ₴ 1 400,00 ₴"]),
         ("pl", "PLN", ["Faktura", "Termin płatności", "0:30 2 800,00 zł 1 400,00 zł"]),
     ],

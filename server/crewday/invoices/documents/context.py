@@ -1,3 +1,4 @@
+import re
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -11,6 +12,8 @@ from crewday.invoices.schemas import InvoiceRead
 from crewday.projects.money import MINUTES_PER_HOUR
 
 DATE_PATTERNS_BY_LOCALE = {Locale.EN: "d MMM y", Locale.UK: "dd.MM.y", Locale.PL: "dd.MM.y"}
+# Babel writes "PLN180.00" in English, with no space after a currency's code.
+CODE_DIGIT_BOUNDARY = re.compile(r"(?<=[A-Z])(?=\d)")
 
 
 def format_duration(minutes: int) -> str:
@@ -38,7 +41,8 @@ class DocumentContext:
 
     def format_money(self, amount: Decimal) -> str:
         # Amounts have two decimals in every currency; fewer would hide part of the sum.
-        return format_currency(amount, self.invoice.currency, locale=self.locale, currency_digits=False)
+        text = format_currency(amount, self.invoice.currency, locale=self.locale, currency_digits=False)
+        return CODE_DIGIT_BOUNDARY.sub("\N{NO-BREAK SPACE}", text)
 
     def format_percentage(self, percentage: Decimal) -> str:
         return f"{format_decimal(percentage, locale=self.locale)}%"

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import {
   AppText,
@@ -16,6 +17,7 @@ import {
 } from '../../../components';
 import { formatHoursAndMinutes, useFormat } from '../../../i18n/useFormat';
 import { useIsOnline } from '../../../store';
+import { useTheme } from '../../../theme';
 import { updateInvoiceEntries } from '../api/invoicesApi';
 import { useInvoice, useInvoiceEntries, useInvoiceMutation } from '../hooks/useInvoices';
 
@@ -41,12 +43,14 @@ function EntryCard({ entry, onToggle }) {
   );
 }
 
-function TotalRow({ invoice }) {
+function TotalRow({ invoice, isSaving }) {
+  const { colors } = useTheme();
   const { t } = useTranslation('invoices');
   const { formatDuration, formatMoney } = useFormat();
   return (
     <Row wrap justify="space-between" aria-live="polite">
       <AppText variant="item">{`${t('total')} · ${formatDuration(invoice.minutes)}`}</AppText>
+      {isSaving && <ActivityIndicator aria-label={t('loading')} color={colors.brand} />}
       <AppText variant="title" isTabular>
         {formatMoney(invoice.total, invoice.currency)}
       </AppText>
@@ -61,7 +65,9 @@ export function InvoiceEntriesScreen({ route }) {
   const isOnline = useIsOnline();
   const { data: invoice } = useInvoice(invoiceId);
   const query = useInvoiceEntries(invoiceId);
-  const { mutateAsync } = useInvoiceMutation((changes) => updateInvoiceEntries(invoiceId, changes));
+  const { mutateAsync, isPending } = useInvoiceMutation((changes) =>
+    updateInvoiceEntries(invoiceId, changes),
+  );
   const canEdit = invoice?.status === 'draft' && isOnline;
 
   function saveChanges(changes) {
@@ -96,7 +102,10 @@ export function InvoiceEntriesScreen({ route }) {
   }
 
   return (
-    <Screen title={t('entries.title')} footer={invoice && <TotalRow invoice={invoice} />}>
+    <Screen
+      title={t('entries.title')}
+      footer={invoice && <TotalRow invoice={invoice} isSaving={isPending} />}
+    >
       <QueryView query={query}>
         {(entries) => (
           <CardList

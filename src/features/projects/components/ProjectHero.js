@@ -26,7 +26,13 @@ export function ProjectHero({ project }) {
       <AppText variant="hero" color="onFill" isTabular numberOfLines={1} adjustsFontSizeToFit>
         {formatDuration(project.loggedMinutes)}
       </AppText>
-      <AppText color="onFill">{details.join(' · ')}</AppText>
+      <Row wrap style={{ columnGap: 16, rowGap: 0 }}>
+        {details.map((text) => (
+          <AppText key={text} color="onFill">
+            {text}
+          </AppText>
+        ))}
+      </Row>
     </Hero>
   );
 }

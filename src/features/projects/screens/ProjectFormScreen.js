@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,20 +7,17 @@ import { useTranslation } from 'react-i18next';
 import {
   buildRules,
   FormScreen,
-  IconButton,
   NumberField,
   QueryView,
   REQUIRED,
   Screen,
   SelectField,
-  showErrorToast,
   SwitchField,
   TextField,
-  useConfirm,
 } from '../../../components';
 import { useMemberValue } from '../../../store';
 import { useClientOptions } from '../hooks/useClientOptions';
-import { useCurrencies, useDeleteProject, useProject, useSaveProject } from '../hooks/useProjects';
+import { useCurrencies, useProject, useSaveProject } from '../hooks/useProjects';
 
 const COMMON_CURRENCIES = ['EUR', 'PLN', 'UAH', 'USD', 'GBP'];
 
@@ -31,20 +27,6 @@ function useCurrencyOptions(currentCode) {
   const namesByCode = new Map(currencies.map(({ code, name }) => [code, name]));
   const codes = new Set([...COMMON_CURRENCIES, currentCode, ...namesByCode.keys()]);
   return [...codes].map((code) => ({ value: code, label: code, subtitle: namesByCode.get(code) }));
-}
-
-function DeleteProjectButton({ project, onDeleted }) {
-  const { t } = useTranslation('projects');
-  const confirm = useConfirm();
-  const { mutate: deleteProject } = useDeleteProject();
-
-  async function confirmDeletion() {
-    if (await confirm({ title: t('deleteTitle', { name: project.name }), confirmLabel: t('delete') })) {
-      deleteProject(project.id, { onSuccess: onDeleted, onError: showErrorToast });
-    }
-  }
-
-  return <IconButton icon={Trash2} label={t('deleteProject')} onPress={confirmDeletion} />;
 }
 
 function ProjectForm({ project, clientId = null }) {
@@ -80,16 +62,7 @@ function ProjectForm({ project, clientId = null }) {
   }
 
   return (
-    <FormScreen
-      title={project ? t('editProject') : t('newProject')}
-      actions={
-        project?.taskCount === 0 && (
-          <DeleteProjectButton project={project} onDeleted={() => navigation.popTo('Projects')} />
-        )
-      }
-      form={form}
-      onSubmit={submitProject}
-    >
+    <FormScreen title={project ? t('editProject') : t('newProject')} form={form} onSubmit={submitProject}>
       <TextField
         control={control}
         name="name"

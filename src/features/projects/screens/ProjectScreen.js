@@ -9,6 +9,7 @@ import { useDirectoryRecord } from '../../../sync';
 import { radii } from '../../../theme';
 import { GenerateInvoiceSheet, InvoiceList, useUnbilledReport } from '../../invoices';
 import { ProjectReport } from '../../reports';
+import { DeleteProjectButton } from '../components/DeleteProjectButton';
 import { LinkedTaskList } from '../components/LinkedTaskList';
 import { ProjectHero } from '../components/ProjectHero';
 import { useProject } from '../hooks/useProjects';
@@ -57,11 +58,14 @@ export function ProjectScreen({ navigation, route }) {
       title={query.data?.name ?? cachedName ?? t('project')}
       actions={
         canEdit && (
-          <IconButton
-            icon={Pencil}
-            label={t('editProject')}
-            onPress={() => navigation.navigate('ProjectForm', { projectId })}
-          />
+          <>
+            {query.data.taskCount === 0 && <DeleteProjectButton project={query.data} />}
+            <IconButton
+              icon={Pencil}
+              label={t('editProject')}
+              onPress={() => navigation.navigate('ProjectForm', { projectId })}
+            />
+          </>
         )
       }
       headerContent={

@@ -59,6 +59,7 @@ export function HoursChart({ groups, label }) {
             rulesColor={colors.border}
             xAxisColor={colors.border}
             yAxisThickness={0}
+            roundToDigits={0}
             yAxisLabelWidth={AXIS_WIDTH}
             yAxisTextStyle={styles.axisText}
             disableScroll
