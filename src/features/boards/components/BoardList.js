@@ -25,7 +25,12 @@ function useLiveBoardCounts() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const refreshCounts = useThrottledCallback(() => dispatch(fetchBoardCounts()), COUNT_REFRESH_INTERVAL_MS);
-  useFocusEffect(useCallback(() => void refreshCounts(), [refreshCounts]));
+  useFocusEffect(
+    useCallback(() => {
+      refreshCounts();
+      return refreshCounts.cancel;
+    }, [refreshCounts]),
+  );
   useSocketEvent('task:changed', () => navigation.isFocused() && refreshCounts());
   return useSelector(selectBoardCounts);
 }

@@ -20,13 +20,16 @@ export function LiftedCard({ task, width, pointer, grabOffset }) {
   );
 }
 
-const useStyles = createStyles(({ shadows }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   card: {
     position: 'absolute',
     top: 0,
     left: 0,
     borderRadius: radii.card,
     boxShadow: shadows.raised,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.brand,
     pointerEvents: 'none',
   },
 }));
