@@ -69,3 +69,15 @@ test('moving a task with time to a project warns, and sets the client', async ({
     .poll(() => workspace.member.fetchJson('GET', `/tasks/${task.id}`))
     .toMatchObject({ projectId: project.id, clientId: client.id });
 });
+
+test('an Admin deletes a project that has no tasks', async ({ page, workspace }) => {
+  await createProject(workspace);
+  await signIn(page, workspace.admin);
+  await page.goto('/projects');
+  await page.getByRole('button', { name: /Online shop/ }).click();
+
+  await page.getByRole('button', { name: 'Delete project' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByText('No projects yet')).toBeVisible();
+});

@@ -99,6 +99,7 @@ test('an invoice from preview to nothing to bill', async ({ page, context, works
   await pressButton(page, 'Refresh preview');
   await pressButton(page, 'Issue invoice');
   await pressButton(page, 'Void');
+  await page.getByText(/0001 issued/).waitFor({ state: 'hidden' });
   await captureScreen(page, 'invoices/void-confirmation');
   await page.goto(`/project?projectId=${project.id}`);
   await pressButton(page, 'Generate specification / invoice');
