@@ -1,12 +1,14 @@
 """Past work for every started task, and plans for today that include carried-over items."""
 
 from collections import Counter
+from collections.abc import Iterator
 from datetime import timedelta
 from random import Random
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.boards.columns import FIRST_COLUMN_KEY
+from crewday.core.clock import get_now
 from crewday.day_plan.models import DayPlanItem
 from crewday.time_entries.models import TimeEntry
 from dev.seed.demo import Demo
@@ -26,6 +28,22 @@ PLAN_ITEMS = [
     ("piotr", "Connect the booking form to payments", -2, 180),
     ("marta", "Refresh the case studies", 0, 90),
 ]
+
+# member, task, minutes
+WORK_TODAY = [("anna", "Checkout page layout", 75), ("olena", "Spring campaign key visual", 95)]
+
+
+def build_entries_for_today(demo: Demo) -> Iterator[TimeEntry]:
+    stopped_at = get_now() - timedelta(minutes=10)
+    for key, title, minutes in WORK_TODAY:
+        yield TimeEntry(
+            workspace_id=demo.workspace.id,
+            task_id=demo.tasks[title].id,
+            member_id=demo.members[key].id,
+            started_at=stopped_at - timedelta(minutes=minutes),
+            stopped_at=stopped_at,
+            minutes=minutes,
+        )
 
 
 async def seed_time_entries(session: AsyncSession, demo: Demo) -> None:
@@ -64,6 +82,7 @@ async def seed_time_entries(session: AsyncSession, demo: Demo) -> None:
                     )
             day_offset -= 1
 
+    session.add_all(build_entries_for_today(demo))
     session.add_all(
         DayPlanItem(member_id=member_id, task_id=task_id, plan_date=plan_date, planned_min=planned_min)
         for (member_id, task_id, plan_date), planned_min in plan_items.items()

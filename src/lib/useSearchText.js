@@ -3,9 +3,9 @@ import { useDebounce } from 'use-debounce';
 
 const DEBOUNCE_MS = 250;
 
-/** Returns the `fieldProps` of a `SearchField`, and its trimmed `searchText` once typing pauses. */
+/** Returns the `fieldProps` of a `SearchField`, and its trimmed `searchText` once typing pauses or is cleared. */
 export function useSearchText() {
   const [value, onChangeText] = useState('');
   const [searchText] = useDebounce(value.trim(), DEBOUNCE_MS);
-  return { searchText, fieldProps: { value, onChangeText } };
+  return { searchText: value && searchText, fieldProps: { value, onChangeText } };
 }

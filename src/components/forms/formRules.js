@@ -1,5 +1,6 @@
 import fieldLimits from '../../api/fieldLimits.json';
 import { i18n, translateError } from '../../i18n';
+import { countCharacters } from '../../lib/countCharacters';
 
 const isBlank = (value) => value === null || value === undefined || String(value).trim() === '';
 
@@ -30,8 +31,7 @@ export function buildRules(
       }
       return value > maximum ? i18n.t('validation.maximum', { limit: formatLimit(maximum) }) : true;
     }
-    // The server counts code points, so an emoji is one character.
-    const length = Array.from(value).length;
+    const length = countCharacters(value);
     if (length < minLength) {
       return i18n.t('validation.minLength', { count: minLength });
     }

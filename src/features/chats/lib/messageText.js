@@ -10,11 +10,6 @@ const MENTION_QUERY_PATTERN = /(?:^|\s)@((?:[^\s@]+(?: [^\s@]*)?)?)$/;
 
 const escapePattern = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
-/** The server counts code points, so an emoji is one character. */
-export function countCharacters(text) {
-  return Array.from(text).length;
-}
-
 /** Removes the punctuation of the sentence around a URL, keeping a bracket that the URL itself opened. */
 function trimUrl(url) {
   const hasUnmatchedBracket = () => url.endsWith(')') && !url.includes('(');

@@ -6,7 +6,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import {
   Breadcrumb,
@@ -18,6 +17,7 @@ import {
   Screen,
   SearchField,
 } from '../../../components';
+import { useSearchText } from '../../../lib/useSearchText';
 import { useMemberValue } from '../../../store';
 import { spacing } from '../../../theme';
 import { useUploads } from '../../files';
@@ -27,7 +27,6 @@ import { AddItemsSheet } from './AddItemsSheet';
 import { DriveChips } from './DriveChips';
 import { DriveItemList } from './DriveItemList';
 
-const SEARCH_DELAY_MS = 300;
 const SORTS = ['name', 'newest', 'largest'];
 
 /** Shows `directoryId` of `drive`, or its top level for null. The location is kept in the route's params. */
@@ -38,9 +37,8 @@ export function DriveBrowser({ drives, drive, directoryId }) {
   const { uploads, startUploads } = useUploads(`drive:${drive.id}`);
   const [sort, setSort] = useMemberValue('driveSort', SORTS[0]);
   const [openSheet, setOpenSheet] = useState(null);
-  const [typedText, setTypedText] = useState('');
-  const [debouncedText] = useDebounce(typedText.trim(), SEARCH_DELAY_MS);
-  const searchText = typedText && debouncedText;
+  const { searchText, fieldProps } = useSearchText();
+  const { value: typedText, onChangeText: setTypedText } = fieldProps;
   const closeSheet = () => setOpenSheet(null);
 
   function openDirectory(id) {
@@ -80,7 +78,7 @@ export function DriveBrowser({ drives, drive, directoryId }) {
   );
   const headerContent = (
     <>
-      <SearchField value={typedText} onChangeText={setTypedText} placeholder={t('searchPlaceholder')} />
+      <SearchField {...fieldProps} placeholder={t('searchPlaceholder')} />
       <DriveChips
         drives={drives}
         driveId={drive.id}

@@ -1,5 +1,4 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -14,6 +13,7 @@ import {
   SearchField,
   SectionHeader,
 } from '../../../components';
+import { useSearchText } from '../../../lib/useSearchText';
 import { useMembership, useToday } from '../../../store';
 import {
   planTask,
@@ -48,9 +48,10 @@ export function AddTaskSheet({ onClose }) {
   const { memberId } = useMembership();
   const today = useToday();
   const tasks = Object.values(useSelector(selectTasksById));
-  const [text, setText] = useState('');
-  const query = text.trim();
-  useTaskSearch(query);
+  const { searchText, fieldProps } = useSearchText();
+  useTaskSearch(searchText);
+  // Cached tasks are matched on every keystroke; only the server's search waits for a pause.
+  const query = fieldProps.value.trim();
 
   const rows = suggestTasks({ tasks, memberId, today, query }).flatMap((group) => [
     { key: group.name, heading: t(`add.groups.${group.name}`) },
@@ -63,7 +64,7 @@ export function AddTaskSheet({ onClose }) {
       onClose={onClose}
       header={
         <>
-          <SearchField value={text} onChangeText={setText} placeholder={t('add.placeholder')} />
+          <SearchField {...fieldProps} placeholder={t('add.placeholder')} />
           {query !== '' && <QuickCreateRow title={query} onCreated={onClose} />}
         </>
       }

@@ -1,11 +1,8 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { useDebounce } from 'use-debounce';
 
 import { sendRequest } from '../../../api';
 import { fetchIntoSnapshot, storeRecord } from '../../../sync';
-
-const DEBOUNCE_MS = 250;
 
 /** @returns {Promise<import('../../../api/schema').components['schemas']['Page_TaskRead_']>} */
 const searchOpenTasks = (query) => sendRequest({ url: '/tasks', params: { query, isDone: false } });
@@ -13,12 +10,11 @@ const searchOpenTasks = (query) => sendRequest({ url: '/tasks', params: { query,
 /** Adds the server's matches for `query` to the cached tasks, which are what the screen searches. */
 export function useTaskSearch(query) {
   const dispatch = useDispatch();
-  const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
 
   useEffect(() => {
-    if (debouncedQuery) {
+    if (query) {
       const storeTasks = (snapshot, page) => page.items.forEach((task) => storeRecord(snapshot.tasks, task));
-      dispatch(fetchIntoSnapshot('taskSearch', () => searchOpenTasks(debouncedQuery), storeTasks));
+      dispatch(fetchIntoSnapshot('taskSearch', () => searchOpenTasks(query), storeTasks));
     }
-  }, [debouncedQuery, dispatch]);
+  }, [query, dispatch]);
 }

@@ -14,7 +14,7 @@ import {
   SkeletonList,
 } from '../../../components';
 import { useRuntime } from '../../../runtime';
-import { selectFetchErrorCode, selectWorkspaceData } from '../../../sync';
+import { selectWorkspaceData, useFetchError } from '../../../sync';
 import { radii } from '../../../theme';
 import { AddTaskSheet } from '../components/AddTaskSheet';
 import { PlanItemRow } from '../components/PlanItemRow';
@@ -58,11 +58,9 @@ function TodayList() {
 }
 
 function FirstLoad({ onRetry }) {
-  const errorCode = useSelector((state) =>
-    state.device.isNetworkConnected ? selectFetchErrorCode(state, 'dayPlan') : 'offline',
-  );
-  return errorCode ? (
-    <ErrorState error={{ code: errorCode }} onRetry={onRetry} />
+  const error = useFetchError('dayPlan');
+  return error ? (
+    <ErrorState error={error} onRetry={onRetry} />
   ) : (
     <SkeletonList rowCount={4}>
       <Skeleton height={124} radius={radii.hero} />

@@ -1,22 +1,18 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { ChipBar, EmptyState, IconButton, Screen, SearchField } from '../../../components';
+import { useSearchText } from '../../../lib/useSearchText';
 import { useRole } from '../../../store';
 import { useDirectory } from '../../../sync';
 import { MemberList } from '../components/MemberList';
-
-const SEARCH_DELAY_MS = 300;
 
 export function PeopleScreen({ navigation, route }) {
   const { t } = useTranslation('people');
   const { isAdmin } = useRole();
   const { departments } = useDirectory();
-  const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const { searchText: query, fieldProps } = useSearchText();
   const departmentId = departments.find(({ id }) => id === route.params?.departmentId)?.id;
   const openInvitationForm = () => navigation.navigate('Invite', { departmentId });
 
@@ -26,7 +22,7 @@ export function PeopleScreen({ navigation, route }) {
       actions={isAdmin && <IconButton icon={UserPlus} label={t('invite')} onPress={openInvitationForm} />}
       headerContent={
         <>
-          <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('searchPlaceholder')} />
+          <SearchField {...fieldProps} placeholder={t('searchPlaceholder')} />
           <ChipBar
             isOnSurface
             options={[

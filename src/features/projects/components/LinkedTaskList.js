@@ -1,50 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AppText,
-  Card,
-  CardList,
-  Column,
-  DeadlinePill,
-  EmptyState,
-  MemberAvatar,
-  Pill,
-  QueryView,
-  Row,
-  Segments,
-} from '../../../components';
-import { useFormat } from '../../../i18n/useFormat';
-import { useDirectoryRecord } from '../../../sync';
+import { CardList, EmptyState, QueryView, Segments } from '../../../components';
+import { useTask } from '../../../sync';
 import { spacing } from '../../../theme';
+import { TaskCard } from '../../tasks';
 import { useLinkedTasks } from '../hooks/useProjects';
 
+/** Prefers the cached task, which has the member's queued changes. */
 function LinkedTaskCard({ task }) {
-  const navigation = useNavigation();
-  const { formatDuration } = useFormat();
-  const column = useDirectoryRecord('boards', task.boardId)?.columns.find(({ key }) => key === task.status);
-  const isDone = task.doneAt !== null;
-  return (
-    <Card onPress={() => navigation.navigate('Task', { taskId: task.id })}>
-      <Row gap={12}>
-        <Column fill gap={8}>
-          <AppText variant="cardTitle" numberOfLines={2}>
-            {task.title}
-          </AppText>
-          <Row wrap gap={6}>
-            {column && <Pill tone={isDone ? 'green' : 'blue'} label={column.title} />}
-            <DeadlinePill deadline={task.deadline} isDone={isDone} />
-            {task.loggedMinutes > 0 && <Pill icon={Clock} label={formatDuration(task.loggedMinutes)} />}
-          </Row>
-        </Column>
-        {task.performerId && <MemberAvatar memberId={task.performerId} size={32} />}
-      </Row>
-    </Card>
-  );
+  return <TaskCard task={useTask(task.id) ?? task} showsBoard />;
 }
 
 /** The open or done tasks of `link`, which has a `clientId`, a `projectId` or both. */

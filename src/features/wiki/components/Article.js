@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { createStyles } from '../../../theme';
-import { countCharacters } from '../lib/contentRules';
+import { countPageCharacters } from '../lib/contentRules';
 import { PageContent } from './PageContent';
 
 const SKELETON_LINE_WIDTHS = ['100%', '92%', '96%', '60%', '100%', '85%'];
@@ -42,7 +42,7 @@ export function Article({ title, content, authorId, authorName, savedAt }) {
         </Column>
       </Row>
       <Divider />
-      {countCharacters(content) > 0 ? (
+      {countPageCharacters(content) > 0 ? (
         <PageContent content={content} />
       ) : (
         <AppText color="muted">{t('page.noText')}</AppText>

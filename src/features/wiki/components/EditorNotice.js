@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Notice } from '../../../components';
 import { translateError } from '../../../i18n';
 import { useFormat } from '../../../i18n/useFormat';
-import { countCharacters, findContentError, MAX_TEXT_LENGTH } from '../lib/contentRules';
+import { countPageCharacters, findContentError, MAX_TEXT_LENGTH } from '../lib/contentRules';
 
 const COUNTER_THRESHOLD = MAX_TEXT_LENGTH * 0.9;
 
@@ -44,7 +44,7 @@ export function EditorNotice({ editor }) {
   const { formatNumber } = useFormat();
   const { content } = editor.values;
   const contentError = useMemo(() => findContentError(content), [content]);
-  const characterCount = useMemo(() => countCharacters(content), [content]);
+  const characterCount = useMemo(() => countPageCharacters(content), [content]);
 
   if (editor.session.status === 'failed') {
     return (

@@ -1,3 +1,5 @@
+import { countCharacters } from '../../../lib/countCharacters';
+
 // The limits of server/crewday/wiki/content.py, checked here so that the editor can name them at once.
 export const MAX_TEXT_LENGTH = 20_000;
 const MAX_NODE_DEPTH = 20;
@@ -14,8 +16,8 @@ function listNodes(node, depth = 0) {
 }
 
 /** Counts code points, as the server does. */
-export function countCharacters(content) {
-  return listNodes(content).reduce((count, { node }) => count + Array.from(node.text ?? '').length, 0);
+export function countPageCharacters(content) {
+  return listNodes(content).reduce((count, { node }) => count + countCharacters(node.text ?? ''), 0);
 }
 
 /** Returns `{code}` for content that the server would refuse, with the `linkText` of a refused link. */
@@ -30,7 +32,7 @@ export function findContentError(content) {
   if (refusedLink) {
     return { code: 'page_link_not_allowed', linkText: refusedLink.node.text };
   }
-  return countCharacters(content) > MAX_TEXT_LENGTH ? { code: 'page_too_long' } : null;
+  return countPageCharacters(content) > MAX_TEXT_LENGTH ? { code: 'page_too_long' } : null;
 }
 
 /** Adds the scheme that people leave out of an email address, a phone number or a site. */
