@@ -3,8 +3,8 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, func
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy import Computed, DateTime, Enum, ForeignKey, Index, MetaData, Text, func
+from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
 
 from crewday.core.clock import get_now
 
@@ -35,6 +35,17 @@ class Model(DeclarativeBase):
         datetime: DateTime(timezone=True),
         StrEnum: Enum(StrEnum, native_enum=False, length=40, values_callable=list_enum_values),
     }
+
+
+def build_trigram_index(name: str, *folded_columns: str) -> Index:
+    """Index columns that hold the result of `fold_text`, for `LIKE '%word%'`."""
+    operator_classes = dict.fromkeys(folded_columns, "gin_trgm_ops")
+    return Index(name, *folded_columns, postgresql_using="gin", postgresql_ops=operator_classes)
+
+
+def declare_folded_column(source_column: str) -> MappedColumn[str]:
+    """Store `fold_text` of `source_column`, so that a search does not fold each row that it reads."""
+    return mapped_column(Computed(f"fold_text({source_column})", persisted=True), deferred=True)
 
 
 def assign_attributes(record: Model, values: dict[str, Any]) -> None:

@@ -4,9 +4,12 @@ import re
 from typing import Annotated, Any
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, or_, true, type_coerce
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, case, func, or_, true, type_coerce
 
 from crewday.core.schemas import WITHOUT_NUL, Locale
+
+EXCERPT_LENGTH = 160
+EXCERPT_LEAD_LENGTH = 30
 
 SearchQuery = Annotated[str, Query(max_length=200, pattern=WITHOUT_NUL)]
 
@@ -28,6 +31,16 @@ def match_folded_query(query: str, *folded_columns: SQLColumnExpression[Any]) ->
 def match_query(query: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
     """Match rows where each word of `query` occurs in one of `columns`. An empty query matches all rows."""
     return match_folded_query(query, *map(fold_text, columns))
+
+
+def build_excerpt(
+    query: str, text: SQLColumnExpression[str], folded_text: SQLColumnExpression[str]
+) -> ColumnElement[str]:
+    """Cut `text` from just before the first word of `query`, or from its start."""
+    first_word = next(iter(query.split()), "")
+    start = func.strpos(folded_text, fold_text(first_word)) - EXCERPT_LEAD_LENGTH
+    excerpt = func.substr(text, func.greatest(start, 1), EXCERPT_LENGTH)
+    return func.concat(case((start > 1, "…"), else_=""), func.replace(excerpt, "\n", " "))
 
 
 def collate_for_locale(column: SQLColumnExpression[str], locale: Locale) -> ColumnElement[str]:

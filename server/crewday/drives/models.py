@@ -3,7 +3,14 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from crewday.core.models import Model, PrimaryKey, Timestamp, WorkspaceId
+from crewday.core.models import (
+    Model,
+    PrimaryKey,
+    Timestamp,
+    WorkspaceId,
+    build_trigram_index,
+    declare_folded_column,
+)
 from crewday.trees.models import TreeNode
 
 
@@ -31,10 +38,12 @@ class DriveItem(TreeNode):
     __table_args__ = (
         Index(None, "drive_id", "parent_id"),
         CheckConstraint("is_folder = (file_key IS NULL)", name="file_key"),
+        build_trigram_index("ix_drive_items_search", "folded_name"),
     )
 
     drive_id: Mapped[UUID] = mapped_column(ForeignKey("drives.id", ondelete="CASCADE"))
     name: Mapped[str]
+    folded_name: Mapped[str] = declare_folded_column("name")
     is_folder: Mapped[bool]
     file_key: Mapped[UUID | None] = mapped_column(ForeignKey("files.id"), index=True)
     # Copied from the immutable file, so that a listing sorts without a join.

@@ -7,7 +7,7 @@ from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, Uuid, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from crewday.core.models import Model, PrimaryKey, Timestamp
+from crewday.core.models import Model, PrimaryKey, Timestamp, build_trigram_index, declare_folded_column
 
 
 class MessageKind(StrEnum):
@@ -25,6 +25,8 @@ class Message(Model):
         UniqueConstraint("chat_id", "revision"),
         Index(None, "reply_to_id", postgresql_where=text("reply_to_id IS NOT NULL")),
         Index(None, "file_key", postgresql_where=text("file_key IS NOT NULL")),
+        Index(None, "created_at"),
+        build_trigram_index("ix_messages_search", "folded_text"),
     )
 
     id: Mapped[PrimaryKey]
@@ -35,6 +37,7 @@ class Message(Model):
     kind: Mapped[MessageKind]
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
     text: Mapped[str] = mapped_column(default="")
+    folded_text: Mapped[str] = declare_folded_column("text")
     mention_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id", ondelete="SET NULL"))
     file_key: Mapped[UUID | None] = mapped_column(ForeignKey("files.id"))

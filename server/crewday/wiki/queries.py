@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, select
+from sqlalchemy import Select, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
@@ -9,7 +9,7 @@ from crewday.core.errors import NotFoundError
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.core.records import build_not_found_error
 from crewday.core.responses import dump_rows
-from crewday.core.text_search import collate_for_locale, fold_text, match_folded_query, match_query
+from crewday.core.text_search import build_excerpt, collate_for_locale, match_folded_query
 from crewday.members.models import Member
 from crewday.trees.access import match_owned_nodes
 from crewday.trees.hierarchy import list_ancestors
@@ -18,9 +18,6 @@ from crewday.trees.trash import select_trash_entries
 from crewday.wiki.access import get_page, match_visible_pages
 from crewday.wiki.models import WikiPage, WikiVersion
 from crewday.wiki.schemas import WikiPageRead, WikiPageSummary, WikiVersionRead, WikiVersionSummary
-
-EXCERPT_LENGTH = 160
-EXCERPT_LEAD_LENGTH = 30
 
 
 def select_tree_nodes(caller: Caller) -> Select[*tuple[Any, ...]]:
@@ -31,14 +28,6 @@ def select_tree_nodes(caller: Caller) -> Select[*tuple[Any, ...]]:
         WikiPage.updated_at,
         match_owned_nodes(WikiPage, caller).label("can_delete"),
     ).where(match_visible_pages(caller))
-
-
-def build_excerpt(query: str) -> ColumnElement[str]:
-    """Cut the plain text from just before the first word of `query`, or from its start."""
-    first_word = next(iter(query.split()), "")
-    start = func.strpos(WikiPage.folded_text, fold_text(first_word)) - EXCERPT_LEAD_LENGTH
-    excerpt = func.substr(WikiPage.plain_text, func.greatest(start, 1), EXCERPT_LENGTH)
-    return func.concat(case((start > 1, "…"), else_=""), func.replace(excerpt, "\n", " "))
 
 
 async def dump_tree(session: AsyncSession, caller: Caller) -> list[dict[str, Any]]:
@@ -52,10 +41,10 @@ async def list_pages(
     """List the pages whose title or text matches `query`, with title matches first."""
     statement = (
         select_tree_nodes(caller)
-        .add_columns(build_excerpt(query).label("excerpt"))
-        .where(match_folded_query(query, fold_text(WikiPage.title), WikiPage.folded_text))
+        .add_columns(build_excerpt(query, WikiPage.plain_text, WikiPage.folded_text).label("excerpt"))
+        .where(match_folded_query(query, WikiPage.folded_title, WikiPage.folded_text))
     )
-    rank = case((match_query(query, WikiPage.title), 0), else_=1)
+    rank = case((match_folded_query(query, WikiPage.folded_title), 0), else_=1)
     sort_keys = [rank, collate_for_locale(WikiPage.title, caller.locale), WikiPage.id]
     return await fetch_page(session, statement, WikiPageSummary, page=page, sort_keys=sort_keys)
 
