@@ -17,7 +17,8 @@ export function configureApiClient(newContext) {
   context = newContext;
 }
 
-const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+// The server reads an array parameter as a repeated key, without brackets.
+const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS, paramsSerializer: { indexes: null } });
 
 axiosRetry(httpClient, {
   retries: RETRY_COUNT,

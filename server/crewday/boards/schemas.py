@@ -7,9 +7,15 @@ from pydantic import AfterValidator, Field, StringConstraints
 from crewday.boards.columns import FIRST_COLUMN_KEY, LAST_COLUMN_KEY
 from crewday.core.schemas import OMITTED, WITHOUT_NUL, CreateSchema, Name, Schema, UpdateSchema
 
+MAX_COLUMN_COUNT = 20
+MAX_COLUMN_TITLE_LENGTH = 40
+
 ColumnKey = Annotated[str, StringConstraints(pattern=r"^[a-z0-9_-]{1,40}$")]
 ColumnTitle = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40, pattern=WITHOUT_NUL)
+    str,
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_COLUMN_TITLE_LENGTH, pattern=WITHOUT_NUL
+    ),
 ]
 
 
@@ -34,7 +40,7 @@ def validate_column_keys(columns: list[ColumnInput]) -> list[ColumnInput]:
 
 
 ColumnList = Annotated[
-    list[ColumnInput], Field(min_length=2, max_length=20), AfterValidator(validate_column_keys)
+    list[ColumnInput], Field(min_length=2, max_length=MAX_COLUMN_COUNT), AfterValidator(validate_column_keys)
 ]
 
 

@@ -8,6 +8,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
+MAX_NAME_LENGTH = 200
 MAX_TEXT_LENGTH = 20_000
 MIN_YEAR = 1970
 MAX_YEAR = 2200
@@ -73,7 +74,8 @@ def convert_to_utc(value: datetime) -> datetime:
 
 
 Name = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200, pattern=WITHOUT_NUL)
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH, pattern=WITHOUT_NUL),
 ]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200, pattern=WITHOUT_NUL)]
 LongText = Annotated[str, StringConstraints(max_length=MAX_TEXT_LENGTH, pattern=WITHOUT_NUL)]
