@@ -3,6 +3,7 @@
 from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewday.assistant.history import delete_conversation
 from crewday.calendar.absences import delete_member_absences
 from crewday.core.clock import get_now
 from crewday.core.schemas import Locale
@@ -64,5 +65,6 @@ async def erase_member(session: AsyncSession, member: Member) -> None:
     member.position = None
     await delete_profile_photo(session, workspace.id, member.id)
     await delete_member_absences(session, member.id)
+    await delete_conversation(session, member.id)
     member.updated_at = get_now()
     emit_directory_changed(session, workspace.id)

@@ -37,6 +37,14 @@ async def read_entry(session: AsyncSession, caller: Caller, entry_id: UUID) -> T
     return TimeEntryRead.model_validate(row)
 
 
+async def find_running_entry(session: AsyncSession, caller: Caller) -> TimeEntryRead | None:
+    statement = select_entries(caller).where(
+        TimeEntry.member_id == caller.member_id, TimeEntry.stopped_at.is_(None)
+    )
+    row = (await session.execute(statement)).first()
+    return TimeEntryRead.model_validate(row) if row else None
+
+
 async def list_entries(
     session: AsyncSession, caller: Caller, *, task_id: UUID | None, member_id: UUID | None, page: PageRequest
 ) -> Page[TimeEntryRead]:
