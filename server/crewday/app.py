@@ -10,6 +10,7 @@ from starlette.types import ASGIApp
 from crewday.core.database import get_engine
 from crewday.core.domains import import_domain_modules
 from crewday.core.error_handlers import register_error_handlers
+from crewday.core.request_log import RequestLogMiddleware
 from crewday.core.settings import get_settings
 from crewday.realtime.connections import register_connection_handlers
 from crewday.realtime.server import get_socket_server
@@ -51,5 +52,5 @@ def create_app() -> ASGIApp:
     register_connection_handlers(socket_server)
     for module in import_domain_modules("socket_handlers"):
         module.register_socket_handlers(socket_server)
-    app: ASGIApp = socketio.ASGIApp(socket_server, other_asgi_app=api)
+    app: ASGIApp = socketio.ASGIApp(socket_server, other_asgi_app=RequestLogMiddleware(api))
     return app

@@ -1,12 +1,21 @@
-"""Celery entry point: `celery --app crewday.worker worker` and `celery --app crewday.worker beat`."""
+"""Celery entry point: `crewday worker` and `crewday scheduler` start it."""
 
 import asyncio
 from functools import cache
+from logging.config import dictConfig
+
+from celery.signals import setup_logging
 
 from crewday.core.domains import import_domain_modules
 from crewday.core.jobs import Job, get_celery, intervals_by_job_name, jobs_by_name, run_job
+from crewday.core.logs import build_logging_config
 
 celery = get_celery()
+
+
+@setup_logging.connect
+def configure_logging(**_arguments: object) -> None:
+    dictConfig(build_logging_config())
 
 
 @cache

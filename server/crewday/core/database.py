@@ -1,4 +1,3 @@
-import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from functools import cache
@@ -6,11 +5,11 @@ from functools import cache
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
+from crewday.core.callbacks import run_callbacks
 from crewday.core.settings import get_settings
 
-logger = logging.getLogger(__name__)
-
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+CONNECT_TIMEOUT_SECONDS = 10
 
 
 def get_database_url() -> URL:
@@ -24,7 +23,7 @@ def get_engine() -> AsyncEngine:
         pool_size=get_settings().database_pool_size,
         max_overflow=0,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
 
 
@@ -39,9 +38,5 @@ async def begin_transaction() -> AsyncIterator[AsyncSession]:
     async with AsyncSession(get_engine(), expire_on_commit=False) as session:
         yield session
         await session.commit()
-    for callback in session.info.get(AFTER_COMMIT_KEY, []):
-        try:
-            await callback()
-        except Exception:
-            # The write is durable, so the caller must still receive its successful response.
-            logger.exception("After-commit callback %r failed", callback)
+    if callbacks := session.info.get(AFTER_COMMIT_KEY):
+        await run_callbacks(callbacks)

@@ -1,5 +1,7 @@
 """Converts every exception into the one error body of the API."""
 
+import logging
+
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from pydantic_core import ErrorDetails
@@ -14,6 +16,8 @@ from crewday.core.errors import (
     NotFoundError,
     UnavailableError,
 )
+
+logger = logging.getLogger(__name__)
 
 FIELD_CODES_BY_PYDANTIC_TYPE = {
     "missing": FieldCode.REQUIRED,
@@ -77,7 +81,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
-    async def handle_database_outage(_request: Request, _error: Exception) -> Response:
+    async def handle_database_outage(_request: Request, error: Exception) -> Response:
+        logger.error("The database did not complete the request: %s", error)
         return build_error_response(UnavailableError("The database did not complete the request"))
 
     @app.exception_handler(Exception)

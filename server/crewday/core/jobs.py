@@ -9,13 +9,14 @@ from typing import Any, TypeVar
 from celery import Celery
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewday.core.callbacks import wait_for_callbacks
 from crewday.core.database import begin_transaction, run_after_commit
 from crewday.core.settings import get_settings
 
 Job = Callable[..., Coroutine[Any, Any, None]]
 JobT = TypeVar("JobT", bound=Job)
 
-BROKER_TIMEOUT_SECONDS = 2
+BROKER_TIMEOUT_SECONDS = 5
 
 jobs_by_name: dict[str, Job] = {}
 intervals_by_job_name: dict[str, timedelta] = {}
@@ -45,7 +46,13 @@ def get_celery() -> Celery:
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_prefix}:",
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+            # Applies to publishing. A worker and the scheduler reconnect without limit.
+            "max_retries": 0,
         },
+        broker_connection_max_retries=None,
+        # A killed worker holds its reserved jobs until the visibility timeout, so it reserves few.
+        worker_prefetch_multiplier=1,
         task_acks_late=True,
         task_ignore_result=True,
         task_publish_retry=False,
@@ -61,3 +68,5 @@ def enqueue_job(session: AsyncSession, job: Job, *arguments: str) -> None:
 async def run_job(job: Job, *arguments: str) -> None:
     async with begin_transaction() as session:
         await job(session, *arguments)
+    # A worker's event loop stops between jobs.
+    await wait_for_callbacks()

@@ -1,7 +1,10 @@
 from functools import cache
+from typing import Literal
 
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings
+
+from crewday.core.domains import import_domain_modules
 
 
 class Settings(BaseSettings):
@@ -15,8 +18,16 @@ class Settings(BaseSettings):
     redis_prefix: str = "crewday"
     cors_origins: list[str] = []
     password_hash_rounds: int = Field(default=12, ge=4, le=31)
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    shutdown_timeout_seconds: int = Field(default=25, ge=1)
 
 
 @cache
 def get_settings() -> Settings:
     return Settings()
+
+
+def list_settings_classes() -> list[type[BaseSettings]]:
+    """Return the settings classes that the `settings` module of each domain defines."""
+    module_names = {module.__name__ for module in import_domain_modules("settings")}
+    return [subclass for subclass in BaseSettings.__subclasses__() if subclass.__module__ in module_names]

@@ -1,5 +1,6 @@
 """The bytes of files, in a directory or an S3-compatible store."""
 
+import os
 from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager, suppress
 from functools import cache
@@ -69,3 +70,13 @@ async def delete_objects(file: StoredFile) -> None:
     for path in (get_content_path(file), get_thumbnail_path(file)):
         with suppress(FileNotFoundError):
             await get_store().delete_async(path)
+
+
+async def probe_storage() -> None:
+    """Raise unless the bucket can be listed, or the directory can be written."""
+    store = get_store()
+    directory = get_file_settings().files_directory
+    if isinstance(store, S3Store):
+        await store.list_with_delimiter_async("health")
+    elif not os.access(directory, os.W_OK):
+        raise PermissionError(f"FILES_DIRECTORY {directory} is missing or not writable")

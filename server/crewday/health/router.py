@@ -1,18 +1,16 @@
-from typing import Literal
+from fastapi import Response
 
-from sqlalchemy import select
-
-from crewday.core.routing import Session, create_router
-from crewday.core.schemas import Schema
+from crewday.core.routing import create_router
+from crewday.health.schemas import HealthRead
+from crewday.health.service import check_health
 
 router = create_router("health")
 
 
-class HealthRead(Schema):
-    status: Literal["ok"]
-
-
-@router.get("/health")
-async def get_health(session: Session) -> HealthRead:
-    await session.execute(select(1))
-    return HealthRead(status="ok")
+@router.get("/health", responses={503: {"model": HealthRead, "description": "The database is unreachable."}})
+async def get_health(response: Response) -> HealthRead:
+    """A degraded process answers 200, so that a load balancer keeps it: it still saves tasks and timers."""
+    health = await check_health()
+    if not health.database:
+        response.status_code = 503
+    return health

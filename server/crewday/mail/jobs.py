@@ -42,7 +42,7 @@ async def deliver_mail(session: AsyncSession, mail_id: str) -> None:
     await session.delete(mail)
 
 
-@register_job(every=timedelta(minutes=1))
+@register_job(every=timedelta(seconds=15))
 async def enqueue_due_mail(session: AsyncSession) -> None:
     """Retry failed mail, and pick up mail that was written while Redis was down."""
     due_ids = await session.scalars(select(OutgoingMail.id).where(OutgoingMail.next_attempt_at <= get_now()))

@@ -5,13 +5,15 @@ from typing import Any
 
 import socketio
 from sqlalchemy import delete
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller, load_caller
 from crewday.auth.tokens import parse_access_token
 from crewday.core.clock import get_now
 from crewday.core.database import begin_transaction
-from crewday.core.errors import UnauthorizedError
+from crewday.core.errors import UnauthorizedError, UnavailableError
 from crewday.realtime.events import get_account_room, get_member_room, get_workspace_room
 from crewday.realtime.models import SocketConnection
 from crewday.realtime.server import get_socket_server
@@ -42,6 +44,9 @@ def register_connection_handlers(server: socketio.AsyncServer) -> None:
                 )
         except UnauthorizedError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error
+        except (OperationalError, PoolTimeoutError) as error:
+            # Any other exception leaves the client without an answer, and it would never retry.
+            raise socketio.exceptions.ConnectionRefusedError(UnavailableError.code) from error
         await server.save_session(sid, {"claims": claims})
         await server.enter_room(sid, get_workspace_room(caller.workspace_id))
         await server.enter_room(sid, get_member_room(caller.member_id))

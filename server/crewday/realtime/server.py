@@ -4,6 +4,7 @@ import socketio
 
 from crewday.core.requests import MAX_BODY_BYTES
 from crewday.core.settings import get_settings
+from crewday.realtime.manager import RecoveringRedisManager
 
 REDIS_CONNECT_TIMEOUT_SECONDS = 1
 
@@ -12,7 +13,7 @@ REDIS_CONNECT_TIMEOUT_SECONDS = 1
 def get_socket_server() -> socketio.AsyncServer:
     """Return the process's Socket.IO server. In a Celery worker it has no clients and only publishes."""
     settings = get_settings()
-    manager = socketio.AsyncRedisManager(
+    manager = RecoveringRedisManager(
         settings.redis_url,
         channel=f"{settings.redis_prefix}:socketio",
         redis_options={"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
