@@ -1,6 +1,7 @@
 import * as Linking from 'expo-linking';
 
 import { getTabRouteName } from '../lib/openScreen';
+import { isSupportedLink } from './linkRules';
 import { ROOT_SCREENS, SIGNED_OUT_SCREENS, TABS } from './routes';
 
 /** "TaskForm" → "task-form". */
@@ -13,19 +14,28 @@ const tabPaths = Object.fromEntries(
   TABS.map(({ name }) => [getTabRouteName(name), { screens: { [name]: convertToPath(name) } }]),
 );
 
-let isInitialUrlUsed = false;
-
-/** Navigation remounts when the workspace changes, which must not open the launch link again. */
-async function getInitialURL() {
-  const url = isInitialUrlUsed ? null : await Linking.getInitialURL();
-  isInitialUrlUsed = true;
+/** The system keeps the latest link until it is cleared, so one that arrives while signed out opens later. */
+async function takePendingLink() {
+  const url = Linking.getLinkingURL();
+  Linking.clearInitialURL();
   return url;
 }
 
-/** A screen's link is its name with its params, such as `crewday://task?taskId=...`. */
+/** Clears each link, because navigation remounts when the workspace changes and must not open it again. */
+function subscribeToLinks(openLink) {
+  const subscription = Linking.addEventListener('url', ({ url }) => {
+    Linking.clearInitialURL();
+    openLink(url);
+  });
+  return () => subscription.remove();
+}
+
+/** A screen's path is its name with its params, such as `crewday://task?taskId=...`. */
 export const WORKSPACE_LINKING = {
   prefixes: ['crewday://'],
-  getInitialURL,
+  filter: isSupportedLink,
+  getInitialURL: takePendingLink,
+  subscribe: subscribeToLinks,
   config: {
     initialRouteName: 'Shell',
     screens: { Shell: { screens: { Tabs: { screens: tabPaths } } }, ...buildPaths(ROOT_SCREENS) },
@@ -34,5 +44,6 @@ export const WORKSPACE_LINKING = {
 
 export const SIGNED_OUT_LINKING = {
   prefixes: ['crewday://'],
+  filter: isSupportedLink,
   config: { initialRouteName: 'SignIn', screens: buildPaths(SIGNED_OUT_SCREENS) },
 };
