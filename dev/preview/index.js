@@ -30,6 +30,9 @@ const services = {
   pushGateway: window.pushGateway,
   RichTextEditor: BrowserRichTextEditor,
   secureStorage: window.localStorage,
+  setSystemColorScheme: (colorScheme) => {
+    document.documentElement.style.colorScheme = colorScheme ?? 'light dark';
+  },
   SheetTextInput: TextInput,
 };
 

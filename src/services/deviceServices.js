@@ -6,6 +6,7 @@ import { filePicker } from './filePicker';
 import { fileSystem } from './fileSystem';
 import { pushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
+import { setSystemColorScheme } from './systemAppearance';
 import { TenTapEditor } from './TenTapEditor';
 
 /** The adapters that the app reads through `useServices`. */
@@ -18,5 +19,6 @@ export const deviceServices = {
   pushGateway,
   RichTextEditor: TenTapEditor,
   secureStorage,
+  setSystemColorScheme,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -48,6 +48,7 @@ export function createPhone(server, serviceOverrides = {}) {
         setItem: async (key, value) => secrets.set(key, value),
         removeItem: async (key) => secrets.delete(key),
       },
+      setSystemColorScheme: jest.fn(),
       SheetTextInput: TextInput,
       ...serviceOverrides,
     },

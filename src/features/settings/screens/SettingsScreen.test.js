@@ -4,6 +4,17 @@ import { createFakeServer } from '../../../../test/support/fakeServer';
 import { createPhone } from '../../../../test/support/phone';
 import { openSection, pressButton, pressByRole, renderSignedInApp } from '../../../../test/support/renderApp';
 
+test('choosing a theme also applies it to the system UI', async () => {
+  const phone = createPhone(await createFakeServer());
+  await renderSignedInApp(phone);
+  await openSection('Settings');
+  await pressButton(/Theme/);
+
+  await pressByRole('radio', 'Dark');
+
+  expect(phone.services.setSystemColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('choosing Polish changes the labels at once and tells the server', async () => {
   const server = await createFakeServer();
   await renderSignedInApp(createPhone(server));
