@@ -35,6 +35,9 @@ const IMPORT_ZONES = [
 const MISSING_IN_HERMES = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'DisplayNames' },
+  { object: 'Intl', property: 'Segmenter' },
+  { property: 'formatRange' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { property: 'toSorted' },

@@ -14,3 +14,11 @@ export function addDays(calendarDate, dayCount) {
 export function getDayBounds(calendarDate) {
   return [dayjs(calendarDate).valueOf(), dayjs(addDays(calendarDate, 1)).valueOf()];
 }
+
+/** Orders two calendar dates. `localeCompare` would build a native collator for each pair on Hermes. */
+export function compareDates(first, second) {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}

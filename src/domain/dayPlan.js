@@ -1,4 +1,5 @@
 // Mirrored by server/crewday/day_plan/rules.py; both are tested against test/cases/dayPlan.json.
+import { compareDates } from './dates';
 
 const FALLBACK_PLANNED_MINUTES = 30;
 const MAX_PLANNED_MINUTES = 24 * 60;
@@ -8,7 +9,7 @@ const OVER_PLAN_PERCENT = 110;
 export function buildCarriedItems(openTaskItems, planDate) {
   const itemsByDate = openTaskItems
     .filter((item) => item.planDate <= planDate)
-    .sort((first, second) => first.planDate.localeCompare(second.planDate));
+    .sort((first, second) => compareDates(first.planDate, second.planDate));
   const latestItems = new Map(itemsByDate.map((item) => [item.taskId, item]));
   return [...latestItems.values()]
     .filter((item) => item.planDate < planDate && !item.isRemoved)

@@ -1,9 +1,15 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
+import { convertToCalendarDate } from '../domain/dates';
 import { i18n } from './index';
 
-const INTL_LOCALES = { en: 'en-GB', uk: 'uk-UA', pl: 'pl-PL' };
+export const INTL_LOCALES = { en: 'en-GB', uk: 'uk-UA', pl: 'pl-PL' };
+const COMPACT_UNITS = [
+  { name: 'billions', size: 1e9 },
+  { name: 'millions', size: 1e6 },
+  { name: 'thousands', size: 1e3 },
+];
 
 const padTwoDigits = (number) => String(number).padStart(2, '0');
 
@@ -31,9 +37,11 @@ function createFormatters(language) {
     return intlFormatters.get(key);
   }
 
-  /** `value` is a calendar date, a timestamp or a Date; `options` are those of Intl.DateTimeFormat. */
+  /** `value` is a calendar date, a timestamp or a Date; `options` are Intl.DateTimeFormat's date fields. */
   function formatDateWith(value, options) {
-    const text = getIntlFormatter(Intl.DateTimeFormat, options).format(dayjs(value).toDate());
+    // A formatter keeps the time zone that it was created in, which is wrong once the phone has travelled.
+    const formatter = getIntlFormatter(Intl.DateTimeFormat, { ...options, timeZone: 'UTC' });
+    const text = formatter.format(new Date(`${convertToCalendarDate(value)}T12:00:00Z`));
     return text.charAt(0).toUpperCase() + text.slice(1);
   }
   const getYearOption = (value) => (dayjs(value).year() === dayjs().year() ? {} : { year: 'numeric' });
@@ -51,7 +59,18 @@ function createFormatters(language) {
     return texts.map((text) => text.replaceAll(' ', '\u00a0')).join(' – ');
   }
 
+  /** `options` are those of Intl.NumberFormat. */
+  const formatNumber = (number, options = {}) => getIntlFormatter(Intl.NumberFormat, options).format(number);
+
+  /** 12500 → "12.5K". Hermes on iOS lacks `notation: 'compact'`. */
+  function formatCompactNumber(number) {
+    const unit = COMPACT_UNITS.find(({ size }) => Math.abs(number) >= size);
+    const text = formatNumber(number / (unit?.size ?? 1), { maximumFractionDigits: 2 });
+    return unit ? t(`compactNumber.${unit.name}`, { number: text }) : text;
+  }
+
   return {
+    formatCompactNumber,
     formatDateWith,
     formatDateRange,
     /** "3 May", with the year if it is not this one. */
@@ -63,8 +82,7 @@ function createFormatters(language) {
     formatLongDate: (value) =>
       formatDateWith(value, { weekday: 'long', day: 'numeric', month: 'long', ...getYearOption(value) }),
     formatTime: (value) => dayjs(value).format('HH:mm'),
-    /** `options` are those of Intl.NumberFormat. */
-    formatNumber: (number, options = {}) => getIntlFormatter(Intl.NumberFormat, options).format(number),
+    formatNumber,
     /** `amount` is the API's decimal string, which has two decimals in every currency. */
     formatMoney(amount, currency) {
       const options = { style: 'currency', currency, minimumFractionDigits: 2, maximumFractionDigits: 2 };

@@ -1,3 +1,5 @@
+import { compareDates } from '../../../domain/dates';
+
 const GROUP_KEYS = ['overdue', 'today', 'upcoming', 'undated'];
 
 function getGroupKey({ deadline }, today) {
@@ -12,7 +14,7 @@ function getGroupKey({ deadline }, today) {
 
 function compareTasks(first, second) {
   return (
-    (first.deadline ?? '').localeCompare(second.deadline ?? '') ||
+    compareDates(first.deadline, second.deadline) ||
     Date.parse(second.createdAt) - Date.parse(first.createdAt)
   );
 }

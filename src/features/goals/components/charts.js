@@ -117,15 +117,14 @@ function AxisLabels({ labels }) {
 export function TrendChart({ points, target, color, label }) {
   const { colors } = useTheme();
   const { t } = useTranslation('goals');
-  const { formatNumber } = useFormat();
+  const { formatCompactNumber, formatNumber } = useFormat();
   const values = points.map((point) => point.value);
   const ticks = calculateTicks([...values, target]);
   const labelledPoints = points.length > MAX_LABELLED_POINT_COUNT ? [points[0], points.at(-1)] : points;
   const formatTick = (tick) =>
-    formatNumber(tick, {
-      maximumFractionDigits: 2,
-      notation: Math.abs(tick) < COMPACT_LABEL_THRESHOLD ? 'standard' : 'compact',
-    });
+    Math.abs(tick) < COMPACT_LABEL_THRESHOLD
+      ? formatNumber(tick, { maximumFractionDigits: 2 })
+      : formatCompactNumber(tick);
 
   return (
     <View accessible role="img" aria-label={label}>

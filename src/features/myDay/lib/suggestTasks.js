@@ -1,4 +1,4 @@
-import { addDays } from '../../../domain/dates';
+import { addDays, compareDates } from '../../../domain/dates';
 import { createQueryMatcher } from '../../../lib/textSearch';
 
 const DUE_SOON_DAY_COUNT = 2;
@@ -8,7 +8,7 @@ const NO_DEADLINE = '9999-12-31';
 function sortByDeadline(tasks) {
   const getDeadline = (task) => task.deadline ?? NO_DEADLINE;
   return tasks
-    .sort((first, second) => getDeadline(first).localeCompare(getDeadline(second)))
+    .sort((first, second) => compareDates(getDeadline(first), getDeadline(second)))
     .slice(0, MAX_GROUP_SIZE);
 }
 
