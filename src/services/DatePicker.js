@@ -4,15 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button, Sheet } from '../components';
+import { INTL_LOCALES } from '../i18n/useFormat';
 import { useTheme } from '../theme';
 
-function AndroidDialog({ mode, value, onPick, onClose }) {
+const MONDAY = 1;
+
+export function AndroidDateDialog({ mode, value, onPick, onClose }) {
   // The library reopens its dialog whenever a prop changes, so the element is created once.
   const [dialog] = useState(() => (
     <DateTimePicker
       mode={mode}
       value={value}
       is24Hour
+      firstDayOfWeek={MONDAY}
       onValueChange={(_event, date) => onPick(date)}
       onDismiss={onClose}
     />
@@ -20,7 +24,7 @@ function AndroidDialog({ mode, value, onPick, onClose }) {
   return dialog;
 }
 
-function IosSheet({ title, mode, value, onPick, onClose }) {
+export function IosDateSheet({ title, mode, value, onPick, onClose }) {
   const { t, i18n } = useTranslation();
   const { colors, isDark } = useTheme();
   const [draftValue, setDraftValue] = useState(value);
@@ -31,7 +35,7 @@ function IosSheet({ title, mode, value, onPick, onClose }) {
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={draftValue}
-        locale={i18n.language}
+        locale={INTL_LOCALES[i18n.language]}
         accentColor={colors.brandText}
         themeVariant={isDark ? 'dark' : 'light'}
         onValueChange={(_event, date) => setDraftValue(date)}
@@ -43,6 +47,6 @@ function IosSheet({ title, mode, value, onPick, onClose }) {
 }
 
 /** Open while mounted. Props: `title`, `mode` ("date" or "time"), `value` (Date), `onPick`, `onClose`. */
-export const DatePicker = Platform.OS === 'android' ? AndroidDialog : IosSheet;
+export const DatePicker = Platform.OS === 'android' ? AndroidDateDialog : IosDateSheet;
 
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

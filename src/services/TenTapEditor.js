@@ -84,6 +84,8 @@ export function TenTapEditor({
     <EditorView
       editor={editor}
       exclusivelyUseCustomOnMessage={false}
+      // `css` already follows the system's font size, which Android would apply a second time.
+      textZoom={100}
       onMessage={handleMessage}
       onError={onError}
       onContentProcessDidTerminate={onError}

@@ -11,12 +11,13 @@ const PHOTO_OPTIONS = {
 };
 
 function convertPhotos({ assets }) {
-  return (assets ?? []).map(({ uri, fileName, fileSize, mimeType = 'image/jpeg' }) => {
+  return (assets ?? []).map(({ uri, fileName, fileSize, mimeType }) => {
+    const mime = mimeType ?? 'image/jpeg';
     const name = fileName ?? uri.split('/').pop();
     return {
       uri,
-      name: mimeType === 'image/jpeg' ? name.replace(/\.hei[cf]$/i, '.jpg') : name,
-      mime: mimeType,
+      name: mime === 'image/jpeg' ? name.replace(/\.hei[cf]$/i, '.jpg') : name,
+      mime,
       size: fileSize,
     };
   });
