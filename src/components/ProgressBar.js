@@ -10,6 +10,7 @@ export function ProgressBar({ progress, color = 'brand', label }) {
   const clampedProgress = Math.min(Math.max(progress || 0, 0), 1);
   return (
     <Bar
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -13,6 +14,7 @@ const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 6000;
 // Clears the tab bar and the timer strip, or a pinned footer.
 const BOTTOM_OFFSET = 136;
+const KEYBOARD_OFFSET = 88;
 
 /** `action` is `{label, onPress}`, such as Undo. */
 export function showToast(message, { action, isError = false } = {}) {
@@ -59,12 +61,15 @@ const TOAST_CONFIG = { message: ({ props, isVisible }) => (isVisible ? <ToastMes
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own keyboard avoidance works on iOS only.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
     />
   );
 }

@@ -1,3 +1,5 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,6 +31,7 @@ function TabButton({ tab: { icon: Icon, labelKey, Badge }, isSelected, onPress }
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function selectTab(route) {
     // A stack listens to this event to return to its first screen.
@@ -39,7 +42,10 @@ export function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+    <View
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}
+      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+    >
       <View role="tablist" style={styles.tabs}>
         <SlidingThumb index={state.index} count={state.routes.length} style={styles.capsule} />
         {state.routes.map((route, index) => (

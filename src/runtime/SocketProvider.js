@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { createWorkspaceSocket } from '../api/socket';
@@ -24,6 +25,17 @@ export function SocketProvider({ workspaceId, children }) {
     }
     return close;
   }, [isNetworkConnected, open, close]);
+
+  // The system drops the connection in the background, and the next attempt may be 30 seconds away.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active' && isNetworkConnected && !socket.connected) {
+        close();
+        open();
+      }
+    });
+    return () => subscription.remove();
+  }, [isNetworkConnected, socket, open, close]);
 
   return <SocketContext value={socket}>{children}</SocketContext>;
 }

@@ -58,7 +58,7 @@ export function FormScreen({ form, onSubmit, submitLabel, worksOffline = false, 
     />
   );
   return (
-    <Screen footer={submitButton} {...screenProps}>
+    <Screen footer={submitButton} avoidsKeyboard={false} {...screenProps}>
       <KeyboardAwareScrollView
         bottomOffset={FOOTER_CLEARANCE}
         keyboardShouldPersistTaps="handled"

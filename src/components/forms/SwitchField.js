@@ -9,7 +9,8 @@ export function SwitchRow({ title, value, onChange, disabled, ...rowProps }) {
   const { colors } = useTheme();
   const toggle = (
     <Switch
-      aria-label={title}
+      // A native switch ignores `aria-label`.
+      accessibilityLabel={title}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

@@ -7,10 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing } from '../../theme';
 import { FeatureSlot } from '../FeatureSlot';
 import { Header } from './Header';
+import { KeyboardSpacer } from './KeyboardSpacer';
 
 /**
  * The frame of every screen: header, offline strip, content, timer strip and safe areas.
  * `footer` is pinned above the keyboard. `header` replaces the default one; `headerContent` extends it.
+ * The content ends above the keyboard, unless `avoidsKeyboard` is false because it does so by itself.
  */
 export function Screen({
   title,
@@ -22,12 +24,14 @@ export function Screen({
   footer,
   floatingButton,
   hasTimerStrip = !footer,
+  avoidsKeyboard = true,
   children,
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const bottomDistance = tabBarHeight ?? insets.bottom;
 
   return (
     <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
@@ -42,8 +46,9 @@ export function Screen({
         {floatingButton}
       </View>
       {hasTimerStrip && <FeatureSlot name="screenBottom" />}
+      {avoidsKeyboard && <KeyboardSpacer bottomDistance={bottomDistance} />}
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: bottomDistance }}>
           <View style={[styles.footer, { paddingBottom: bottomInset + 12 }]}>{footer}</View>
         </KeyboardStickyView>
       )}

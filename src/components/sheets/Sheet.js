@@ -17,6 +17,7 @@ export function Sheet({ title, subtitle, onClose, children, ...modalProps }) {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + 16 }]}
         >
           <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
@@ -41,6 +42,7 @@ export function ListSheet({ title, subtitle, onClose, header, footer, ...listPro
         role="dialog"
         aria-modal
         aria-label={title}
+        onAccessibilityEscape={onClose}
         style={[styles.listContainer, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.content}>

@@ -3,7 +3,8 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../runtime/RuntimeContext';
@@ -12,6 +13,9 @@ import { AppText } from '../AppText';
 import { IconButton } from '../Button';
 import { TextInputComponentContext } from '../forms/Input';
 import { Column, Row } from '../Row';
+
+// Without this threshold, the sheet's drag takes the touches of horizontal lists on Android.
+const DRAG_ACTIVATION_OFFSETS = [-12, 12];
 
 function Backdrop(props) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
@@ -52,8 +56,18 @@ export function SheetModal({ onClose, children, ...modalProps }) {
   });
 
   useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current.present();
+    const modal = modalRef.current;
+    // Unlike `Keyboard.dismiss`, this also closes the keyboard of a WebView.
+    KeyboardController.dismiss();
+    modal.present();
+    // Left to itself, the library keeps a sheet that is unmounted before its opening animation starts.
+    return () => modal.dismiss();
+  }, []);
+
+  // A notification or a link may open another screen, which the sheet would cover.
+  useEffect(() => navigation?.addListener('blur', () => onCloseRef.current?.()), [navigation]);
+
+  useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onCloseRef.current?.();
       return true;
@@ -66,6 +80,7 @@ export function SheetModal({ onClose, children, ...modalProps }) {
       ref={modalRef}
       accessible={false}
       stackBehavior="push"
+      activeOffsetY={DRAG_ACTIVATION_OFFSETS}
       topInset={insets.top + 12}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}

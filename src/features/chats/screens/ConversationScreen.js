@@ -7,7 +7,6 @@ import { ChatBoundary } from '../components/ChatBoundary';
 import { Composer } from '../components/composer/Composer';
 import { ConversationSkeleton } from '../components/ConversationSkeleton';
 import { ConversationTitle } from '../components/ConversationTitle';
-import { KeyboardSpacer } from '../components/KeyboardSpacer';
 import { MessageActionsSheet } from '../components/messages/MessageActionsSheet';
 import { MessageList } from '../components/messages/MessageList';
 import { useOtherMembers } from '../hooks/useChats';
@@ -74,7 +73,6 @@ function Conversation({ chat }) {
           )}
         </QueryView>
       </Column>
-      <KeyboardSpacer />
       {selectedMessage && (
         <MessageActionsSheet
           chat={chat}

@@ -1,8 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, FieldError, IconButton, Screen } from '../../../components';
 import { useServices } from '../../../runtime';
@@ -49,7 +47,6 @@ export function PageEditor({ page, parentId }) {
   const styles = useStyles();
   const { t } = useTranslation('wiki');
   const { colors, isDark } = useTheme();
-  const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const editor = usePageEditor(page, parentId);
   const { session, values } = editor;
@@ -76,30 +73,27 @@ export function PageEditor({ page, parentId }) {
   );
 
   return (
-    // Shrinking the screen keeps the toolbar above the keyboard, and the caret above the toolbar.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.surface}>
-      <Screen title={t(page ? 'editor.title' : 'newPage')} actions={actions} hasTimerStrip={false}>
-        <View style={styles.heading}>
-          <EditorNotice editor={editor} />
-          <TextInput
-            aria-label={t('editor.titleLabel')}
-            placeholder={t('editor.titleLabel')}
-            placeholderTextColor={colors.placeholder}
-            cursorColor={colors.brand}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={1.5}
-            autoFocus={values.title === ''}
-            value={values.title}
-            onChangeText={editor.changeTitle}
-            returnKeyType="next"
-            onSubmitEditing={() => session.status === 'ready' && session.runCommand('focus', 'end')}
-            style={styles.titleInput}
-          />
-          <FieldError message={editor.titleError} />
-        </View>
-        <EditorBody session={session} content={values.content} />
-      </Screen>
-    </KeyboardAvoidingView>
+    <Screen title={t(page ? 'editor.title' : 'newPage')} actions={actions} hasTimerStrip={false}>
+      <View style={styles.heading}>
+        <EditorNotice editor={editor} />
+        <TextInput
+          aria-label={t('editor.titleLabel')}
+          placeholder={t('editor.titleLabel')}
+          placeholderTextColor={colors.placeholder}
+          cursorColor={colors.brand}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={1.5}
+          autoFocus={values.title === ''}
+          value={values.title}
+          onChangeText={editor.changeTitle}
+          returnKeyType="next"
+          onSubmitEditing={() => session.status === 'ready' && session.runCommand('focus', 'end')}
+          style={styles.titleInput}
+        />
+        <FieldError message={editor.titleError} />
+      </View>
+      <EditorBody session={session} content={values.content} />
+    </Screen>
   );
 }
 
