@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -7,7 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
-from crewday.core.database import get_engine
+from crewday.core.database import dispose_engines
 from crewday.core.domains import import_domain_modules
 from crewday.core.error_handlers import register_error_handlers
 from crewday.core.request_log import RequestLogMiddleware
@@ -15,11 +16,17 @@ from crewday.core.settings import get_settings
 from crewday.realtime.connections import register_connection_handlers
 from crewday.realtime.server import get_socket_server
 
+# FastAPI tries the routers in order, so these come first.
+BUSIEST_PACKAGES = ("crewday.boards", "crewday.day_plan", "crewday.messages", "crewday.tasks")
+
 
 @asynccontextmanager
 async def manage_resources(_api: FastAPI) -> AsyncIterator[None]:
+    # What exists by now lives as long as the process, so the collector need not scan it again.
+    gc.collect()
+    gc.freeze()
     yield
-    await get_engine().dispose()
+    await dispose_engines()
 
 
 def create_api() -> FastAPI:
@@ -32,7 +39,8 @@ def create_api() -> FastAPI:
     )
     register_error_handlers(api)
     import_domain_modules("models")
-    for module in import_domain_modules("router"):
+    modules = import_domain_modules("router")
+    for module in sorted(modules, key=lambda module: module.__package__ not in BUSIEST_PACKAGES):
         api.include_router(module.router)
     return api
 

@@ -9,7 +9,7 @@ from aiosmtpd.smtp import SMTP
 from hypothesis import settings as hypothesis_settings
 
 from crewday.app import create_app
-from crewday.core.database import get_engine
+from crewday.core.database import dispose_engines
 from crewday.mail.settings import get_mail_settings
 from crewday.notifications.settings import get_push_settings
 from tests.support.database import create_temporary_database
@@ -31,7 +31,7 @@ def database():
 @pytest.fixture(scope="session")
 async def app(database):
     yield create_app()
-    await get_engine().dispose()
+    await dispose_engines()
 
 
 @pytest.fixture

@@ -6,9 +6,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.models import AuthSession
 from crewday.auth.tokens import AccessClaims
+from crewday.core.database import fetch_rows
 from crewday.core.errors import UnauthorizedError
 from crewday.core.schemas import Locale
 from crewday.members.models import Member, Role
+
+# For `lru_cache` on a function that builds a statement for a caller. Building a statement and its cache
+# key costs more than running it, so the busiest routes keep theirs and bind only the record's id.
+CALLER_CACHE_SIZE = 256
 
 
 @dataclass(frozen=True, slots=True)
@@ -53,10 +58,10 @@ SELECT_CALLER_BY_AUTH_SESSION = SELECT_ACTIVE_CALLERS.join(
 async def load_caller(session: AsyncSession, claims: AccessClaims) -> Caller:
     """Read the member on every request, so that sign-out, deactivation and role changes apply at once."""
     parameters = {"auth_session_id": claims.auth_session_id, "workspace_id": claims.workspace_id}
-    row = (await session.execute(SELECT_CALLER_BY_AUTH_SESSION, parameters)).first()
+    row = (await fetch_rows(session, SELECT_CALLER_BY_AUTH_SESSION, parameters)).first()
     if row is None:
         raise UnauthorizedError("The access token is revoked or has no active workspace membership")
-    return Caller(**row._mapping)
+    return Caller(**row._asdict())
 
 
 async def find_caller(session: AsyncSession, member_id: UUID) -> Caller | None:

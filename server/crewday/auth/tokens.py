@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from hashlib import sha256
 from typing import Any
 from uuid import UUID
@@ -13,6 +13,7 @@ from crewday.core.settings import get_settings
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 1024
 
 
 @dataclass(frozen=True, slots=True)
@@ -51,13 +52,22 @@ def create_access_token(auth_session_id: UUID, workspace_id: UUID | None) -> str
     return encode_token("access", claims)
 
 
-def parse_access_token(token: str) -> AccessClaims:
+@lru_cache(VERIFIED_TOKEN_CACHE_SIZE)
+def verify_access_token(token: str) -> AccessClaims:
     claims = decode_token("access", token)
     return AccessClaims(
         auth_session_id=UUID(claims["sid"]),
         workspace_id=UUID(claims["wid"]) if claims["wid"] else None,
         expires_at=datetime.fromtimestamp(claims["exp"], UTC),
     )
+
+
+def parse_access_token(token: str) -> AccessClaims:
+    """The signature is verified once per token, and the expiry on every call."""
+    claims = verify_access_token(token)
+    if claims.expires_at <= get_now():
+        raise UnauthorizedError("The access token has expired")
+    return claims
 
 
 def create_refresh_token(auth_session_id: UUID, previous_token_hash: str | None) -> str:

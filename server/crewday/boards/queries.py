@@ -1,18 +1,20 @@
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewday.auth.caller import Caller
+from crewday.auth.caller import CALLER_CACHE_SIZE, Caller
 from crewday.boards.access import get_board
 from crewday.boards.models import Board
 from crewday.boards.schemas import BoardRead, BoardSummary
 from crewday.core.clock import get_day_start, get_today
+from crewday.core.database import fetch_rows
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.core.records import build_not_found_error
-from crewday.core.responses import dump_rows
+from crewday.core.responses import cast_ids_to_text, dump_rows
 from crewday.core.text_search import collate_for_locale
 from crewday.tasks.models import Task
 from crewday.tasks.queries import select_tasks
@@ -49,21 +51,26 @@ async def read_board(session: AsyncSession, caller: Caller, board_id: UUID) -> B
     return BoardRead.model_validate(await get_board(session, caller, board_id))
 
 
+SELECT_OLDER_DONE_COUNT = select(count_board_tasks(Task.done_at < bindparam("cutoff"))).where(
+    Board.id == bindparam("board_id"), Board.workspace_id == bindparam("workspace_id")
+)
+
+
+@lru_cache(CALLER_CACHE_SIZE)
+def select_board_tasks(caller: Caller) -> Select[*tuple[Any, ...]]:
+    is_shown = or_(Task.done_at.is_(None), Task.done_at >= bindparam("cutoff"))
+    statement = select_tasks(caller).where(Task.board_id == bindparam("board_id"), is_shown)
+    return cast_ids_to_text(statement.order_by(Task.position, Task.id))
+
+
 async def read_board_tasks(session: AsyncSession, caller: Caller, board_id: UUID) -> dict[str, Any]:
     """Return the content of `BoardTasksRead`, unvalidated because a board may have thousands of rows."""
     cutoff = get_done_cutoff()
-    older_done_count = await session.scalar(
-        select(count_board_tasks(Task.done_at < cutoff)).where(
-            Board.id == board_id, Board.workspace_id == caller.workspace_id
-        )
-    )
+    parameters = {"board_id": board_id, "workspace_id": caller.workspace_id, "cutoff": cutoff}
+    older_done_count = await session.scalar(SELECT_OLDER_DONE_COUNT, parameters)
     if older_done_count is None:
         raise build_not_found_error(Board, board_id)
-    rows = await session.execute(
-        select_tasks(caller)
-        .where(Task.board_id == board_id, or_(Task.done_at.is_(None), Task.done_at >= cutoff))
-        .order_by(Task.position, Task.id)
-    )
+    rows = await fetch_rows(session, select_board_tasks(caller), parameters)
     return {"items": dump_rows(rows), "doneSince": cutoff, "olderDoneCount": older_done_count}
 
 

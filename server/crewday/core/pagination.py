@@ -66,11 +66,12 @@ async def fetch_page(
         statement = statement.where(row_keys < cursor_keys if descending else row_keys > cursor_keys)
     ordering = [label.desc() if descending else label.asc() for label in labels]
     result = await session.execute(statement.add_columns(*labels).order_by(*ordering).limit(page.limit + 1))
-    rows = result.mappings().all()
+    keys = list(result.keys())
+    rows = [dict(zip(keys, row, strict=True)) for row in result.all()]
 
     next_cursor = None
     if len(rows) > page.limit:
         last_row = rows[page.limit - 1]
         next_cursor = urlsafe_b64encode(to_json([last_row[label.name] for label in labels])).decode()
-    items = [item_schema.model_validate(dict(row)) for row in rows[: page.limit]]
+    items = [item_schema.model_validate(row) for row in rows[: page.limit]]
     return Page(items=items, next_cursor=next_cursor)

@@ -6,7 +6,16 @@ from typing import Any
 from fastapi import Request, Response
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import Result
+from sqlalchemy import Result, Select, Text, Uuid, cast
+
+
+def cast_ids_to_text(statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+    """Select UUID columns as text, so that no UUID object is built only to be serialised."""
+    columns = [
+        cast(column, Text).label(name) if isinstance(column.type, Uuid) else column
+        for name, column in statement.selected_columns.items()
+    ]
+    return statement.with_only_columns(*columns)
 
 
 def dump_rows(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:

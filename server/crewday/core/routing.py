@@ -16,7 +16,7 @@ def has_caller(request: Request) -> bool:
 
 
 class TransactionalRoute(APIRoute):
-    """Runs each request in one transaction, and makes writes with an Idempotency-Key safe to repeat."""
+    """Runs each write in one transaction, and makes it safe to repeat with an Idempotency-Key."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         run_endpoint = super().get_route_handler()
@@ -25,7 +25,7 @@ class TransactionalRoute(APIRoute):
             request = LimitedRequest(original_request.scope, original_request.receive)
             key = get_idempotency_key(request)
             try:
-                async with begin_transaction() as session:
+                async with begin_transaction(autocommit=request.method == "GET") as session:
                     request.state.session = session
                     response = await run_endpoint(request)
                     if key and has_caller(request):

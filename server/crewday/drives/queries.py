@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 from crewday.auth.caller import Caller
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.core.records import build_not_found_error
-from crewday.core.text_search import collate_for_locale, match_query
+from crewday.core.text_search import collate_for_locale, match_folded_query
 from crewday.departments.models import Department
 from crewday.drives.access import (
     get_drive,
@@ -100,7 +100,7 @@ async def list_items(
     session: AsyncSession, caller: Caller, item_filter: DriveItemFilter, page: PageRequest
 ) -> Page[DriveItemRead]:
     """List one directory, with subdirectories first. A query without a parent searches at every depth."""
-    statement = select_items(caller).where(match_query(item_filter.query, DriveItem.name))
+    statement = select_items(caller).where(match_folded_query(item_filter.query, DriveItem.folded_name))
     if item_filter.drive_id:
         await get_drive(session, caller, item_filter.drive_id, field="driveId")
         statement = statement.where(DriveItem.drive_id == item_filter.drive_id)

@@ -7,6 +7,12 @@ from crewday.idempotency.models import StoredResponse
 
 MAX_KEY_LENGTH = 200
 
+INSERT_RESPONSE = (
+    insert(StoredResponse.metadata.tables[StoredResponse.__tablename__])
+    .on_conflict_do_nothing()
+    .returning(StoredResponse.key)
+)
+
 
 def get_idempotency_key(request: Request) -> str | None:
     key = request.headers.get("idempotency-key") if request.method != "GET" else None
@@ -25,19 +31,14 @@ async def store_response(session: AsyncSession, request: Request, key: str, resp
     Raises ConflictError if `key` is taken. That rolls the repeated write back, and the route then
     replays the original response.
     """
-    stored_key = await session.scalar(
-        insert(StoredResponse)
-        .values(
-            member_id=request.state.caller.member_id,
-            key=key,
-            request_line=get_request_line(request),
-            status_code=response.status_code,
-            body=response.body,
-        )
-        .on_conflict_do_nothing()
-        .returning(StoredResponse.key)
-    )
-    if stored_key is None:
+    values = {
+        "member_id": request.state.caller.member_id,
+        "key": key,
+        "request_line": get_request_line(request),
+        "status_code": response.status_code,
+        "body": response.body,
+    }
+    if await session.scalar(INSERT_RESPONSE, values) is None:
         raise ConflictError(f"Idempotency-Key {key!r} was already used")
 
 

@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewday.core.clock import get_now
 from crewday.core.jobs import enqueue_job, register_job
 from crewday.mail.models import MailedLink, OutgoingMail
-from crewday.mail.smtp import send_mail
 
 logger = logging.getLogger(__name__)
 
@@ -28,6 +27,9 @@ async def deliver_mail(session: AsyncSession, mail_id: str) -> None:
     )
     if mail is None:
         return
+    # Imported here: an API process imports this module only to enqueue, and never needs the SMTP client.
+    from crewday.mail.smtp import send_mail
+
     try:
         await send_mail(mail)
     except Exception:

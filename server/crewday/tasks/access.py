@@ -1,12 +1,16 @@
+from collections.abc import Callable
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, true
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewday.auth.caller import Caller
+from crewday.auth.caller import CALLER_CACHE_SIZE, Caller
 from crewday.core.errors import ForbiddenError
 from crewday.core.records import build_not_found_error, get_workspace_record
 from crewday.tasks.models import Task
+
+TaskPermission = Callable[[Caller], ColumnElement[bool]]
 
 
 def match_editable_tasks(caller: Caller) -> ColumnElement[bool]:
@@ -31,22 +35,30 @@ async def get_task(
     return await get_workspace_record(session, Task, caller.workspace_id, task_id, condition, field=field)
 
 
+@lru_cache(CALLER_CACHE_SIZE)
+def select_task_for_update(
+    caller: Caller, match_permitted_tasks: TaskPermission, include_deleted: bool
+) -> Select[Task, bool]:
+    return (
+        select(Task, match_permitted_tasks(caller))
+        .where(Task.id == bindparam("task_id"), Task.workspace_id == caller.workspace_id)
+        .where(true() if include_deleted else Task.deleted_at.is_(None))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
 async def lock_task(
     session: AsyncSession,
     caller: Caller,
     task_id: UUID,
     *,
-    permission: ColumnElement[bool],
+    permission: TaskPermission,
     include_deleted: bool = False,
 ) -> Task:
-    """Load a task for a write. Raise 403 unless it matches `permission`."""
-    result = await session.execute(
-        select(Task, permission)
-        .where(Task.id == task_id, Task.workspace_id == caller.workspace_id)
-        .where(true() if include_deleted else Task.deleted_at.is_(None))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    """Load a task for a write. Raise 403 unless it matches `permission(caller)`."""
+    statement = select_task_for_update(caller, permission, include_deleted)
+    result = await session.execute(statement, {"task_id": task_id})
     row = result.first()
     if row is None:
         raise build_not_found_error(Task, task_id)

@@ -20,6 +20,7 @@ class Task(Model):
     __tablename__ = "tasks"
     __table_args__ = (
         Index(None, "board_id", "status", "position"),
+        Index(None, "workspace_id", "created_at", "id"),
         build_trigram_index("ix_tasks_search", "folded_title", "folded_description"),
     )
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.boards.events import emit_board_changed
@@ -13,11 +13,13 @@ POSITION_STEP = 1024
 # Far above the precision of a float within the accepted range of positions.
 MIN_POSITION_GAP = 0.001
 
+SELECT_LAST_POSITION = select(func.max(Task.position)).where(
+    Task.board_id == bindparam("board_id"), Task.status == bindparam("status")
+)
+
 
 async def get_end_position(session: AsyncSession, board_id: UUID, status: str) -> float:
-    last_position = await session.scalar(
-        select(func.max(Task.position)).where(Task.board_id == board_id, Task.status == status)
-    )
+    last_position = await session.scalar(SELECT_LAST_POSITION, {"board_id": board_id, "status": status})
     return (last_position or 0) + POSITION_STEP
 
 

@@ -1,14 +1,16 @@
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewday.auth.caller import Caller
+from crewday.auth.caller import CALLER_CACHE_SIZE, Caller
 from crewday.comments.models import Comment
+from crewday.core.database import fetch_rows
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.core.records import build_not_found_error
-from crewday.core.text_search import match_query
+from crewday.core.text_search import match_folded_query
 from crewday.tasks.access import match_deletable_tasks, match_editable_tasks
 from crewday.tasks.models import Task
 from crewday.tasks.schemas import TaskFilter, TaskRead
@@ -23,6 +25,7 @@ COMMENT_COUNT = select(func.count()).where(Comment.task_id == Task.id).scalar_su
 STORED_COLUMNS = [column for column in Task.__table__.columns if column.name in TaskRead.model_fields]
 
 
+@lru_cache(CALLER_CACHE_SIZE)
 def select_tasks(caller: Caller) -> Select[*tuple[Any, ...]]:
     """Select the columns of `TaskRead` for the tasks that `caller` can see."""
     return select(
@@ -34,20 +37,24 @@ def select_tasks(caller: Caller) -> Select[*tuple[Any, ...]]:
     ).where(Task.workspace_id == caller.workspace_id, Task.deleted_at.is_(None))
 
 
+@lru_cache(CALLER_CACHE_SIZE)
+def select_task_by_id(caller: Caller) -> Select[*tuple[Any, ...]]:
+    return select_tasks(caller).where(Task.id == bindparam("task_id"))
+
+
 async def read_task(session: AsyncSession, caller: Caller, task_id: UUID) -> TaskRead:
-    # A select of table columns does not autoflush the changes that the caller just made.
     await session.flush()
-    row = (await session.execute(select_tasks(caller).where(Task.id == task_id))).first()
+    row = (await fetch_rows(session, select_task_by_id(caller), {"task_id": task_id})).first()
     if row is None:
         raise build_not_found_error(Task, task_id)
-    return TaskRead.model_validate(row)
+    return TaskRead.model_validate(row._asdict())
 
 
 async def list_tasks(
     session: AsyncSession, caller: Caller, task_filter: TaskFilter, page: PageRequest
 ) -> Page[TaskRead]:
     """List the matching tasks, newest first."""
-    statement = select_tasks(caller).where(match_query(task_filter.query, Task.title))
+    statement = select_tasks(caller).where(match_folded_query(task_filter.query, Task.folded_title))
     for column in (Task.board_id, Task.performer_id, Task.client_id, Task.project_id):
         if record_id := getattr(task_filter, column.key):
             statement = statement.where(column == record_id)

@@ -64,7 +64,7 @@ async def create_task(session: AsyncSession, caller: Caller, body: TaskCreate) -
 
 async def update_task(session: AsyncSession, caller: Caller, task_id: UUID, body: TaskUpdate) -> TaskRead:
     target_board = await lock_target_board(session, caller, task_id, body)
-    task = await lock_task(session, caller, task_id, permission=match_editable_tasks(caller))
+    task = await lock_task(session, caller, task_id, permission=match_editable_tasks)
     if body.updated_at != task.updated_at:
         raise build_conflict_error(await read_task(session, caller, task_id))
     changes = {
@@ -89,15 +89,14 @@ async def update_task(session: AsyncSession, caller: Caller, task_id: UUID, body
 
 
 async def delete_task(session: AsyncSession, caller: Caller, task_id: UUID) -> None:
-    task = await lock_task(session, caller, task_id, permission=match_deletable_tasks(caller))
+    task = await lock_task(session, caller, task_id, permission=match_deletable_tasks)
     task.deleted_at = get_now()
     await stop_running_entries(session, TimeEntry.task_id == task_id)
     emit_task_changed(session, task)
 
 
 async def restore_task(session: AsyncSession, caller: Caller, task_id: UUID) -> TaskRead:
-    permission = match_deletable_tasks(caller)
-    task = await lock_task(session, caller, task_id, permission=permission, include_deleted=True)
+    task = await lock_task(session, caller, task_id, permission=match_deletable_tasks, include_deleted=True)
     task.deleted_at = None
     emit_task_changed(session, task)
     return await read_task(session, caller, task_id)

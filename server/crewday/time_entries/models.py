@@ -14,6 +14,7 @@ class TimeEntry(Model):
             "uq_time_entries_running", "member_id", unique=True, postgresql_where=text("stopped_at IS NULL")
         ),
         Index(None, "member_id", "stopped_at"),
+        Index(None, "member_id", "started_at", "id"),
         Index(None, "task_id", postgresql_include=["minutes"]),
         CheckConstraint("stopped_at >= started_at", name="stop_not_before_start"),
     )

@@ -46,3 +46,12 @@ class DocumentContext:
 
     def format_percentage(self, percentage: Decimal) -> str:
         return f"{format_decimal(percentage, locale=self.locale)}%"
+
+
+@dataclass(frozen=True)
+class WorkRow:
+    """One person's minutes on one task on one date."""
+
+    work_date: date
+    member_name: str
+    minutes: int

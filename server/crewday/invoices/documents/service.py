@@ -11,9 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewday.auth.caller import Caller
 from crewday.core.schemas import Locale
 from crewday.core.text_search import collate_for_locale
-from crewday.invoices.documents.context import DocumentContext
-from crewday.invoices.documents.invoice import render_invoice
-from crewday.invoices.documents.specification import WorkRow, render_specification
+from crewday.invoices.documents.context import DocumentContext, WorkRow
 from crewday.invoices.models import InvoiceEntry
 from crewday.invoices.queries import read_invoice
 from crewday.invoices.schemas import DocumentKind
@@ -58,6 +56,10 @@ async def load_work_rows(
 async def render_document(
     session: AsyncSession, caller: Caller, invoice_id: UUID, kind: DocumentKind, locale: Locale
 ) -> Document:
+    # Imported here to keep ReportLab and its fonts out of the memory of processes that render no PDF.
+    from crewday.invoices.documents.invoice import render_invoice
+    from crewday.invoices.documents.specification import render_specification
+
     context = DocumentContext(await read_invoice(session, caller, invoice_id), locale)
     if kind is DocumentKind.INVOICE:
         title = context.labels.invoice

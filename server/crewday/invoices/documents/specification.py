@@ -1,10 +1,8 @@
-from dataclasses import dataclass
-from datetime import date
 from uuid import UUID
 
 from reportlab.platypus import Flowable, KeepTogether, Spacer
 
-from crewday.invoices.documents.context import DocumentContext, format_duration
+from crewday.invoices.documents.context import DocumentContext, WorkRow, format_duration
 from crewday.invoices.documents.layout import (
     CONTENT_WIDTH,
     FLUSH_LEFT,
@@ -25,15 +23,6 @@ TIME_WIDTH = 170
 PERSON_WIDTH = CONTENT_WIDTH - DATE_WIDTH - TIME_WIDTH
 SIGNATURE_GAP = 50
 SIGNATURE_HEIGHT = 44
-
-
-@dataclass(frozen=True)
-class WorkRow:
-    """One person's minutes on one task on one date."""
-
-    work_date: date
-    member_name: str
-    minutes: int
 
 
 def build_task_table(
