@@ -1,4 +1,4 @@
-const { createPlannedTask, createTask, getCalendarDate, signIn } = require('./support/actions');
+const { clickButton, createPlannedTask, createTask, getCalendarDate, signIn } = require('./support/actions');
 const { createApprovedAbsence, createMeeting, pickValue, requestAbsence } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 
@@ -131,4 +131,16 @@ test('the performer picker marks a colleague who is away', async ({ page, worksp
   await page.getByRole('button', { name: /^Performer/ }).click();
 
   await expect(page.getByRole('radio', { name: /Tomasz Baran.*Away until/ })).toBeVisible();
+});
+
+test('a member extends their pending request', async ({ page, workspace }) => {
+  const absence = await requestAbsence(workspace.member, '2047-05-03', '2047-05-05');
+  await signIn(page, workspace.member);
+  await page.goto(`/absence?eventId=${absence.id}`);
+
+  await clickButton(page, 'Edit request');
+  await pickValue(page, 'Last day', '2047-05-07');
+  await clickButton(page, 'Save');
+
+  await expect(page.getByText('· 5 days')).toBeVisible();
 });

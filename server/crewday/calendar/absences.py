@@ -16,10 +16,11 @@ from crewday.calendar.errors import AbsenceOverlapError, AbsenceReviewedError
 from crewday.calendar.events import emit_calendar_changed
 from crewday.calendar.models import Absence, AbsenceStatus
 from crewday.calendar.queries import build_absence_read
-from crewday.calendar.schemas import AbsenceCreate, AbsenceRead, AbsenceReview
+from crewday.calendar.schemas import AbsenceCreate, AbsenceRead, AbsenceReview, AbsenceUpdate
 from crewday.calendar.validation import validate_date_range
 from crewday.core.clock import get_day_bounds, get_day_start, get_now
-from crewday.core.errors import ForbiddenError
+from crewday.core.errors import ForbiddenError, build_conflict_error
+from crewday.core.models import assign_attributes
 from crewday.core.records import insert_once
 from crewday.directory.events import emit_directory_changed
 from crewday.members.access import get_member
@@ -73,6 +74,34 @@ async def request_absence(session: AsyncSession, caller: Caller, body: AbsenceCr
     )
 
 
+async def update_absence(
+    session: AsyncSession, caller: Caller, event_id: UUID, body: AbsenceUpdate
+) -> AbsenceRead:
+    absence = await lock_event(session, caller, Absence, event_id)
+    if absence.creator_id != caller.member_id:
+        raise ForbiddenError(f"Member {caller.member_id} may not change absence {event_id}")
+    if absence.absence_status is not AbsenceStatus.REQUESTED:
+        raise AbsenceReviewedError(f"Absence {event_id} is already {absence.absence_status}")
+    is_reviewer = await is_absence_reviewer(session, caller, absence)
+    if body.updated_at != absence.updated_at:
+        raise build_conflict_error(build_absence_read(caller, absence, is_reviewer=is_reviewer))
+
+    changes = body.get_changes()
+    start_date = changes.get("start_date", absence.start_date)
+    end_date = changes.get("end_date", absence.end_date)
+    validate_date_range(start_date, end_date, "endDate")
+    await validate_no_overlap(session, caller, absence.id, caller.member_id, start_date, end_date)
+    has_new_dates = (start_date, end_date) != (absence.start_date, absence.end_date)
+    assign_attributes(absence, changes | {"updated_at": get_now()})
+    absence.start = get_day_start(start_date, caller.time_zone)
+    _, absence.end = get_day_bounds(end_date, caller.time_zone)
+
+    if has_new_dates:
+        await notify_absence_requested(session, caller, absence)
+    emit_calendar_changed(session, absence)
+    return build_absence_read(caller, absence, is_reviewer=is_reviewer)
+
+
 async def review_absence(
     session: AsyncSession, caller: Caller, event_id: UUID, status: AbsenceStatus, review: AbsenceReview
 ) -> AbsenceRead:
@@ -84,6 +113,8 @@ async def review_absence(
         return build_absence_read(caller, absence, is_reviewer=True)
     if absence.absence_status is not AbsenceStatus.REQUESTED:
         raise AbsenceReviewedError(f"Absence {event_id} is already {absence.absence_status}")
+    if review.updated_at not in (None, absence.updated_at):
+        raise build_conflict_error(build_absence_read(caller, absence, is_reviewer=True))
 
     if status is AbsenceStatus.APPROVED:
         await validate_no_overlap(

@@ -42,6 +42,10 @@ def can_edit_meeting(caller: Caller, meeting: Meeting) -> bool:
     return caller.is_manager or meeting.creator_id == caller.member_id
 
 
+def can_edit_absence(caller: Caller, absence: Absence) -> bool:
+    return absence.creator_id == caller.member_id and absence.absence_status is AbsenceStatus.REQUESTED
+
+
 def can_withdraw_absence(caller: Caller, absence: Absence) -> bool:
     """An approved absence that has ended is a record, which only an Admin may remove."""
     is_taken = absence.absence_status is AbsenceStatus.APPROVED and absence.end <= get_now()

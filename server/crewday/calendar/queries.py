@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewday.auth.caller import Caller
 from crewday.calendar.access import (
     ABSENCE_STATUS,
+    can_edit_absence,
     can_edit_meeting,
     can_withdraw_absence,
     match_reviewable_events,
@@ -42,6 +43,7 @@ def build_meeting_read(caller: Caller, meeting: Meeting, occurrence_date: date |
 
 def build_absence_read(caller: Caller, absence: Absence, *, is_reviewer: bool) -> AbsenceRead:
     result = AbsenceRead.model_validate(absence)
+    result.can_edit = can_edit_absence(caller, absence)
     result.can_delete = can_withdraw_absence(caller, absence)
     result.can_review = is_reviewer and absence.absence_status is AbsenceStatus.REQUESTED
     if not is_reviewer and absence.creator_id != caller.member_id:

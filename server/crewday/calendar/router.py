@@ -11,6 +11,7 @@ from crewday.calendar.schemas import (
     AbsenceCreate,
     AbsenceRead,
     AbsenceReview,
+    AbsenceUpdate,
     AvailabilityRead,
     CalendarRead,
     CalendarScope,
@@ -113,6 +114,14 @@ async def cancel_occurrence(
     session: Session, caller: MemberCaller, event_id: UUID, occurrence_date: CalendarDate
 ) -> None:
     await meetings.cancel_occurrence(session, caller, event_id, occurrence_date)
+
+
+@router.patch("/calendar-events/{event_id}/request")
+async def update_absence(
+    session: Session, caller: MemberCaller, event_id: UUID, body: AbsenceUpdate
+) -> AbsenceRead:
+    """Change the caller's own absence request until it is reviewed."""
+    return await absences.update_absence(session, caller, event_id, body)
 
 
 @router.post("/calendar-events/{event_id}/approve")

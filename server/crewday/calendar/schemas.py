@@ -70,8 +70,18 @@ class MeetingUpdate(UpdateSchema):
     )
 
 
+class AbsenceUpdate(UpdateSchema):
+    start_date: CalendarDate = OMITTED
+    end_date: CalendarDate = OMITTED
+    absence_type: AbsenceType = OMITTED
+    notes: LongText = OMITTED
+
+
 class AbsenceReview(Schema):
     comment: ShortText = ""
+    updated_at: Instant | None = Field(
+        default=None, description="The version that the reviewer read. A request edited since is a conflict."
+    )
 
 
 class EventRead(Schema):

@@ -50,6 +50,13 @@ async def cancel_occurrence(workspace):
     return RouteExample(f"/calendar-events/{meeting['id']}/occurrences/2047-05-07")
 
 
+async def update_absence(workspace):
+    absence = await factories.create_absence(workspace.admin)
+    return RouteExample(
+        f"/calendar-events/{absence['id']}/request", {"notes": "Moving", "updatedAt": absence["updatedAt"]}
+    )
+
+
 async def approve_absence(workspace):
     absence = await factories.create_absence(workspace.member)
     return RouteExample(f"/calendar-events/{absence['id']}/approve")

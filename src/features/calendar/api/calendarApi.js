@@ -38,6 +38,14 @@ export function updateMeeting({ eventId, ...data }) {
   return sendRequest({ method: 'PATCH', url: `/calendar-events/${eventId}`, data });
 }
 
+/**
+ * @param {{eventId: string} & Schemas['AbsenceUpdate']} update
+ * @returns {Promise<Schemas['AbsenceRead']>}
+ */
+export function updateAbsence({ eventId, ...data }) {
+  return sendRequest({ method: 'PATCH', url: `/calendar-events/${eventId}/request`, data });
+}
+
 /** Cancels a meeting or withdraws an absence. With `occurrenceDate`, cancels only that date of a series. */
 export function deleteEvent({ eventId, occurrenceDate }) {
   const url = `/calendar-events/${eventId}`;

@@ -20,7 +20,7 @@ function ReviewSheet({ absence, decision, onClose }) {
 
   async function sendDecision({ comment }) {
     try {
-      await reviewAbsence({ eventId: absence.id, decision, comment });
+      await reviewAbsence({ eventId: absence.id, decision, comment, updatedAt: absence.updatedAt });
     } catch (error) {
       form.setError('root.server', { message: formatAbsenceError(error) });
       return;
@@ -58,7 +58,7 @@ export function ReviewButtons({ absence }) {
   const [decision, setDecision] = useState(null);
 
   return (
-    <Row gap={10}>
+    <Row wrap gap={10}>
       <Button
         variant="neutral"
         icon={X}
@@ -79,4 +79,4 @@ export function ReviewButtons({ absence }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, minHeight: 46, paddingHorizontal: 8 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minHeight: 46 } });

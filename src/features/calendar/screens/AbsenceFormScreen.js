@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import {
   buildRules,
   DateField,
+  FormLoader,
   FormScreen,
   IconTile,
   SelectField,
@@ -14,21 +16,16 @@ import {
 } from '../../../components';
 import { useToday } from '../../../store';
 import { useCalendarFormat } from '../hooks/useCalendarFormat';
-import { useCreateEvent } from '../hooks/useCalendarMutations';
+import { useCreateEvent, useUpdateAbsence } from '../hooks/useCalendarMutations';
+import { useCalendarEvent } from '../hooks/useCalendarQueries';
 import { ABSENCE_TYPE_ICONS } from '../lib/appearance';
 import { countDays } from '../lib/periods';
 
-/** Requests an absence, which starts on the optional `date` parameter by default. */
-export function AbsenceFormScreen({ navigation, route }) {
+function AbsenceForm({ defaultValues, onSave, successMessage, ...screenProps }) {
   const { t } = useTranslation('calendar');
+  const navigation = useNavigation();
   const { formatAbsenceError } = useCalendarFormat();
-  const today = useToday();
-  const date = route.params?.date ?? today;
-  const { mutateAsync: createEvent } = useCreateEvent();
-  const [id] = useState(randomUUID);
-  const form = useForm({
-    defaultValues: { absenceType: 'vacation', startDate: date, endDate: date, notes: '' },
-  });
+  const form = useForm({ defaultValues });
   const { control } = form;
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   const dayCount = countDays({ startDate, endDate });
@@ -47,9 +44,9 @@ export function AbsenceFormScreen({ navigation, route }) {
 
   const validateEndDate = (value, values) => value >= values.startDate || t('errors:before_start');
 
-  async function requestAbsence(values) {
+  async function saveAbsence(values) {
     try {
-      await createEvent({ id, kind: 'absence', ...values });
+      await onSave(values);
     } catch (error) {
       if (error.code !== 'absence_overlap') {
         throw error;
@@ -57,17 +54,12 @@ export function AbsenceFormScreen({ navigation, route }) {
       form.setError('endDate', { message: formatAbsenceError(error) });
       return;
     }
-    showToast(t('absence.requested'));
+    showToast(successMessage);
     navigation.goBack();
   }
 
   return (
-    <FormScreen
-      title={t('absence.request')}
-      form={form}
-      submitLabel={t('absence.send')}
-      onSubmit={requestAbsence}
-    >
+    <FormScreen form={form} onSubmit={saveAbsence} {...screenProps}>
       <SelectField control={control} name="absenceType" label={t('absence.type')} options={typeOptions} />
       <DateField
         control={control}
@@ -93,4 +85,49 @@ export function AbsenceFormScreen({ navigation, route }) {
       />
     </FormScreen>
   );
+}
+
+function NewAbsenceForm({ date }) {
+  const { t } = useTranslation('calendar');
+  const today = useToday();
+  const { mutateAsync: createEvent } = useCreateEvent();
+  const [id] = useState(randomUUID);
+  return (
+    <AbsenceForm
+      title={t('absence.request')}
+      submitLabel={t('absence.send')}
+      successMessage={t('absence.requested')}
+      defaultValues={{ absenceType: 'vacation', startDate: date ?? today, endDate: date ?? today, notes: '' }}
+      onSave={(values) => createEvent({ id, kind: 'absence', ...values })}
+    />
+  );
+}
+
+function EditAbsenceForm({ initialAbsence }) {
+  const { t } = useTranslation('calendar');
+  const { mutateAsync: updateAbsence } = useUpdateAbsence();
+  const [{ id, updatedAt, absenceType, startDate, endDate, notes }] = useState(initialAbsence);
+  return (
+    <AbsenceForm
+      title={t('absence.edit')}
+      successMessage={t('absence.saved')}
+      defaultValues={{ absenceType, startDate, endDate, notes }}
+      onSave={(values) => updateAbsence({ eventId: id, updatedAt, ...values })}
+    />
+  );
+}
+
+function AbsenceLoader({ eventId }) {
+  const { t } = useTranslation('calendar');
+  return (
+    <FormLoader title={t('absence.edit')} query={useCalendarEvent(eventId)}>
+      {(absence) => <EditAbsenceForm initialAbsence={absence} />}
+    </FormLoader>
+  );
+}
+
+/** Edits the pending request `eventId`, or requests an absence that starts on the optional `date`. */
+export function AbsenceFormScreen({ route }) {
+  const { eventId, date } = route.params ?? {};
+  return eventId ? <AbsenceLoader eventId={eventId} /> : <NewAbsenceForm date={date} />;
 }

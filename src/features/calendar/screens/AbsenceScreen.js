@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import {
+  IconButton,
   ListRow,
   QueryView,
   RowGroup,
@@ -59,12 +61,20 @@ function WithdrawButton({ absence }) {
   );
 }
 
-export function AbsenceScreen({ route }) {
+export function AbsenceScreen({ navigation, route }) {
   const { t } = useTranslation('calendar');
-  const query = useCalendarEvent(route.params.eventId);
+  const { eventId } = route.params;
+  const query = useCalendarEvent(eventId);
+  const editButton = query.data?.canEdit && (
+    <IconButton
+      icon={Pencil}
+      label={t('absence.edit')}
+      onPress={() => navigation.navigate('AbsenceForm', { eventId })}
+    />
+  );
 
   return (
-    <Screen title={t('absence.screenTitle')}>
+    <Screen title={t('absence.screenTitle')} actions={editButton}>
       <QueryView query={query} skeleton={<SkeletonList rowCount={2} />}>
         {(absence) => (
           <ScrollBody onRefresh={query.refetch}>
