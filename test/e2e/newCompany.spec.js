@@ -37,8 +37,7 @@ test('a company goes from an empty database to two people on the app', async ({
 
   await test.step('the founder signs in and invites a colleague', async () => {
     await signIn(page, FOUNDER);
-    await openSection(page, 'People');
-    await page.getByRole('button', { name: 'Invite' }).click();
+    await page.getByRole('button', { name: 'Invite your team' }).click();
     await page.getByRole('textbox', { name: 'Email', exact: true }).fill(COLLEAGUE.email);
     await page.getByRole('button', { name: 'Send invitation' }).click();
   });
@@ -53,5 +52,7 @@ test('a company goes from an empty database to two people on the app', async ({
     await signIn(colleaguePage, COLLEAGUE);
   });
 
+  await expect(page.getByRole('heading', { name: 'Set up your workspace' })).toBeHidden();
+  await openSection(page, 'People');
   await expect(page.getByRole('button', { name: 'Łucja Zielińska' })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { AdministrationUpdates } from './components/AdministrationUpdates';
+import { GettingStarted } from './components/GettingStarted';
 import { restrictToAdmins } from './components/restrictToAdmins';
 import { AdministrationScreen } from './screens/AdministrationScreen';
 import { DepartmentsScreen } from './screens/DepartmentsScreen';
@@ -33,5 +34,5 @@ export const administrationFeature = {
     ManageMember: restrictToAdmins(ManageMemberScreen),
     EditWorkspace: restrictToAdmins(EditWorkspaceScreen),
   },
-  slots: { workspaceOverlay: AdministrationUpdates },
+  slots: { myDaySections: GettingStarted, workspaceOverlay: AdministrationUpdates },
 };

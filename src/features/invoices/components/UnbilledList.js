@@ -19,6 +19,7 @@ import {
 } from '../../../components';
 import { formatHoursAndMinutes, useFormat } from '../../../i18n/useFormat';
 import { useIsOnline } from '../../../store';
+import { useDirectory } from '../../../sync';
 import { useUnbilledReport } from '../hooks/useInvoices';
 import { GenerateInvoiceSheet } from './GenerateInvoiceSheet';
 
@@ -86,6 +87,8 @@ function buildItems({ projects, tasksWithoutProject }) {
 
 export function UnbilledList() {
   const { t } = useTranslation('invoices');
+  const navigation = useNavigation();
+  const { projects } = useDirectory();
   const query = useUnbilledReport();
   const [billedProject, setBilledProject] = useState(null);
 
@@ -118,6 +121,8 @@ export function UnbilledList() {
                 icon={CircleCheck}
                 title={t('unbilled.empty.title')}
                 message={t('unbilled.empty.message')}
+                actionLabel={t('projects:newProject')}
+                onAction={projects.length === 0 ? () => navigation.navigate('ProjectForm') : undefined}
               />
             }
           />
