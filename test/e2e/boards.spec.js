@@ -1,4 +1,4 @@
-const { createPlannedTask, createTask, signIn } = require('./support/actions');
+const { clickButton, createPlannedTask, createTask, signIn } = require('./support/actions');
 const { findCard, liftCard, openBoard, pressButton } = require('./support/boardActions');
 const { expect, test } = require('./support/fixtures');
 
@@ -172,3 +172,38 @@ test('a board, task, time and comment made offline all reach the server', async 
     .poll(async () => (await manager.fetchJson('GET', '/tasks')).items)
     .toMatchObject([{ title: 'Brief', loggedMinutes: 60, commentCount: 1 }]);
 });
+
+test('a Manager adds a column and moves it earlier', async ({ page, workspace }) => {
+  await signIn(page, workspace.manager);
+  await openBoard(page);
+
+  await clickButton(page, 'Edit board');
+  await clickButton(page, 'Add column');
+  await page.getByRole('textbox', { name: 'Column 4' }).fill('Blocked');
+  await clickButton(page, 'Move column 4 earlier');
+  await clickButton(page, 'Save');
+
+  await expect
+    .poll(async () => (await workspace.manager.fetchJson('GET', `/boards/${workspace.boardId}`)).columns)
+    .toMatchObject(['New', 'In progress', 'Blocked', 'Review', 'Done'].map((title) => ({ title })));
+});
+
+for (const [label, option] of [
+  ['Department', 'Sales'],
+  ['Board', 'Leads'],
+]) {
+  test(`the ${label} filter hides the other boards`, async ({ page, workspace }) => {
+    const department = await workspace.admin.fetchJson('POST', '/departments', { name: 'Sales' });
+    await workspace.admin.fetchJson('POST', '/boards', { departmentId: department.id, name: 'Leads' });
+    await signIn(page, workspace.member);
+    await page.getByRole('tab', { name: 'Boards' }).click();
+
+    await clickButton(page, 'Filters');
+    await clickButton(page, label);
+    await page.getByRole('radio', { name: option }).click();
+    await clickButton(page, 'Apply');
+
+    await expect(page.getByRole('button', { name: /^Leads/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Website' })).toBeHidden();
+  });
+}

@@ -1,4 +1,4 @@
-const { signIn } = require('./support/actions');
+const { clickButton, signIn } = require('./support/actions');
 const { expect, test } = require('./support/fixtures');
 
 function createPersonalChat({ member, colleague }) {
@@ -190,4 +190,38 @@ test('colleagues see a team chat being renamed, joined and left', async ({ page,
   await expect(page.getByText('No chats yet')).toBeVisible();
   const lines = await listMessages(workspace.colleague, chat);
   expect(lines.map((line) => line.details.action)).toEqual(['renamed', 'added', 'left']);
+});
+
+test('a new team chat gets a mention', async ({ page, workspace }) => {
+  await signIn(page, workspace.member);
+  await page.goto('/chat-form');
+  await page.getByLabel('Name', { exact: true }).fill('Launch');
+  await clickButton(page, 'Members');
+  await page.getByRole('checkbox', { name: 'Tomasz Baran' }).click();
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Create chat');
+
+  await page.getByRole('textbox', { name: 'Message' }).pressSequentially('Hi @to');
+  await page.getByRole('button', { name: 'Tomasz Baran' }).click();
+  await clickButton(page, 'Send');
+
+  await expect
+    .poll(async () => (await workspace.colleague.fetchJson('GET', '/notifications')).items)
+    .toMatchObject([{ kind: 'mention' }]);
+});
+
+test('a member is removed from a team chat', async ({ page, workspace }) => {
+  const { member, colleague } = workspace;
+  const chat = await member.fetchJson('POST', '/chats', {
+    kind: 'team',
+    title: 'Launch',
+    memberIds: [colleague.id],
+  });
+  await signIn(page, member);
+  await page.goto(`/chat-details?chatId=${chat.id}`);
+
+  await clickButton(page, 'Remove Tomasz Baran');
+  await clickButton(page, 'Remove');
+
+  await expect(page.getByText('1 member')).toBeVisible();
 });

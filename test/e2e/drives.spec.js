@@ -111,3 +111,49 @@ test('a directory of 5,000 files renders only the rows near the viewport', async
 
   expect(await page.getByRole('button', { name: /^Scan/ }).count()).toBeLessThan(100);
 });
+
+test('a drive that an Admin makes read-only takes no files from a Member', async ({
+  page,
+  openPage,
+  workspace,
+}) => {
+  await signIn(page, workspace.admin);
+  await page.goto('/manage-drives');
+  await page.getByRole('switch').first().click();
+  await expect(page.getByRole('switch').first()).toBeChecked();
+
+  const memberPage = await openPage();
+  await signIn(memberPage, workspace.member);
+  await openSection(memberPage, 'Drives');
+
+  await expect(memberPage.getByText('Read-only')).toBeVisible();
+  await expect(memberPage.getByRole('button', { name: 'Add files' })).toBeHidden();
+});
+
+test('an Admin empties the trash', async ({ page, workspace }) => {
+  const directory = await workspace.admin.fetchJson('POST', '/drive-items', { name: 'Old', isFolder: true });
+  await workspace.admin.fetchJson('DELETE', `/drive-items/${directory.id}`);
+  await signIn(page, workspace.admin);
+  await openSection(page, 'Drives');
+
+  await clickButton(page, 'Trash');
+  await clickButton(page, 'Empty the trash');
+  await clickButton(page, 'Delete for good');
+
+  await expect(page.getByText('The trash is empty')).toBeVisible();
+});
+
+test('a renamed directory keeps its new name in another sort order', async ({ page, workspace }) => {
+  await createDirectory(workspace.member, 'Contracts');
+  await openDrives(page, workspace.member);
+
+  await clickButton(page, 'Actions for Contracts');
+  await clickButton(page, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Agreements');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Sort by: Name');
+  await page.getByRole('radio', { name: 'Newest' }).click();
+
+  await expect(getItem(page, 'Sort by: Newest')).toBeVisible();
+  await expect(getItem(page, 'Agreements')).toBeVisible();
+});

@@ -1,4 +1,5 @@
-const { createTask, signIn } = require('./support/actions');
+const { clickButton, createTask, getCalendarDate, signIn } = require('./support/actions');
+const { createMeeting, requestAbsence } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 
 const listTrayTitles = (page) => page.evaluate(() => window.pushGateway.tray.map(({ title }) => title));
@@ -41,4 +42,37 @@ test('a kind that is turned off in Settings is not sent', async ({ page, workspa
   await manager.fetchJson('POST', `/tasks/${task.id}/comments`, { text: 'Start today' });
 
   await expect.poll(() => listTrayTitles(page)).toEqual(['Comment on “Basket”']);
+});
+
+test('meeting, absence, plan, assessment and comment notifications open their records', async ({
+  page,
+  workspace,
+}) => {
+  const { manager, member } = workspace;
+  const date = getCalendarDate(7);
+  const task = await createTask(workspace, member, { title: 'Basket' });
+  const absence = await requestAbsence(member, date, date);
+  await manager.fetchJson('POST', `/calendar-events/${absence.id}/approve`);
+  await createMeeting(manager, { start: `${date}T10:00Z`, end: `${date}T11:00Z`, attendeeIds: [member.id] });
+  await manager.fetchJson('POST', `/members/${member.id}/assessments`, { score: 4 });
+  await manager.fetchJson('POST', `/members/${member.id}/development-plan/items`, {
+    title: 'Demo',
+    dueDate: date,
+  });
+  await manager.fetchJson('POST', `/tasks/${task.id}/comments`, { text: 'Start today' });
+  const { items: notifications } = await member.fetchJson('GET', '/notifications');
+  await signIn(page, member);
+  await page.getByRole('button', { name: /^Notifications/ }).click();
+
+  for (const [index, heading] of [
+    'Basket',
+    'Development plan',
+    'Assessments',
+    'Meeting',
+    'Absence',
+  ].entries()) {
+    await page.getByRole('button', { name: notifications[index].title }).click();
+    await expect(page.getByRole('heading', { name: heading, exact: true }).first()).toBeVisible();
+    await clickButton(page, 'Back');
+  }
 });

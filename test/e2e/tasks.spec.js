@@ -1,5 +1,5 @@
 const logins = require('../../dev/logins.json');
-const { createTask, signIn } = require('./support/actions');
+const { clickButton, createTask, signIn } = require('./support/actions');
 const { openBoard, pressButton } = require('./support/boardActions');
 const { expect, test } = require('./support/fixtures');
 
@@ -111,4 +111,32 @@ test('older done tasks load on demand', async ({ page }) => {
   await pressButton(page, /older task/);
 
   await expect(oldTaskTitle).toBeVisible();
+});
+
+test('a template is renamed and then deleted', async ({ page, workspace }) => {
+  await workspace.admin.fetchJson('POST', '/task-templates', { title: 'Release', checklist: ['Tag'] });
+  await signIn(page, workspace.admin);
+  await page.goto('/task-templates');
+
+  await clickButton(page, 'Edit template: Release');
+  await page.getByLabel('Title', { exact: true }).fill('Hotfix');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Edit template: Hotfix');
+  await clickButton(page, 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByText('No templates yet')).toBeVisible();
+});
+
+test('time is added by hand as not billable', async ({ page, workspace }) => {
+  const task = await createTask(workspace, workspace.member, { title: 'Basket' });
+  await signIn(page, workspace.member);
+  await page.goto(`/time-entry-form?taskId=${task.id}`);
+
+  await page.getByRole('switch', { name: 'Billable' }).click();
+  await page.getByRole('button', { name: /^(Save|Add time)$/ }).click();
+
+  await expect
+    .poll(async () => (await workspace.member.fetchJson('GET', `/time-entries?taskId=${task.id}`)).items)
+    .toMatchObject([{ billable: false }]);
 });
