@@ -20,6 +20,12 @@ window.pushGateway = createScriptedPushGateway({
 // A phone's multiline input starts at one line and grows with its text.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
 
+// Yoga sizes text in a row differently from CSS: it shrinks only with `flexShrink`, and then to any width.
+document.head.insertAdjacentHTML(
+  'afterbegin',
+  '<style>:where(div[dir=auto], [role=heading], svg) { flex-shrink: 0; min-width: 0; max-width: 100%; }</style>',
+);
+
 const services = {
   createSocket: io,
   DatePicker: BrowserDatePicker,

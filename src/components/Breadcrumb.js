@@ -37,5 +37,5 @@ export function Breadcrumb({ segments, currentId, onSelect }) {
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 1 },
   content: { alignItems: 'center', gap: 4 },
-  segment: { maxWidth: 200, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  segment: { minWidth: MIN_TOUCH_SIZE, maxWidth: 200, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -90,7 +90,13 @@ const useStyles = createStyles(({ shadows }) => ({
     paddingVertical: 8,
     borderRadius: radii.button,
   },
-  link: { minHeight: MIN_TOUCH_SIZE, gap: 4, paddingHorizontal: 0, paddingVertical: 0 },
+  link: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    gap: 4,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+  },
   label: { flexShrink: 1 },
   iconButton: {
     width: MIN_TOUCH_SIZE,

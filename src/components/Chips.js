@@ -50,7 +50,7 @@ export function ChipBar({ options, value, onChange, isOnSurface }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { maxWidth: 240, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: 9,

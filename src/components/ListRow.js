@@ -45,7 +45,13 @@ export function ListRow({
         )}
       </Column>
       {Boolean(value) && (
-        <AppText variant="label" align="right" numberOfLines={2} style={styles.value}>
+        <AppText
+          variant="label"
+          align="right"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.value}
+        >
           {value}
         </AppText>
       )}
@@ -56,6 +62,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
-  text: { flex: 1 },
-  value: { maxWidth: '55%' },
+  text: { flex: 1, minWidth: 88 },
+  value: { flexShrink: 1, maxWidth: '55%' },
 });

@@ -12,7 +12,12 @@ export function Pill({ label, tone = 'grey', icon: Icon, style }) {
   return (
     <View style={[styles.pill, { backgroundColor: fill }, style]}>
       {Icon && <Icon size={12} color={text} />}
-      <AppText variant="pill" numberOfLines={1} style={[styles.label, { color: text }]}>
+      <AppText
+        variant="pill"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={[styles.label, { color: text }]}
+      >
         {label}
       </AppText>
     </View>
@@ -37,6 +42,7 @@ export function CountBadge({ count, color = 'badge', style }) {
 
 const useStyles = createStyles(() => ({
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',

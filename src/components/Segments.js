@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
-import { createStyles, radii } from '../theme';
+import { createStyles, MIN_TOUCH_SIZE, radii } from '../theme';
 import { AppText } from './AppText';
 import { SlidingThumb } from './SlidingThumb';
 import { Touchable } from './Touchable';
 
 const PADDING = 4;
+const MAX_FONT_SCALE = 1.3;
 
 /** One choice among two to four `options` (`{value, label}`). */
 export function Segments({ options, value, onChange }) {
@@ -20,7 +21,6 @@ export function Segments({ options, value, onChange }) {
             key={String(option.value)}
             role="tab"
             aria-selected={index === selectedIndex}
-            hitSlop={{ top: PADDING, bottom: PADDING }}
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
@@ -28,6 +28,9 @@ export function Segments({ options, value, onChange }) {
               variant="label"
               color={index === selectedIndex ? 'title' : 'muted'}
               align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.label}
             >
               {option.label}
@@ -47,6 +50,7 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
     backgroundColor: isDark ? colors.background : colors.surface,
     boxShadow: shadows.card,
   },
-  segment: { flex: 1, minHeight: 36, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
+  // The target spans the track's padding too.
+  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -PADDING },
   label: { fontSize: 13 },
 }));

@@ -87,6 +87,7 @@ export function DateTimeField({ control, name, rules, label, hint }) {
           <DatePickerButton
             label={t('timeOf', { label })}
             mode="time"
+            maxFontSizeMultiplier={1.5}
             onPick={(time) => changeValue(current, time)}
             {...sharedProps}
           />

@@ -108,6 +108,7 @@ const useStyles = createStyles(({ colors, isDark }) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: 46,
     paddingVertical: 12,
     fontSize: 16,
     color: colors.title,

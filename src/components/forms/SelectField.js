@@ -22,6 +22,7 @@ export function PickerButton({
   text,
   placeholder,
   icon: Icon = ChevronDown,
+  maxFontSizeMultiplier = 2,
   hasError,
   disabled,
   onPress,
@@ -42,6 +43,7 @@ export function PickerButton({
           variant="message"
           color={text ? 'title' : 'placeholder'}
           numberOfLines={2}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.text}
         >
           {text || (placeholder ?? t('choose'))}
@@ -119,6 +121,6 @@ export function useMemberOptions(keptIds = []) {
 
 const styles = StyleSheet.create({
   button: { flex: 1, minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  text: { flex: 1, paddingVertical: 8, fontSize: 16 },
+  text: { flex: 1, marginVertical: 8, fontSize: 16 },
   clear: { marginRight: -12 },
 });

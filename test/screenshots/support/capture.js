@@ -6,11 +6,9 @@ const SETTLE_DELAY_MS = 400;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
 /** Saves the current state as `screenshots/<name>.png`, and in the dark theme as `<name>.dark.png`. */
-async function captureScreen(page, name) {
-  for (const [colorScheme, suffix] of [
-    ['dark', '.dark'],
-    ['light', ''],
-  ]) {
+async function captureScreen(page, name, { colorSchemes = ['dark', 'light'] } = {}) {
+  for (const colorScheme of colorSchemes) {
+    const suffix = colorScheme === 'dark' ? '.dark' : '';
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}${suffix}.png`) });

@@ -37,8 +37,8 @@ function ColumnHeader({ column }) {
     estimateMin > 0 && formatDuration(estimateMin),
   ];
   return (
-    <Row style={styles.header}>
-      <AppText role="heading" variant="cardTitle" numberOfLines={1} style={styles.fill}>
+    <Row wrap gap={6} style={styles.header}>
+      <AppText role="heading" variant="cardTitle" numberOfLines={1} style={styles.title}>
         {column.title}
       </AppText>
       <AppText variant="meta">{totals.filter(Boolean).join(' · ')}</AppText>
@@ -112,6 +112,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     borderRadius: radii.largeCard,
     backgroundColor: colors.sunkenSurface,
   },
+  title: { flexGrow: 1, flexBasis: 72 },
   header: { paddingHorizontal: spacing.cardPadding, paddingTop: 12, paddingBottom: 10 },
   fill: { flex: 1 },
   cell: { paddingHorizontal: COLUMN_PADDING, paddingBottom: spacing.cardGap },

@@ -23,7 +23,7 @@ export function CourseCard({ course, onPress }) {
           {Boolean(description) && <AppText variant="meta">{description}</AppText>}
         </Column>
       </Row>
-      <Row gap={6}>
+      <Row wrap gap={6}>
         <AppText variant="meta" style={styles.count}>
           {lessonCount === 0
             ? t('noLessons')
@@ -41,4 +41,4 @@ export function CourseCard({ course, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: 16 }, count: { flex: 1, fontWeight: '700' } });
+const styles = StyleSheet.create({ card: { paddingBottom: 16 }, count: { flexGrow: 1, fontWeight: '700' } });

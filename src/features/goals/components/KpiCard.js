@@ -40,8 +40,8 @@ export function KpiCard({ kpi }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Kpi', { kpiId: kpi.id })} style={styles.card}>
-      <Row gap={6} style={styles.header}>
-        <AppText numberOfLines={3} style={styles.name}>
+      <Row wrap gap={6} style={styles.header}>
+        <AppText numberOfLines={3} maxFontSizeMultiplier={1.5} style={styles.name}>
           {kpi.name}
         </AppText>
         <AttainmentPill attainment={kpi.attainment} />
@@ -63,7 +63,7 @@ export function KpiCard({ kpi }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', gap: 2, paddingBottom: 8 },
   header: { alignItems: 'flex-start' },
-  name: { flex: 1, marginTop: 2, fontSize: 13, lineHeight: 18, fontWeight: '500' },
+  name: { flexGrow: 1, flexBasis: 76, marginTop: 2, fontSize: 13, lineHeight: 18, fontWeight: '500' },
   pill: { flexShrink: 0 },
   figure: { alignItems: 'baseline', rowGap: 0 },
   noValues: { minHeight: 48, paddingTop: 16 },

@@ -13,7 +13,7 @@ import { useDeleteDraft, useInvoiceMutation } from '../hooks/useInvoices';
 function ActionPair({ secondary, primary }) {
   const disabled = !useIsOnline() || secondary.isLoading || primary.isLoading;
   return (
-    <Row gap={10}>
+    <Row wrap gap={10}>
       <Button variant="neutral" disabled={disabled} style={styles.secondary} {...secondary} />
       <Button disabled={disabled} style={styles.primary} {...primary} />
     </Row>
@@ -83,6 +83,6 @@ export function IssuedActions({ invoice }) {
 }
 
 const styles = StyleSheet.create({
-  secondary: { flex: 2, paddingHorizontal: 8 },
-  primary: { flex: 3, paddingHorizontal: 8 },
+  secondary: { flexGrow: 2, paddingHorizontal: 8 },
+  primary: { flexGrow: 3, paddingHorizontal: 8 },
 });

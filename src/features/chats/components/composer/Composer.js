@@ -103,6 +103,6 @@ export function Composer({ ref, chat }) {
 const useStyles = createStyles(({ colors }) => ({
   row: { alignItems: 'flex-end' },
   frame: { flex: 1, minHeight: 44 },
-  input: { minHeight: 42, maxHeight: 132, paddingVertical: 10, textAlignVertical: 'center' },
+  input: { minHeight: 44, maxHeight: 132, paddingVertical: 11, textAlignVertical: 'center' },
   send: { backgroundColor: colors.brandFill },
 }));

@@ -37,6 +37,7 @@ export function MessageBubble({ message, status, authorName, onOpenActions, onOp
   return (
     <Pressable
       accessible={false}
+      tabIndex={-1}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={openActions}
       style={({ pressed }) => [
@@ -60,6 +61,7 @@ export function MessageBubble({ message, status, authorName, onOpenActions, onOp
       {message.text !== '' && <MessageText message={message} isOnFill={isOnFill} onLongPress={openActions} />}
       <Pressable
         role="button"
+        testID="messageTime"
         accessibilityHint={t('messageActions')}
         onPress={openActions}
         onLongPress={openActions}

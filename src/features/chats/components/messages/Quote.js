@@ -28,7 +28,7 @@ export function Quote({ quote, isOnFill = false }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  quote: { marginVertical: 3, paddingLeft: 8, borderLeftWidth: 3, borderLeftColor: colors.brand },
+  quote: { marginVertical: 4, paddingLeft: 8, borderLeftWidth: 3, borderLeftColor: colors.brand },
   onFill: { borderLeftColor: colors.onInverseAccent },
   author: { fontWeight: '700' },
 }));
