@@ -51,6 +51,7 @@ async function startDevelopment() {
     CORS_ORIGINS: JSON.stringify(
       ['localhost', '127.0.0.1', host].map((name) => `http://${name}:${PREVIEW_PORT}`),
     ),
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
     FILES_DIRECTORY: path.join(STATE_DIRECTORY, 'files'),
     ...(await backend.createMailEnvironment(`http://${host}:${API_PORT}`)),
   };

@@ -19,6 +19,7 @@ async function startServer({ previewUrl, isSeeded }) {
     REDIS_PREFIX: databaseName,
     SECRET_KEY: randomBytes(32).toString('hex'),
     PASSWORD_HASH_ROUNDS: '4',
+    LOG_LEVEL: 'WARNING',
     CORS_ORIGINS: JSON.stringify([previewUrl]),
     FILES_DIRECTORY: path.join(stateDirectory, 'files'),
     PYTHONPATH: 'server',
