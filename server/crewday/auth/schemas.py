@@ -30,7 +30,7 @@ class LogoutRequest(Schema):
 
 class RefreshRequest(Schema):
     refresh_token: Token
-    # Binds the new access token to another of the account's workspaces.
+    # Binds the new access token to this workspace, or with null to none. Omitted, the binding stays.
     workspace_id: UUID | None = None
 
 

@@ -128,7 +128,7 @@ async def refresh_tokens(session: AsyncSession, body: RefreshRequest) -> TokenPa
         await revoke_auth_sessions(session, AuthSession.sign_in_id == auth_session.sign_in_id)
         return None
 
-    workspace_id = body.workspace_id or auth_session.workspace_id
+    workspace_id = body.workspace_id if "workspace_id" in body.model_fields_set else auth_session.workspace_id
     if body.workspace_id:
         await validate_workspace_access(session, auth_session.account_id, body.workspace_id)
     elif workspace_id and not await is_active_in_workspace(session, auth_session.account_id, workspace_id):

@@ -99,6 +99,16 @@ async def test_deactivated_member_keeps_other_workspaces(workspace, other_worksp
     assert response.status_code == 200
 
 
+async def test_deactivated_member_can_still_refresh_without_a_workspace(workspace):
+    member = workspace.member
+    await deactivate_member(member)
+
+    tokens = (await refresh_tokens(member, member.refresh_token, workspaceId=None)).json()
+
+    headers = {"Authorization": f"Bearer {tokens['accessToken']}"}
+    assert await member.fetch_json("GET", "/auth/workspaces", headers=headers) == {"items": []}
+
+
 async def test_cleanup_job_deletes_only_expired_sessions(workspace):
     async with begin_transaction() as session:
         await session.execute(
