@@ -3,6 +3,7 @@ export { default as administration } from './administration.json';
 export { default as auth } from './auth.json';
 export { default as boards } from './boards.json';
 export { default as calendar } from './calendar.json';
+export { default as calls } from './calls.json';
 export { default as chats } from './chats.json';
 export { default as clients } from './clients.json';
 export { default as common } from './common.json';

@@ -1,0 +1,78 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
+
+import { useTheme } from '../../../theme';
+import { useCallAudio } from '../hooks/useCallAudio';
+import { useCallEvents } from '../hooks/useCallEvents';
+import { useCallManager, useCallState } from '../hooks/useCalls';
+import { ActiveCallScreen } from '../screens/ActiveCallScreen';
+import { EndedCallScreen } from '../screens/EndedCallScreen';
+import { IncomingCallScreen } from '../screens/IncomingCallScreen';
+
+const ENDED_SCREEN_DURATION_MS = 2000;
+
+/** A modal rather than a route, so that a call also covers an open sheet or form and leaves it intact. */
+function CallModal({ onBack, children }) {
+  const { callGradient } = useTheme();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onBack}
+    >
+      <StatusBar style="light" />
+      <LinearGradient colors={callGradient} style={styles.background}>
+        {children}
+      </LinearGradient>
+    </Modal>
+  );
+}
+
+/** Mounted once while a workspace is open. */
+export function CallHost() {
+  const manager = useCallManager();
+  const state = useCallState();
+  const { incomingCall, session, isMinimized, isSpeakerOn } = state;
+  const endReason = session?.endReason;
+  useCallEvents(manager);
+  useCallAudio(state);
+
+  useEffect(() => {
+    if (!endReason) {
+      return undefined;
+    }
+    // The other reasons need to be read, unless a new call has taken their screen.
+    if (endReason === 'ended' || incomingCall) {
+      const timer = setTimeout(manager.closeSession, ENDED_SCREEN_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+    return undefined;
+  }, [endReason, incomingCall, manager]);
+
+  if (incomingCall) {
+    return (
+      <CallModal onBack={() => manager.silenceCall(incomingCall.id)}>
+        <IncomingCallScreen key={incomingCall.id} call={incomingCall} />
+      </CallModal>
+    );
+  }
+  if (!session || isMinimized) {
+    return null;
+  }
+  return endReason ? (
+    <CallModal onBack={manager.closeSession}>
+      <EndedCallScreen session={session} />
+    </CallModal>
+  ) : (
+    <CallModal onBack={() => manager.setMinimized(true)}>
+      <ActiveCallScreen session={session} isSpeakerOn={isSpeakerOn} />
+    </CallModal>
+  );
+}
+
+const styles = StyleSheet.create({ background: { flex: 1 } });
