@@ -63,6 +63,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['*.js', 'dev/**', 'scripts/**', 'test/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', 'dev/**', 'plugins/**', 'scripts/**', 'test/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['**/*.test.js', 'test/support/**'], languageOptions: { globals: globals.jest } },
 ]);

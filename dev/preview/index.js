@@ -5,6 +5,7 @@ import { io } from 'socket.io-client';
 
 import { App } from '../../src/App';
 import { filePicker } from '../../src/services/filePicker';
+import { browserCallMedia, silentCallAudio } from '../standIns/browserCalls';
 import { BrowserDatePicker } from '../standIns/BrowserDatePicker';
 import { browserFileSystem } from '../standIns/browserFileSystem';
 import { BrowserRichTextEditor } from '../standIns/BrowserRichTextEditor';
@@ -17,6 +18,8 @@ window.pushGateway = createScriptedPushGateway({
   isGranted: !window.CREWDAY_REFUSES_NOTIFICATIONS,
 });
 
+window.callMedia = browserCallMedia;
+
 // A phone's multiline input starts at one line and grows with its text.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
 
@@ -27,6 +30,8 @@ document.head.insertAdjacentHTML(
 );
 
 const services = {
+  callAudio: silentCallAudio,
+  callMedia: window.callMedia,
   createSocket: io,
   DatePicker: BrowserDatePicker,
   // The end-to-end tests set CREWDAY_SERVER_URL to their own server.

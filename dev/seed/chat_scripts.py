@@ -2,6 +2,9 @@
 
 from dataclasses import dataclass, field
 
+from crewday.calls.models import CallKind, CallOutcome
+from crewday.calls.schemas import CallLineDetails
+
 HOUR = 60
 DAY = 24 * HOUR
 
@@ -14,6 +17,7 @@ class Line:
     file_name: str | None = None
     # The index of the quoted line in the same chat.
     reply_to: int | None = None
+    call: CallLineDetails | None = None
 
 
 @dataclass(frozen=True)
@@ -27,6 +31,12 @@ class ChatScript:
     unread_counts: dict[str, int] = field(default_factory=dict)
 
 
+def build_call(kind: CallKind, minutes: int | None = None) -> CallLineDetails:
+    """A call with no `minutes` was missed."""
+    outcome = CallOutcome.COMPLETED if minutes else CallOutcome.MISSED
+    return CallLineDetails(kind=kind, outcome=outcome, duration_seconds=(minutes or 0) * 60)
+
+
 CHAT_SCRIPTS = [
     ChatScript(
         "",
@@ -34,9 +44,11 @@ CHAT_SCRIPTS = [
         [
             Line(DAY + 95, "anna", "The cart is merged. Checkout is next."),
             Line(DAY + 90, "piotr", "Great, thank you!"),
+            Line(DAY + 20, "piotr", call=build_call(CallKind.VIDEO)),
             Line(42, "piotr", "Morning! The client sent the new delivery rules."),
             Line(41, "piotr", file_name="Delivery rules.pdf"),
             Line(37, "anna", "Got it. I’ll fit them into the checkout today."),
+            Line(31, "piotr", call=build_call(CallKind.AUDIO, minutes=4)),
             Line(9, "piotr", "Staging is back up: https://staging.balticfoods.example/checkout"),
             Line(8, "piotr", "Can you look at the payment step?"),
         ],
@@ -46,6 +58,7 @@ CHAT_SCRIPTS = [
         "",
         ["olena", "piotr"],
         [
+            Line(DAY + 2 * HOUR, "olena", call=build_call(CallKind.VIDEO, minutes=23)),
             Line(3 * HOUR, "olena", "Can we show Baltic Foods the checkout on Thursday?"),
             Line(170, "piotr", "Yes, if the payment step passes testing tomorrow."),
             Line(25, "piotr", "I booked 11:00. Could you send last month’s invoice before that?"),

@@ -35,6 +35,8 @@ export const browserCallMedia = {
     return connection;
   },
 
+  closePeerConnection: (connection) => connection.close(),
+
   async captureTrack(constraints) {
     const [track] = (await navigator.mediaDevices.getUserMedia(constraints)).getTracks();
     browserCallMedia.capturedTracks.push(track);

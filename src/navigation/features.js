@@ -4,6 +4,7 @@ export { administrationFeature } from '../features/administration';
 export { authFeature } from '../features/auth';
 export { boardsFeature } from '../features/boards';
 export { calendarFeature } from '../features/calendar';
+export { callsFeature } from '../features/calls';
 export { chatsFeature } from '../features/chats';
 export { clientsFeature } from '../features/clients';
 export { coursesFeature } from '../features/courses';

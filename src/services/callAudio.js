@@ -4,6 +4,9 @@ import InCallManager from 'react-native-incall-manager';
 
 import { createTaskQueue } from '../lib/taskQueue';
 
+// An iOS app may not play the system's tones, so it uses the files of assets/sounds.
+const RINGTONE = Platform.OS === 'ios' ? '_BUNDLE_' : '_DEFAULT_';
+const RINGBACK = Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_';
 const RING_SECONDS = 45;
 // Each pair is a pause and a vibration, in milliseconds. The library plays the pattern once.
 const VIBRATION_PATTERN = Array.from({ length: RING_SECONDS / 3 }, () => [2000, 1000]).flat();
@@ -16,12 +19,12 @@ const runUntilStopped = () => new Promise(() => {});
 /** Ringing and audio routing on a phone. Each `start` function returns the function that stops it. */
 export const callAudio = {
   startRingtone() {
-    InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN, 'default', RING_SECONDS);
+    InCallManager.startRingtone(RINGTONE, VIBRATION_PATTERN, 'default', RING_SECONDS);
     return () => InCallManager.stopRingtone();
   },
 
   startRingback() {
-    InCallManager.startRingback('_DTMF_');
+    InCallManager.startRingback(RINGBACK);
     return () => InCallManager.stopRingback();
   },
 

@@ -1,19 +1,17 @@
-import { useEffect, useMemo } from 'react';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 
 const ANDROID_12_API_LEVEL = 31;
 
+// RTCView shows a stream, not a track. Android throws if a stream is released after its track,
+// so the streams belong to this module and not to the views, which unmount later.
 const streamsByTrack = new WeakMap();
 
 /** `isOnTop` puts the picture over another one, which Android draws on a separate surface. */
 function VideoView({ track, isMirrored = false, isOnTop = false, style }) {
-  const stream = useMemo(() => new MediaStream([track]), [track]);
-  // `false` keeps the track, which its call owns.
-  useEffect(() => () => stream.release(false), [stream]);
   return (
     <RTCView
-      streamURL={stream.toURL()}
+      streamURL={streamsByTrack.get(track).toURL()}
       objectFit="cover"
       mirror={isMirrored}
       zOrder={isOnTop ? 1 : 0}
@@ -31,7 +29,23 @@ async function requestBluetoothPermission() {
 
 /** WebRTC on a phone. Received audio plays by itself. */
 export const callMedia = {
-  createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
+  createPeerConnection(configuration) {
+    const connection = new RTCPeerConnection(configuration);
+    connection.addEventListener('track', ({ track }) => {
+      if (track.kind === 'video' && !streamsByTrack.has(track)) {
+        streamsByTrack.set(track, new MediaStream([track]));
+      }
+    });
+    return connection;
+  },
+
+  closePeerConnection(connection) {
+    for (const { track } of connection.getReceivers()) {
+      // `false` leaves the track to its connection.
+      streamsByTrack.get(track)?.release(false);
+    }
+    connection.close();
+  },
 
   /** Asks for the permission, and opens the one device that `constraints` names. */
   async captureTrack(constraints) {

@@ -1,6 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { io } from 'socket.io-client';
 
+import { callAudio } from './callAudio';
+import { callMedia } from './callMedia';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
 import { fileSystem } from './fileSystem';
@@ -11,6 +13,8 @@ import { TenTapEditor } from './TenTapEditor';
 
 /** The adapters that the app reads through `useServices`. */
 export const deviceServices = {
+  callAudio,
+  callMedia,
   createSocket: io,
   DatePicker,
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',

@@ -7,12 +7,20 @@ const sharedColors = {
   onInverseAccent: '#FFB999',
   heroDecoration: 'rgba(255, 255, 255, 0.12)',
   backdrop: '#000000',
+  callFill: '#15803D',
+  callTile: '#1F2838',
+  callControl: 'rgba(255, 255, 255, 0.12)',
+  activeCallControl: 'rgba(241, 103, 51, 0.38)',
+  onCallMuted: '#C3C8D2',
   pictureScrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 const sharedValues = {
   heroGradient: ['#B5380A', '#C8440E', '#F16733'],
   logoGradient: ['#F16733', '#C2410C'],
+  callGradient: ['#111827', '#0B0F1A'],
+  // Darkens the top and the bottom of a video, where white text lies over it.
+  callScrimGradient: ['#000000B3', '#00000099', '#00000000', '#00000000', '#00000099', '#000000CC'],
   chartColors: ['#F16733', '#3B82F6', '#10B981', '#8B5CF6', '#EAB308', '#EC4899', '#06B6D4'],
   avatarColors: ['#6D28D9', '#1D4ED8', '#BE185D', '#0E7490', '#047857', '#B45309', '#4338CA'],
 };

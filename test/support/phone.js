@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 
 import { BrowserDatePicker } from '../../dev/standIns/BrowserDatePicker';
 import { createFakePushGateway } from '../../dev/standIns/fakePushGateway';
+import { createFakeCallAudio, createFakeCallMedia } from './fakeCalls';
 import { createFakeFilePicker, createFakeFileSystem } from './fakeFiles';
 
 function createFakeSocket() {
@@ -37,6 +38,8 @@ export function createPhone(server, serviceOverrides = {}) {
   return {
     socket,
     services: {
+      callAudio: createFakeCallAudio(),
+      callMedia: createFakeCallMedia(),
       createSocket: () => socket,
       DatePicker: BrowserDatePicker,
       defaultServerUrl: server.url,

@@ -12,12 +12,11 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewday.auth.caller import Caller
+from crewday.auth.caller import Caller, load_caller
 from crewday.core.database import begin_transaction
 from crewday.core.error_handlers import MAX_REPORTED_FIELD_COUNT, get_field_code
 from crewday.core.errors import ApiError, InvalidInputError, UnavailableError
 from crewday.core.schemas import Schema
-from crewday.realtime.connections import load_socket_caller
 
 logger = logging.getLogger(__name__)
 
@@ -61,8 +60,10 @@ def register_event_handler(
     async def handle_event(sid: str, *arguments: object) -> dict[str, Any]:
         try:
             payload = parse_payload(schema, arguments)
+            # Read before the wait for the lock, during which the socket can close and lose its session.
+            claims = (await server.get_session(sid))["claims"]
             async with locks_by_sid.setdefault(sid, asyncio.Lock()), begin_transaction() as session:
-                result = await handler(session, await load_socket_caller(session, sid), payload)
+                result = await handler(session, await load_caller(session, claims), payload)
         except ApiError as error:
             return build_error_acknowledgement(error)
         except (OperationalError, PoolTimeoutError):

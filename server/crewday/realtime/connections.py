@@ -7,22 +7,14 @@ import socketio
 from sqlalchemy import delete
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewday.auth.caller import Caller, load_caller
+from crewday.auth.caller import load_caller
 from crewday.auth.tokens import parse_access_token
 from crewday.core.clock import get_now
 from crewday.core.database import begin_transaction
 from crewday.core.errors import UnauthorizedError, UnavailableError
 from crewday.realtime.events import get_account_room, get_member_room, get_workspace_room
 from crewday.realtime.models import SocketConnection
-from crewday.realtime.server import get_socket_server
-
-
-async def load_socket_caller(session: AsyncSession, sid: str) -> Caller:
-    """Return the caller of a socket event, checked against the database like an HTTP request."""
-    socket_session = await get_socket_server().get_session(sid)
-    return await load_caller(session, socket_session["claims"])
 
 
 def register_connection_handlers(server: socketio.AsyncServer) -> None:

@@ -1,6 +1,8 @@
 import pytest
 
-from tests.calls.factories import OFFER
+from crewday.chats.models import Chat
+from crewday.core.database import begin_transaction
+from tests.calls.factories import OFFER, get_state
 
 
 @pytest.fixture
@@ -24,6 +26,21 @@ async def test_signal_does_not_reach_the_rest_of_the_chat(workspace, initiator, 
 
     await chat_member.socket.receive_event("call:update")
     assert chat_member.socket.events["call:signal"].empty()
+
+
+async def test_event_queued_when_its_socket_closes_is_still_handled(initiator, invitee, call):
+    payload = {"callId": call["id"], "peerId": invitee.peer_id}
+    async with begin_transaction() as session:
+        # The heartbeat waits for this lock, and the next event for the heartbeat.
+        await session.get_one(Chat, call["chatId"], with_for_update=True)
+        await invitee.socket.emit("call:heartbeat", payload)
+        await invitee.socket.emit("call:end", payload)
+        # An invalid payload is refused without queueing, which shows that both events have arrived.
+        await invitee.socket.call("call:end", {})
+
+        await invitee.socket.disconnect()
+
+    assert get_state(await initiator.socket.receive_event("call:update"), invitee.client) == "left"
 
 
 async def test_member_outside_the_chat_cannot_signal(workspace, initiator, invitee, call, connect_phone):

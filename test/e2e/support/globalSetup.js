@@ -28,6 +28,7 @@ module.exports = async function startBackend(config) {
     { env: server.env, port: factoryPort },
   );
   process.env.E2E_SERVER_URL = server.url;
+  process.env.E2E_SERVER_ENV = JSON.stringify(server.env);
   process.env.E2E_MAIL_PATH = server.mailPath;
   process.env.E2E_FACTORY_URL = `http://127.0.0.1:${factoryPort}`;
 

@@ -39,20 +39,18 @@ export function CallHost() {
   const state = useCallState();
   const { incomingCall, session, isMinimized, isSpeakerOn } = state;
   const endReason = session?.endReason;
+  // Any other reason stays to be read, unless a new call has taken its screen.
+  const closesItself = endReason === 'ended' || Boolean(endReason && incomingCall);
   useCallEvents(manager);
   useCallAudio(state);
 
   useEffect(() => {
-    if (!endReason) {
+    if (!closesItself) {
       return undefined;
     }
-    // The other reasons need to be read, unless a new call has taken their screen.
-    if (endReason === 'ended' || incomingCall) {
-      const timer = setTimeout(manager.closeSession, ENDED_SCREEN_DURATION_MS);
-      return () => clearTimeout(timer);
-    }
-    return undefined;
-  }, [endReason, incomingCall, manager]);
+    const timer = setTimeout(manager.closeSession, ENDED_SCREEN_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [closesItself, manager]);
 
   if (incomingCall) {
     return (

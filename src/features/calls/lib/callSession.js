@@ -28,7 +28,8 @@ export function createCallSession({ request, memberId, callMedia, api, onCall, o
   const localMedia = createLocalMedia({ callMedia, onChange: handleLocalMediaChange });
   const mesh = createMesh({
     ownPeerId: peerId,
-    createConnection: () => callMedia.createPeerConnection(iceConfiguration),
+    callMedia,
+    getIceConfiguration: () => iceConfiguration,
     getLocalTracks: localMedia.getTracks,
     sendMessage(recipientPeerId, message) {
       // A link that a lost message leaves unconnected is retried at a later heartbeat.

@@ -1,7 +1,14 @@
 import { createPeerLink } from './peerLink';
 
 /** One link to each other participant, by peer id. */
-export function createMesh({ ownPeerId, createConnection, getLocalTracks, sendMessage, onChange }) {
+export function createMesh({
+  ownPeerId,
+  callMedia,
+  getIceConfiguration,
+  getLocalTracks,
+  sendMessage,
+  onChange,
+}) {
   const links = new Map();
   // A peer's first messages can arrive before the event that announces the peer.
   let heldSignals = [];
@@ -16,7 +23,8 @@ export function createMesh({ ownPeerId, createConnection, getLocalTracks, sendMe
 
   function openLink(peerId) {
     return createPeerLink({
-      connection: createConnection(),
+      callMedia,
+      iceConfiguration: getIceConfiguration(),
       isOfferer: ownPeerId < peerId,
       getLocalTracks,
       sendMessage: (message) => sendMessage(peerId, message),

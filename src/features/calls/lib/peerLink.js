@@ -7,7 +7,16 @@ const TRACK_KINDS = ['audio', 'video'];
  * The WebRTC connection to one other participant. Only one side of a link offers, so offers never collide.
  * Both kinds are negotiated up front, which lets a track come and go without renegotiation.
  */
-export function createPeerLink({ connection, isOfferer, getLocalTracks, sendMessage, onChange }) {
+export function createPeerLink({
+  callMedia,
+  iceConfiguration,
+  isOfferer,
+  getLocalTracks,
+  sendMessage,
+  onChange,
+}) {
+  // One transport for both kinds halves the candidates.
+  const connection = callMedia.createPeerConnection({ ...iceConfiguration, bundlePolicy: 'max-bundle' });
   const enqueueTask = createTaskQueue('peer link');
   const heldCandidates = [];
   let status = 'connecting';
@@ -126,7 +135,7 @@ export function createPeerLink({ connection, isOfferer, getLocalTracks, sendMess
     },
     close() {
       isClosed = true;
-      connection.close();
+      callMedia.closePeerConnection(connection);
     },
   };
 }

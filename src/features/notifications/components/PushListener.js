@@ -26,13 +26,14 @@ function useIncomingNotifications() {
     REFETCH_INTERVAL_MS,
   );
 
+  const isWorkspaceOpen = (notification) =>
+    notification.workspaceId === workspaceId && AppState.currentState !== 'background';
+
   function receiveNotification(notification) {
     if (!recordFirstArrival(notification.id)) {
       return;
     }
-    const isWorkspaceOpen =
-      notification.workspaceId === workspaceId && AppState.currentState !== 'background';
-    if (isWorkspaceOpen && isTargetShown(notification.target)) {
+    if (isWorkspaceOpen(notification) && isTargetShown(notification.target)) {
       markRead.mutate(notification);
     } else {
       pushGateway.present(notification);
@@ -42,7 +43,14 @@ function useIncomingNotifications() {
 
   const onPush = useEffectEvent(receiveNotification);
   useEffect(() => pushGateway.onReceive((notification) => onPush(notification)), [pushGateway]);
-  useSocketEvent('notification:new', receiveNotification);
+  useSocketEvent('notification:new', (notification) => {
+    // The socket also brings the call itself, which takes the whole screen of an open workspace.
+    if (notification.category === 'incoming_call' && isWorkspaceOpen(notification)) {
+      recordFirstArrival(notification.id);
+    } else {
+      receiveNotification(notification);
+    }
+  });
   useSocketEvent('notification:cleared', ({ notificationIds }) => {
     pushGateway.dismiss(notificationIds);
     refetchNotifications();
