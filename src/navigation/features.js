@@ -8,6 +8,7 @@ export { callsFeature } from '../features/calls';
 export { chatsFeature } from '../features/chats';
 export { clientsFeature } from '../features/clients';
 export { coursesFeature } from '../features/courses';
+export { dataTransferFeature } from '../features/dataTransfer';
 export { drivesFeature } from '../features/drives';
 export { filesFeature } from '../features/files';
 export { goalsFeature } from '../features/goals';

@@ -88,6 +88,7 @@ async def test_preview_writes_nothing(workspace):
     ("line", "expected_problem"),
     [
         (",Lena,,", "missing_client"),
+        ("---", "missing_client"),
         ("Acme,Lena,,lena.example", "invalid_email"),
         ("A" * 201, "too_long"),
         ("Acme,Lena,3.80501E+11,", "corrupted_value"),

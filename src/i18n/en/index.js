@@ -8,6 +8,7 @@ export { default as chats } from './chats.json';
 export { default as clients } from './clients.json';
 export { default as common } from './common.json';
 export { default as courses } from './courses.json';
+export { default as dataTransfer } from './dataTransfer.json';
 export { default as drives } from './drives.json';
 export { default as errors } from './errors.json';
 export { default as files } from './files.json';

@@ -40,7 +40,7 @@ SYNONYMS = {
     ),
     ColumnField.POSITION: "job title, title, role, роль, funkcja, rola",
     ColumnField.NOTES: (
-        "note, comment, comments, description, нотатка, примітки, примітка, коментар, опис, "
+        "note, remarks, comment, comments, description, нотатка, примітки, примітка, коментар, опис, "
         "notatka, uwagi, komentarz, opis"
     ),
     ColumnField.LEGAL_NAME: "повна назва, pełna nazwa",

@@ -91,7 +91,8 @@ def parse_row(row: SourceRow, fields: list[ColumnField]) -> ParsedRow:
     if len(row.cells) > len(fields):
         raise InvalidRowError(RowProblem.EXTRA_CELLS, row.cells[-1])
     values = collect_values(row, fields)
-    if not values[ColumnField.CLIENT]:
+    # A dash or a ruled line is a placeholder, not a name.
+    if not any(map(str.isalnum, values[ColumnField.CLIENT])):
         raise InvalidRowError(RowProblem.MISSING_CLIENT, next(filter(None, row.cells)))
     try:
         return ParsedRow(

@@ -9,6 +9,7 @@ import {
   AppText,
   Avatar,
   Card,
+  Button,
   CardList,
   ChipBar,
   Column,
@@ -44,7 +45,7 @@ function ClientCard({ client, onPress }) {
   );
 }
 
-function NoClientsState({ searchText, isArchived, onCreate }) {
+function NoClientsState({ searchText, isArchived, onCreate, onImport }) {
   const { t } = useTranslation('clients');
   if (searchText) {
     return <NoMatchState query={searchText} />;
@@ -59,7 +60,9 @@ function NoClientsState({ searchText, isArchived, onCreate }) {
       message={onCreate ? t('empty.message') : t('empty.askAdmin')}
       actionLabel={t('empty.action')}
       onAction={onCreate}
-    />
+    >
+      {onImport && <Button variant="link" label={t('empty.import')} onPress={onImport} />}
+    </EmptyState>
   );
 }
 
@@ -100,6 +103,7 @@ export function ClientsScreen({ navigation }) {
             )}
             emptyState={
               <NoClientsState
+                onImport={isAdmin ? () => navigation.navigate('ClientImport') : undefined}
                 searchText={searchText}
                 isArchived={isArchived}
                 onCreate={isAdmin && openForm}

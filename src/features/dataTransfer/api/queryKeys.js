@@ -1,0 +1,4 @@
+export const dataTransferKeys = {
+  exports: ['exports'],
+  getImport: (importId) => ['imports', importId],
+};
