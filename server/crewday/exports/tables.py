@@ -68,6 +68,7 @@ EXCLUDED_TABLES = {
     "password_resets",
     "sign_ups",
     # Private to one member. Notifications quote chat messages.
+    "assistant_messages",
     "course_bookmarks",
     "disabled_notification_kinds",
     "notifications",
