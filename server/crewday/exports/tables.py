@@ -25,6 +25,8 @@ EXPORTED_TABLES = {
     "billing_settings": ExportRule(),
     "boards": ExportRule(),
     "calendar_events": ExportRule(omitted_columns=("remind_from",)),
+    "call_participants": ExportRule("call_id"),
+    "calls": ExportRule("chat_id"),
     "chat_members": ExportRule("chat_id", omitted_columns=("read_sequence", "unread_count", "is_muted")),
     "chats": ExportRule(),
     "check_ins": ExportRule(),
