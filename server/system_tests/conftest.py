@@ -10,7 +10,7 @@ import pytest
 from aiosmtpd.smtp import SMTP
 
 from crewday.app import create_app
-from crewday.core.database import get_engine
+from crewday.core.database import dispose_engines
 from crewday.core.settings import list_settings_classes
 from crewday.migrations import upgrade_database
 from system_tests.support.deployment import CREWDAY_COMMAND, ApiProcess, Deployment
@@ -102,7 +102,7 @@ async def workspace(app, postgres, redis):
     """Its clients call the app in this process; `ApiProcess.send_request` takes them as members."""
     await asyncio.gather(postgres.start(), redis.start())
     yield await create_workspace(app)
-    await get_engine().dispose()
+    await dispose_engines()
 
 
 @pytest.fixture(scope="module")

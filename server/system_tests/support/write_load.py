@@ -9,7 +9,7 @@ from uuid import uuid4
 import httpx
 from sqlalchemy import select
 
-from crewday.core.database import begin_transaction, get_engine
+from crewday.core.database import begin_transaction, dispose_engines
 from crewday.tasks.models import Task
 from system_tests.support.processes import wait_until
 
@@ -65,7 +65,7 @@ class WriteLoad:
         await wait_until(has_status, f"a write to end with {status}")
 
     async def load_stored_titles(self):
-        await get_engine().dispose()
+        await dispose_engines()
         async with begin_transaction() as session:
             return list(await session.scalars(select(Task.title).filter_by(workspace_id=self.workspace.id)))
 
