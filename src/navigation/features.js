@@ -21,6 +21,7 @@ export { peopleFeature } from '../features/people';
 export { profilePhotoFeature } from '../features/profilePhoto';
 export { projectsFeature } from '../features/projects';
 export { reportsFeature } from '../features/reports';
+export { searchFeature } from '../features/search';
 export { settingsFeature } from '../features/settings';
 export { taskAttachmentsFeature } from '../features/taskAttachments';
 export { tasksFeature } from '../features/tasks';

@@ -17,6 +17,8 @@ from crewday.messages.models import Message
 from crewday.messages.schemas import MessageRead
 
 QUOTE_LENGTH = 200
+CONTEXT_EARLIER_COUNT = 20
+CONTEXT_LATER_COUNT = 5
 
 Quoted = aliased(Message)
 QUOTED_MESSAGE = (
@@ -95,3 +97,17 @@ async def list_messages(
     )
     messages.items.sort(key=lambda message: message.sequence)
     return messages
+
+
+async def list_context_messages(
+    session: AsyncSession, caller: Caller, chat_id: UUID, message_id: UUID
+) -> Page[MessageRead]:
+    """List a message between its neighbours, oldest first."""
+    anchor = await get_message(session, await get_chat(session, caller, chat_id), message_id)
+    statement = select_messages(caller.member_id).where(Message.chat_id == chat_id)
+    earlier = statement.where(Message.sequence < anchor.sequence).order_by(Message.sequence.desc())
+    later = statement.where(Message.sequence >= anchor.sequence).order_by(Message.sequence)
+    earlier_rows = (await session.execute(earlier.limit(CONTEXT_EARLIER_COUNT))).all()
+    later_rows = (await session.execute(later.limit(1 + CONTEXT_LATER_COUNT))).all()
+    messages = [MessageRead.model_validate(row) for row in [*reversed(earlier_rows), *later_rows]]
+    return Page(items=messages, next_cursor=None)

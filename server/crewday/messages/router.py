@@ -28,6 +28,14 @@ async def list_messages(
     return await queries.list_messages(session, caller, chat_id, page, after_id=after, before_id=before)
 
 
+@router.get("/chats/{chat_id}/messages/{message_id}/context")
+async def list_context_messages(
+    session: Session, caller: MemberCaller, chat_id: UUID, message_id: UUID
+) -> Page[MessageRead]:
+    """A message with the 20 before it and the 5 after it."""
+    return await queries.list_context_messages(session, caller, chat_id, message_id)
+
+
 @router.post("/chats/{chat_id}/messages", status_code=201)
 async def send_message(
     session: Session, caller: MemberCaller, chat_id: UUID, body: MessageCreate

@@ -58,7 +58,7 @@ def select_message_attachments(caller: Caller, query: str) -> Select[*tuple[Any,
             Message.id,
             StoredFile.name,
             select_chat_title(caller),
-            select_target("Conversation", chatId=Message.chat_id, messageId=Message.id),
+            select_target("MessageContext", chatId=Message.chat_id, messageId=Message.id),
             Message.created_at,
             Message.file_key,
         )

@@ -115,7 +115,7 @@ def select_messages(caller: Caller, query: str) -> HitStatement:
         build_excerpt(query, Message.text, Message.folded_text).label("excerpt"),
         Message.sender_id,
         Message.created_at,
-        select_target("Conversation", chatId=Message.chat_id, messageId=Message.id),
+        select_target("MessageContext", chatId=Message.chat_id, messageId=Message.id),
     ).where(match_visible_messages(caller), match_folded_query(query, Message.folded_text))
     # A query without a trigram cannot use the trigram index, so the index on `created_at` bounds its scan.
     if all(len(word) < TRIGRAM_LENGTH for word in query.split()):

@@ -31,3 +31,8 @@ async def delete_message(workspace):
 async def mark_chat_read(workspace):
     message = await create_admin_message(workspace)
     return RouteExample(f"/chats/{message['chatId']}/read", {"messageId": message["id"]})
+
+
+async def list_context_messages(workspace):
+    message = await create_admin_message(workspace)
+    return RouteExample(f"/chats/{message['chatId']}/messages/{message['id']}/context")

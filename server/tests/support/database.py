@@ -10,8 +10,8 @@ from crewday.migrations import upgrade_database
 
 
 @contextmanager
-def create_temporary_database():
-    """Create a database for this process, with the C locale so that no test depends on a richer one."""
+def create_temporary_database(locale="C"):
+    """Create a database for this process. The default `locale` is C, so that no test depends on a richer one."""
     server_url = make_url(os.environ["DATABASE_URL"])
     name = f"crewday_test_{secrets.token_hex(4)}"
     files_directory = TemporaryDirectory()
@@ -28,7 +28,7 @@ def create_temporary_database():
     )
     maintenance_url = server_url.set(database="postgres").render_as_string(hide_password=False)
     with files_directory, psycopg.connect(maintenance_url, autocommit=True) as connection:
-        connection.execute(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'")
+        connection.execute(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8' LOCALE '{locale}'")
         try:
             upgrade_database()
             yield

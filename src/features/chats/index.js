@@ -8,6 +8,7 @@ import { ChatDetailsScreen } from './screens/ChatDetailsScreen';
 import { ChatFormScreen } from './screens/ChatFormScreen';
 import { ChatsScreen } from './screens/ChatsScreen';
 import { ConversationScreen } from './screens/ConversationScreen';
+import { MessageContextScreen } from './screens/MessageContextScreen';
 
 export { ChatAvatar } from './components/ChatAvatar';
 export { useOpenPersonalChat } from './hooks/useChatMutations';
@@ -22,7 +23,12 @@ export const chatsFeature = {
     icon: MessagesSquare,
     Badge: UnreadBadge,
   },
-  fullScreens: { Conversation: ConversationScreen, ChatDetails: ChatDetailsScreen, ChatForm: ChatFormScreen },
+  fullScreens: {
+    Conversation: ConversationScreen,
+    MessageContext: MessageContextScreen,
+    ChatDetails: ChatDetailsScreen,
+    ChatForm: ChatFormScreen,
+  },
   slots: {
     workspaceOverlay: ChatSync,
     profileActions: ProfileMessageButton,

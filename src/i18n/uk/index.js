@@ -22,6 +22,7 @@ export { default as people } from './people.json';
 export { default as profilePhoto } from './profilePhoto.json';
 export { default as projects } from './projects.json';
 export { default as reports } from './reports.json';
+export { default as search } from './search.json';
 export { default as settings } from './settings.json';
 export { default as taskAttachments } from './taskAttachments.json';
 export { default as tasks } from './tasks.json';

@@ -13,6 +13,11 @@ export function fetchMessagePage(chatId, params) {
   return sendRequest({ url: `/chats/${chatId}/messages`, params });
 }
 
+/** @returns {Promise<Schemas['Page_MessageRead_']>} */
+export function fetchMessageContext(chatId, messageId) {
+  return sendRequest({ url: `/chats/${chatId}/messages/${messageId}/context` });
+}
+
 /**
  * Sends over the socket, and over HTTP if that fails. The server stores `data.id` once either way.
  * @param {Schemas['MessageCreate']} data

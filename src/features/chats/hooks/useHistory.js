@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { fetchMessagePage } from '../api/messagesApi';
+import { fetchMessageContext, fetchMessagePage } from '../api/messagesApi';
 import { buildHistoryQuery } from '../api/queries';
 import { chatKeys } from '../api/queryKeys';
 import { keepNewestPage, PAGE_SIZE, prependPage } from '../lib/history';
@@ -20,6 +20,15 @@ export function useHistory(chatId) {
   );
 
   return useQuery(buildHistoryQuery(chatId));
+}
+
+export function useMessageContext(chatId, messageId) {
+  return useQuery({
+    queryKey: chatKeys.getContext(messageId),
+    queryFn: () => fetchMessageContext(chatId, messageId),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
 }
 
 /** Its variable is the id of the oldest message held. */

@@ -40,7 +40,7 @@ function AuthoredMessage({ message, status, startsGroup, isInGroupChat, onReply,
   const canReply = message.kind === 'text' && message.sequence !== undefined && !message.deletedAt;
 
   return (
-    <SwipeToReply isEnabled={canReply} onReply={() => onReply(message)}>
+    <SwipeToReply isEnabled={canReply && onReply !== undefined} onReply={() => onReply(message)}>
       <View style={[styles.row, isOwn && styles.ownRow]}>
         {hasAuthor && (
           <View style={styles.avatar}>
