@@ -1,7 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider, removeOldestQuery } from '@tanstack/react-query-persist-client';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { readValue, removeValue, writeValue } from '../storage/storage';
 import { getCacheKey } from '../storage/storageKeys';
@@ -14,8 +14,9 @@ const PERSIST_THROTTLE_MS = 2000;
 const QUERY_CACHE_VERSION = '1';
 
 // The API client retries by itself, and fails at once when the phone is offline.
+// An infinite `gcTime` starts no timer. A finite one keeps a closed workspace's cache in memory until it fires.
 const DEFAULT_OPTIONS = {
-  queries: { retry: false, networkMode: 'always', staleTime: 10_000, gcTime: CACHE_LIFETIME_MS },
+  queries: { retry: false, networkMode: 'always', staleTime: 10_000, gcTime: Infinity },
   mutations: { networkMode: 'always' },
 };
 
@@ -35,7 +36,10 @@ function createPersistOptions({ store, getServerUrl }, memberId) {
     retry: removeOldestQuery,
   });
   // A query whose refetch failed offline still has data worth keeping.
-  const shouldDehydrateQuery = (query) => query.state.data !== undefined && query.meta?.isPersisted !== false;
+  const shouldDehydrateQuery = (query) =>
+    query.state.data !== undefined &&
+    query.meta?.isPersisted !== false &&
+    Date.now() - query.state.dataUpdatedAt < CACHE_LIFETIME_MS;
   return {
     persister,
     maxAge: CACHE_LIFETIME_MS,
@@ -49,8 +53,6 @@ export function QueryProvider({ memberId, children }) {
   const runtime = useRuntime();
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: DEFAULT_OPTIONS }));
   const [persistOptions] = useState(() => createPersistOptions(runtime, memberId));
-
-  useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

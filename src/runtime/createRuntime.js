@@ -28,6 +28,7 @@ export function createRuntime(services) {
   });
   const getServerUrl = () => store.getState().session.serverUrl ?? services.defaultServerUrl;
   let stopFunctions = [];
+  let isStopped = false;
 
   async function openSession(session) {
     store.dispatch(sessionOpened({ session, accountState: await readAccountState(session) }));
@@ -53,6 +54,7 @@ export function createRuntime(services) {
     flushStorage: persistence.flush,
 
     async start() {
+      isStopped = false;
       configureApiClient({
         tokenManager,
         getServerUrl,
@@ -65,10 +67,14 @@ export function createRuntime(services) {
       if (session) {
         await openSession(session);
       }
-      stopFunctions = [followStoreLanguage(store), persistence.start(), syncEngine.start()];
+      // `stop` may have been called while storage was read, and nothing would then clear the engine's timers.
+      if (!isStopped) {
+        stopFunctions = [followStoreLanguage(store), persistence.start(), syncEngine.start()];
+      }
     },
 
     stop() {
+      isStopped = true;
       stopFunctions.forEach((stop) => stop());
     },
 

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -51,5 +52,19 @@ for (const level of ['error', 'warn']) {
     }
   };
 }
+
+// A mutation's garbage collection and the persister's last throttled write outlive the app that started them.
+// On a phone they end with the process, so here they end with the test file.
+const queryTimeouts = [];
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delay) {
+    queryTimeouts.push(setTimeout(callback, delay));
+    return queryTimeouts.at(-1);
+  },
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: (interval) => clearInterval(interval),
+});
+afterAll(() => queryTimeouts.forEach((timeout) => clearTimeout(timeout)));
 
 beforeEach(() => AsyncStorage.clear());
