@@ -1,8 +1,11 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const SELECTED_CHIP_OFFSET = 120;
 
 /** `isOnSurface` is for a chip on a card, header or sheet instead of the screen's background. */
 export function Chip({ label, isSelected = false, isOnSurface = false, ...touchableProps }) {
@@ -26,8 +29,18 @@ export function Chip({ label, isSelected = false, isOnSurface = false, ...toucha
 /** One choice among `options` (`{value, label}`) in a row that scrolls out to the screen's edges. */
 export function ChipBar({ options, value, onChange, isOnSurface }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const offsetsByValueRef = useRef(new Map());
+
+  // `value` can also change from outside the bar, to a chip that is off the screen.
+  useEffect(() => {
+    const offset = offsetsByValueRef.current.get(value) ?? 0;
+    scrollRef.current.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_OFFSET) });
+  }, [value]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -42,6 +55,7 @@ export function ChipBar({ options, value, onChange, isOnSurface }) {
           label={option.label}
           isSelected={option.value === value}
           isOnSurface={isOnSurface}
+          onLayout={({ nativeEvent }) => offsetsByValueRef.current.set(option.value, nativeEvent.layout.x)}
           onPress={() => onChange(option.value)}
         />
       ))}
