@@ -21,13 +21,13 @@ export function createPersistence(store) {
   async function writeChangedValues() {
     const storedValues = listStoredValues(store.getState());
     for (const { key, value, isEssential } of storedValues) {
-      if (writtenValues.has(key) && isSameValue(writtenValues.get(key), value)) {
-        continue;
+      if (!writtenValues.has(key) || !isSameValue(writtenValues.get(key), value)) {
+        // A cached value that does not fit is dropped, so that its outdated version is never shown.
+        await (isEssential
+          ? writeEssentialValue(key, value)
+          : writeValue(key, value).catch(() => removeValue(key)));
       }
-      // A cached value that does not fit is dropped, so that its outdated version is never shown.
-      await (isEssential
-        ? writeEssentialValue(key, value)
-        : writeValue(key, value).catch(() => removeValue(key)));
+      // Also for an equal value, so that its next comparison is one of references.
       writtenValues.set(key, value);
     }
 

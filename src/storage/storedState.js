@@ -1,4 +1,6 @@
 // The mapping between the Redux state and the stored values, in both directions.
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { EMPTY_SNAPSHOT, isOlderDoneTask } from '../sync/snapshot';
 import { listKeys, readValue } from './storage';
 import {
@@ -48,6 +50,9 @@ function splitSnapshot(snapshot, serverUrl, memberId) {
   ];
 }
 
+// Splitting reads every task, and most store changes leave the snapshot as it was.
+const getSnapshotValues = weakMapMemoize(splitSnapshot);
+
 /**
  * Returns the values to store, in writing order. The queue follows the snapshots: if the app is killed
  * in between, a confirmed change is replayed instead of missing from both.
@@ -55,7 +60,7 @@ function splitSnapshot(snapshot, serverUrl, memberId) {
 export function listStoredValues({ session, preferences, queue, snapshots, memberValues }) {
   const { serverUrl, accountId, memberships } = session;
   const memberEntries = memberships.flatMap(({ id, memberId }) => [
-    ...(snapshots[id] ? splitSnapshot(snapshots[id], serverUrl, memberId) : []),
+    ...(snapshots[id] ? getSnapshotValues(snapshots[id], serverUrl, memberId) : []),
     ...(memberValues[memberId]
       ? [{ key: getMemberValuesKey(serverUrl, memberId), value: memberValues[memberId], isEssential: true }]
       : []),

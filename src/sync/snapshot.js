@@ -1,4 +1,6 @@
 // A snapshot is what the server last said about one workspace. These functions change an Immer draft of it.
+import { current, isDraft } from '@reduxjs/toolkit';
+
 import { getDayBounds } from '../domain/dates';
 
 export const EMPTY_SNAPSHOT = {
@@ -23,22 +25,32 @@ export const getPlanItemKey = (planDate, taskId) => `${planDate}|${taskId}`;
 export const isOlderDoneTask = (task, loadedBoard) =>
   Boolean(loadedBoard && task.doneAt) && Date.parse(task.doneAt) < Date.parse(loadedBoard.doneSince);
 
+/** Returns the plain value of a draft. Reading through the draft would create a proxy for every record. */
+export const readDraft = (value) => (isDraft(value) ? current(value) : value);
+
+const isSameRecord = (first, second) => JSON.stringify(first) === JSON.stringify(second);
+
 /** Keeps an equal record's identity, so that a refetch re-renders and rewrites only what changed. */
 export function storeRecord(recordsByKey, record, key = record.id) {
-  if (JSON.stringify(recordsByKey[key]) !== JSON.stringify(record)) {
+  if (!isSameRecord(readDraft(recordsByKey[key]), record)) {
     recordsByKey[key] = record;
   }
 }
 
-/** Makes `records` the only ones in `recordsById` that match `isInScope`. */
+/** Makes `records` the only ones in `recordsById` that match `isInScope`. Equal ones keep their identity. */
 export function replaceRecords(recordsById, records, isInScope) {
+  const previousById = readDraft(recordsById);
   const receivedIds = new Set(records.map((record) => record.id));
-  for (const [id, record] of Object.entries(recordsById)) {
-    if (!receivedIds.has(id) && isInScope(record)) {
-      delete recordsById[id];
+  for (const record of Object.values(previousById)) {
+    if (!receivedIds.has(record.id) && isInScope(record)) {
+      delete recordsById[record.id];
     }
   }
-  records.forEach((record) => storeRecord(recordsById, record));
+  for (const record of records) {
+    if (!isSameRecord(previousById[record.id], record)) {
+      recordsById[record.id] = record;
+    }
+  }
 }
 
 export function storePlanItem(snapshot, { taskId, planDate, plannedMin, carriedFrom }) {

@@ -41,6 +41,8 @@ export function buildHistoryQuery(chatId) {
   return {
     queryKey: chatKeys.getHistory(chatId),
     staleTime: 0,
+    // It compares by index, so an older page would replace, and re-render, every message after it.
+    structuralSharing: false,
     async queryFn({ client, queryKey }) {
       const anchor = client.getQueryData(queryKey)?.messages.at(-1);
       const changes = anchor && (await fetchChanges(anchor));

@@ -13,6 +13,8 @@ import { buildTimeline, getDeliveryStatus } from '../../lib/timeline';
 import { MessageRow } from './MessageRow';
 
 const INITIAL_ROW_COUNT = 20;
+// In screen heights. The default of 21 mounts more than a page of rows, and so fetches the next, on opening.
+const WINDOW_SIZE = 5;
 const JUMP_BUTTON_OFFSET = 400;
 // A new message scrolls the list only if the member is already at its end.
 const KEEP_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
@@ -83,6 +85,7 @@ export function MessageList({ chat, history, outboxEntries, firstUnreadId, onOpe
         keyExtractor={getRowKey}
         renderItem={renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
         maintainVisibleContentPosition={KEEP_POSITION}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
