@@ -42,6 +42,9 @@ const test = baseTest.extend({
   /** The server that the app talks to. A test with a server of its own overrides it. */
   serverUrl: [process.env.E2E_SERVER_URL, { option: true }],
 
+  /** Fills `workspace` with the records in server/benchmarks/app_workspace.py. */
+  isWorkspaceLarge: [false, { option: true }],
+
   context: async ({ context, baseURL, serverUrl }, provide) => {
     const uncaughtErrors = [];
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
@@ -51,9 +54,10 @@ const test = baseTest.extend({
   },
 
   /** `{id, departmentId, boardId, admin, manager, member, colleague}`; a member has `id` and `fetchJson`. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
-  workspace: async ({}, provide) => {
-    const response = await fetch(`${process.env.E2E_FACTORY_URL}/workspaces`, { method: 'POST' });
+  workspace: async ({ isWorkspaceLarge }, provide) => {
+    const response = await fetch(`${process.env.E2E_FACTORY_URL}/workspaces?is_large=${isWorkspaceLarge}`, {
+      method: 'POST',
+    });
     const { members, ...workspace } = await response.json();
     for (const [role, member] of Object.entries(members)) {
       workspace[role] = { ...member, fetchJson: createApiClient(member.accessToken) };

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from benchmarks.app_workspace import fill_workspace
 from fastapi import FastAPI
 
 from crewday.core.domains import import_domain_modules
@@ -12,8 +13,10 @@ app = FastAPI()
 
 
 @app.post("/workspaces")
-async def create_test_workspace() -> dict[str, Any]:
+async def create_test_workspace(is_large: bool = False) -> dict[str, Any]:
     workspace = await create_workspace(app)
+    if is_large:
+        await fill_workspace(workspace)
     members = {role: getattr(workspace, role) for role in ("admin", "manager", "member", "colleague")}
     return {
         "id": workspace.id,
