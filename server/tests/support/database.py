@@ -11,7 +11,7 @@ from crewday.migrations import upgrade_database
 
 @contextmanager
 def create_temporary_database(locale="C"):
-    """Create a database for this process. The default `locale` is C, so that no test depends on a richer one."""
+    """Create a database for this process, by default with the C locale, so that no test needs another."""
     server_url = make_url(os.environ["DATABASE_URL"])
     name = f"crewday_test_{secrets.token_hex(4)}"
     files_directory = TemporaryDirectory()
