@@ -7,9 +7,9 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from pathlib import Path
 
+from crewday.assistant.builtin.date_evaluation import InvalidDateError
 from crewday.assistant.builtin.parser import parse_request
 from crewday.assistant.builtin.parser_context import ParserContext
-from crewday.assistant.builtin.temporal import InvalidDateError
 from crewday.assistant.matching import match_titles
 from crewday.core.schemas import Locale
 

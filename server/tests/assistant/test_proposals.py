@@ -150,3 +150,11 @@ async def test_confirmed_day_plan_is_saved(workspace):
     await ask_and_confirm(workspace.member, "Plan my day")
 
     assert (await workspace.member.fetch_json("GET", f"/day-plan/{TUESDAY}"))["plannedMinutes"] == 45
+
+
+async def test_delay_counts_from_the_current_deadline(workspace):
+    await create_task(workspace.member, deadline="2027-05-10")
+
+    reply = await ask_assistant(workspace.member, "Postpone checkout page by a week")
+
+    assert get_parameters(reply)["deadline"] == "2027-05-17"

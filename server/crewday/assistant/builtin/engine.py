@@ -5,9 +5,9 @@ from zoneinfo import ZoneInfo
 
 from pydantic import ValidationError
 
+from crewday.assistant.builtin.date_evaluation import InvalidDateError
 from crewday.assistant.builtin.parser import has_phrase, parse_message
 from crewday.assistant.builtin.parser_context import ParserContext
-from crewday.assistant.builtin.temporal import InvalidDateError
 from crewday.assistant.dialog import Question, Reply, ToolCall
 from crewday.assistant.tools.context import ToolContext
 from crewday.assistant.tools.lookup import list_members, list_named_records

@@ -24,7 +24,7 @@ class Lexicon(BaseModel):
     # The phrases that ask for each tool.
     intents: dict[str, list[str]]
     absence_types: dict[AbsenceType, str]
-    # For each word of the date grammar in `temporal.py`, the tokens that mean it.
+    # For each word of the date grammar in `dates.py` and `times.py`, the tokens that mean it.
     temporal_words: dict[str, str]
 
 

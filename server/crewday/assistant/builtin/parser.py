@@ -8,7 +8,7 @@ from crewday.assistant.builtin import read_arguments as reads
 from crewday.assistant.builtin.lexicon import Lexicon, rank_lexicons
 from crewday.assistant.builtin.mentions import take_people
 from crewday.assistant.builtin.parser_context import ParserContext, RawArguments
-from crewday.assistant.builtin.temporal import CLOCK, parse_clock
+from crewday.assistant.builtin.times import CLOCK, parse_clock
 from crewday.assistant.builtin.utterance import Utterance
 from crewday.assistant.dialog import CURRENT_MEMBER, Question, ToolCall
 from crewday.assistant.tools.registry import PROPOSAL_TOOLS, READ_TOOLS

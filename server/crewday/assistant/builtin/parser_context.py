@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Any
 
-from crewday.assistant.builtin.temporal import DateRange
+from crewday.assistant.builtin.dates import DateRange
 
 RawArguments = dict[str, Any]
 

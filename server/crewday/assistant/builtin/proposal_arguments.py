@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from crewday.assistant.builtin.dates import take_date_range, take_day, take_day_count, take_day_shift
 from crewday.assistant.builtin.mentions import (
     find_mention_at,
     find_mentions,
@@ -10,14 +11,7 @@ from crewday.assistant.builtin.mentions import (
     take_people,
 )
 from crewday.assistant.builtin.parser_context import ParserContext, RawArguments, build_period_arguments
-from crewday.assistant.builtin.temporal import (
-    take_date_range,
-    take_day,
-    take_day_count,
-    take_delay,
-    take_duration,
-    take_time,
-)
+from crewday.assistant.builtin.times import take_delay, take_duration, take_time
 from crewday.assistant.builtin.utterance import QUOTATION_TOKEN, Token, Utterance
 from crewday.assistant.dialog import CURRENT_MEMBER, CURRENT_TASK
 
@@ -80,7 +74,7 @@ def read_assignment(utterance: Utterance, context: ParserContext) -> RawArgument
 
 
 def read_deadline(utterance: Utterance, context: ParserContext) -> RawArguments:
-    return {"deadline": take_day(utterance, context.today)}
+    return {"deadline": take_day(utterance, context.today), "delay_days": take_day_shift(utterance)}
 
 
 def read_rescheduling(utterance: Utterance, context: ParserContext) -> RawArguments:

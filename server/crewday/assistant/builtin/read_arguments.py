@@ -1,8 +1,9 @@
 """Reads the arguments of each read tool from the tokens that its intent left."""
 
+from crewday.assistant.builtin.dates import take_date_range, take_day
 from crewday.assistant.builtin.mentions import find_mentions, take_people, take_person, take_record_name
 from crewday.assistant.builtin.parser_context import ParserContext, RawArguments, build_period_arguments
-from crewday.assistant.builtin.temporal import take_date_range, take_day, take_duration
+from crewday.assistant.builtin.times import take_duration
 from crewday.assistant.builtin.utterance import Utterance
 from crewday.assistant.matching import score_title
 

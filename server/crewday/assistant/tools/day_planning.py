@@ -53,7 +53,7 @@ def pick_tasks(context: ToolContext, tasks: list[TaskRead], free_minutes: int) -
 
     A task that does not fit is skipped, unless it is urgent or nothing else fits: then it gets the rest.
     """
-    items = []
+    items: list[PlannedTask] = []
     for task in tasks:
         minutes = calculate_default_planned_minutes(task.estimate_min, task.logged_minutes)
         is_urgent = task.deadline is not None and task.deadline <= context.today + URGENCY_PERIOD

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Annotated, Any
 
 from pydantic import Field
@@ -46,6 +47,8 @@ class AssignTaskArguments(TaskArguments):
 
 class RescheduleTaskArguments(TaskArguments):
     deadline: CalendarDate | None = None
+    # Used without `deadline`. It counts from the current deadline, or from today if there is none.
+    delay_days: Annotated[int, Field(ge=0, le=366)] = 0
 
 
 async def resolve_board(context: ToolContext, reference: str | None) -> NamedRecord | None:
@@ -108,11 +111,12 @@ async def propose_deadline(context: ToolContext, arguments: RescheduleTaskArgume
     task = await resolve_task(context, arguments.task)
     if not task.can_edit:
         return build_task_reply(context, "tasks.forbidden", task)
-    if not arguments.deadline:
+    if not arguments.deadline and not arguments.delay_days:
         raise context.build_question("deadline", "questions.deadline")
+    deadline = arguments.deadline or (task.deadline or context.today) + timedelta(days=arguments.delay_days)
     reply = build_task_reply(context, "proposals.reschedule_task", task)
     reply.action = RescheduleTaskAction(
-        **build_change_fields(task), previous_deadline=task.deadline, deadline=arguments.deadline
+        **build_change_fields(task), previous_deadline=task.deadline, deadline=deadline
     )
     return reply
 

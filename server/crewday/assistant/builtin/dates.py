@@ -1,13 +1,10 @@
-"""Reads dates, times and durations.
-
-Each lexicon maps its inflected words to English ones, so one grammar finds the expressions in all three
-languages. `dateparser` evaluates them.
-"""
+"""Reads dates. Each lexicon maps its inflected words to English ones, so one grammar serves all three."""
 
 import calendar
 import re
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 
+from crewday.assistant.builtin.date_evaluation import InvalidDateError, evaluate_date, evaluate_duration
 from crewday.assistant.builtin.utterance import Utterance
 
 WEEKDAY = "(?:monday|tuesday|wednesday|thursday|friday|saturday|sunday)"
@@ -26,59 +23,9 @@ DAY = (
 PERIOD = rf"(?:(?:this|next|last|the) (?:week|month)|(?<=in |on ){MONTH}|(?<=in |on )week|(?<=for )week)"
 PREPOSITION = "(?:(?:on|for|until|from|in|of|the|due) )"
 RANGE_SEPARATOR = "(?:until|and|-)(?: the)?"
-AMOUNT = r"\d+(?:\.\d+)?"
-DURATION = (
-    rf"(?:(?:{AMOUNT}|a|0\.5 a|a 0\.5) (?:- )?)?hour(?: and a 0\.5|(?: and)? \d+ minute)?"
-    rf"|{AMOUNT} (?:- )?minute"
-)
-CLOCK = r"\d\d?(?:[:.]\d\d)?"
-NOT_A_QUANTITY = rf"(?! (?:- )?(?:minute|hour|day|week|month|th|of|{MONTH_NAMES})\b)"
-TIME_RANGE = (
-    rf"(?:from |at |(?=\d\d?:|\d\d? (?:am|pm|-) ))(?P<start>{CLOCK})(?: (?P<start_half>am|pm))? "
-    rf"(?:until|-|and) (?P<end>{CLOCK})(?: (?P<half>am|pm))?{NOT_A_QUANTITY}"
-)
-TIME_SUFFIX = "(?: - th| th)?(?: oclock)?(?: (?:in the )?(?P<half>am|pm))?"
-TIME_PATTERNS = [
-    rf"at (?:oclock |hour )?(?P<start>{CLOCK})(?: hour)?{TIME_SUFFIX}",
-    rf"(?:for |from )?(?:oclock )?(?P<start>\d\d?:\d\d|{CLOCK}(?= (?:am|pm|oclock)\b)){TIME_SUFFIX}",
-    rf"for (?:oclock )?(?P<start>\d\d?){NOT_A_QUANTITY}{TIME_SUFFIX}",
-]
-WEEK_OFFSETS = {"last": -1, "this": 0, "next": 1}
-# Without "am" or "pm", an earlier hour than this is read as afternoon.
-EARLIEST_MORNING_HOUR = 8
-# The origin from which durations are measured.
-EPOCH = datetime.combine(date(2000, 1, 1), time.min)
+MODIFIERS = {"last", "this", "next"}
 
 DateRange = tuple[date, date]
-
-
-class InvalidDateError(ValueError):
-    """The text has the form of a date or time, but there is no such date or time."""
-
-
-def evaluate_expression(expression: str, base: datetime, *, prefers_past: bool = False) -> datetime:
-    # Imported on first use: it adds about 17 MB to the process.
-    from dateparser.date import DateDataParser
-
-    parser = DateDataParser(
-        languages=["en"],
-        settings={
-            "RELATIVE_BASE": base,
-            "PREFER_DATES_FROM": "past" if prefers_past else "future",
-            "DATE_ORDER": "DMY",
-            "PARSERS": ["relative-time", "absolute-time"],
-        },
-    )
-    result: datetime | None = parser.get_date_data(expression).date_obj
-    if result is None:
-        raise InvalidDateError(f"{expression!r} is not a date")
-    return result
-
-
-def evaluate_date(expression: str, base_day: date, *, prefers_past: bool = False) -> date:
-    return evaluate_expression(
-        expression, datetime.combine(base_day, time.min), prefers_past=prefers_past
-    ).date()
 
 
 def get_month_range(day: date) -> DateRange:
@@ -91,7 +38,7 @@ def parse_period(expression: str, today: date, *, prefers_past: bool = False) ->
         base_day = get_month_range(today)[1 if prefers_past else 0]
         return get_month_range(evaluate_date(f"15 {expression}", base_day, prefers_past=prefers_past))
     words = expression.split()
-    modifier = next((word for word in words if word in WEEK_OFFSETS), "this")
+    modifier = next((word for word in words if word in MODIFIERS), "this")
     day = evaluate_date(f"{modifier} {words[-1]}", today)
     if words[-1] == "month":
         return get_month_range(day)
@@ -101,7 +48,7 @@ def parse_period(expression: str, today: date, *, prefers_past: bool = False) ->
 
 def parse_weekday(expression: str, weekday: str, today: date, *, prefers_past: bool) -> date:
     """A bare weekday is the nearest one, today included. "Next Friday" is the Friday of next week."""
-    modifier = next((word for word in expression.split() if word in WEEK_OFFSETS), None)
+    modifier = next((word for word in expression.split() if word in MODIFIERS), None)
     if modifier == "next" or (modifier and "week" in expression.split()):
         monday, _ = parse_period(f"{modifier} week", today)
         return evaluate_date(weekday, monday - timedelta(days=1))
@@ -187,61 +134,18 @@ def take_day(utterance: Utterance, today: date, *, is_in_title: bool = False) ->
     return parse_day(match["day"], today) if match else None
 
 
+def count_days(amount: str | None, unit: str) -> int:
+    return evaluate_duration(f"{amount or 1} {unit}").days
+
+
 def take_day_count(utterance: Utterance) -> int | None:
     match = utterance.take_match(
         r"(?<!in )(?:for )?(?:(\d+) (day|week)|(?:for a|for|a) (week))", is_temporal=True
     )
-    if match is None:
-        return None
-    return (evaluate_expression(f"in {match[1] or 1} {match[2] or match[3]}", EPOCH) - EPOCH).days
+    return count_days(match[1], match[2] or match[3]) if match else None
 
 
-def parse_duration(expression: str) -> int:
-    replacements = {
-        " - ": " ",
-        r"0\.5 a|a 0\.5(?= )": "0.5",
-        r"and a 0\.5": "30 minute",
-        "^(?:a )?hour": "1 hour",
-        " and": "",
-    }
-    for pattern, replacement in replacements.items():
-        expression = re.sub(pattern, replacement, expression)
-    return round((evaluate_expression(f"in {expression}", EPOCH) - EPOCH).total_seconds() / 60)
-
-
-def take_duration(utterance: Utterance, *, is_in_title: bool = False) -> int | None:
-    position = (
-        f"(?:(?:for |estimate )+(?:of |: |at )?|(?=(?:{DURATION})$))" if is_in_title else "(?:for )?(?:a )??"
-    )
-    match = utterance.take_match(rf"{position}(?P<duration>{DURATION})", is_temporal=True)
-    return parse_duration(match["duration"]) if match else None
-
-
-def parse_clock(clock: str, half_of_day: str | None) -> time:
-    hour, minute = (int(part) for part in [*re.split("[:.]", clock), "0"][:2])
-    if hour > 23 or minute > 59:
-        raise InvalidDateError(f"{clock!r} is not a time")
-    is_implied_afternoon = half_of_day is None and hour < EARLIEST_MORNING_HOUR and not clock.startswith("0")
-    if hour < 12 and (half_of_day == "pm" or is_implied_afternoon):
-        hour += 12
-    return time(hour, minute)
-
-
-def take_time(utterance: Utterance) -> tuple[time | None, int | None]:
-    """Return the start time, and the duration in minutes if an end time is given too."""
-    if match := utterance.take_match(TIME_RANGE, is_temporal=True):
-        start, end = (
-            parse_clock(match["start"], match["start_half"]),
-            parse_clock(match["end"], match["half"]),
-        )
-        return start, (end.hour - start.hour) * 60 + end.minute - start.minute
-    for pattern in TIME_PATTERNS:
-        if match := utterance.take_match(pattern, is_temporal=True):
-            return parse_clock(match["start"], match["half"]), None
-    return None, None
-
-
-def take_delay(utterance: Utterance) -> timedelta | None:
-    """Read a start such as "in half an hour"."""
-    match = utterance.take_match(rf"in (?P<duration>{DURATION})", is_temporal=True)
-    return timedelta(minutes=parse_duration(match["duration"])) if match else None
+def take_day_shift(utterance: Utterance) -> int | None:
+    """Read "by two days" or "by a week"."""
+    match = utterance.take_match(r"(?:until|for|at) (?:(\d+) |a )?(day|week)", is_temporal=True)
+    return count_days(match[1], match[2]) if match else None
