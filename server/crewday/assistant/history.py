@@ -45,6 +45,7 @@ def build_message_read(message: AssistantMessage) -> AssistantMessageRead:
             "role": message.role,
             "text": message.text,
             "links": message.links,
+            "expects_answer": question is not None,
             "choices": [choice.label for choice in question.choices] if question else [],
             "proposed_action": build_action_read(message),
             "created_at": message.created_at,

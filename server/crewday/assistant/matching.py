@@ -5,8 +5,6 @@ import unicodedata
 from collections.abc import Iterable
 from functools import lru_cache
 
-from rapidfuzz.distance import DamerauLevenshtein, Prefix
-
 WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’ʼ][^\W\d_]+)*|\d+")
 FOLDED_LETTERS = str.maketrans("ąćęłńóśźż", "acelnoszz", "'’ʼ")
 LATIN_LETTERS = str.maketrans(
@@ -38,6 +36,9 @@ def transliterate_word(word: str) -> str:
 
 
 def is_typo(word: str, expected_word: str) -> bool:
+    # Imported on first use: it adds about 6 MB to the process.
+    from rapidfuzz.distance import DamerauLevenshtein
+
     return (
         len(expected_word) >= MIN_TYPO_LENGTH
         and word[:1] == expected_word[:1]
@@ -64,10 +65,17 @@ def score_name_word(word: str, name_word: str) -> int:
     return int(is_typo(word, name_word))
 
 
+@lru_cache(maxsize=4096)
+def list_name_initials(name: str) -> set[str]:
+    return {transliterate_word(word)[:1] for word in split_words(name)}
+
+
 def match_person_names(words: list[str], names: Iterable[str]) -> list[str]:
     """Return the names that best account for every one of `words`."""
+    initials = {transliterate_word(word)[:1] for word in words}
     scores = {}
-    for name in names:
+    # Comparing initials first spares most members the comparison of words.
+    for name in (name for name in names if initials <= list_name_initials(name)):
         name_words = split_words(name)
         word_scores = [max((score_name_word(word, part) for part in name_words), default=0) for word in words]
         if word_scores and all(word_scores):
@@ -82,7 +90,8 @@ def is_same_word(word: str, title_word: str) -> bool:
     if word == title_word or word.isdigit():
         return word == title_word
     stem_length = max(3, min(len(word), len(title_word)) - 2, max(len(word), len(title_word)) - 3)
-    return Prefix.similarity(word, title_word) >= stem_length or is_typo(word, title_word)
+    has_same_stem = len(word) >= stem_length and word[:stem_length] == title_word[:stem_length]
+    return has_same_stem or is_typo(word, title_word)
 
 
 def score_title(reference: str, title: str) -> float:

@@ -32,6 +32,9 @@ class AssistantMessageRead(Schema):
     role: AssistantRole
     text: str
     links: list[RecordLink]
+    expects_answer: bool = Field(
+        description="True if `text` asks for a detail that the next message supplies."
+    )
     choices: list[str] = Field(description="Answers to the question in `text`, to send as the next message.")
     proposed_action: ProposedActionRead | None
     created_at: datetime

@@ -11,7 +11,7 @@ class InvalidDateError(ValueError):
 
 
 def evaluate_expression(expression: str, base: datetime, *, prefers_past: bool = False) -> datetime:
-    # Imported on first use: it adds about 17 MB to the process.
+    # Imported on first use: it adds about 10 MB to the process.
     from dateparser.date import DateDataParser
 
     parser = DateDataParser(
