@@ -7,6 +7,7 @@ from sqlalchemy import select
 from crewday.auth.models import Account
 from crewday.core.database import begin_transaction, get_engine
 from crewday.core.domains import import_domain_modules
+from dev.seed.assistant import seed_assistant
 from dev.seed.attachments import seed_attachments
 from dev.seed.boards import seed_boards
 from dev.seed.calendar import seed_calendar
@@ -46,6 +47,7 @@ SEED_STEPS = [
     seed_wiki,
     seed_drives,
     seed_calendar,
+    seed_assistant,
 ]
 
 

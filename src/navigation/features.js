@@ -1,6 +1,7 @@
 // Each export is a feature's manifest; `routes.js` describes its fields.
 export { accountFeature } from '../features/account';
 export { administrationFeature } from '../features/administration';
+export { assistantFeature } from '../features/assistant';
 export { authFeature } from '../features/auth';
 export { boardsFeature } from '../features/boards';
 export { calendarFeature } from '../features/calendar';

@@ -1,5 +1,12 @@
+from datetime import timedelta
+
+from sqlalchemy import update
+
+from crewday.core.database import begin_transaction
 from crewday.core.schemas import Locale
+from crewday.tasks.models import Task
 from tests.assistant.factories import ask_assistant, list_link_labels
+from tests.assistant.phrase_sets import NOW
 from tests.calendar.factories import create_absence, create_approved_absence, create_meeting
 from tests.chats.factories import create_personal_chat
 from tests.clients.factories import create_client
@@ -115,3 +122,11 @@ async def test_search_ignores_case_endings(workspace):
     await create_task(workspace.member, title="Umowa dostawy")
 
     assert list_link_labels(await ask_assistant(workspace.member, "Znajdź umowę")) == ["Umowa dostawy"]
+
+
+async def test_digest_omits_tasks_that_were_done_earlier(workspace):
+    task = await create_task(workspace.manager, performerId=workspace.member.id, status="done")
+    async with begin_transaction() as session:
+        await session.execute(update(Task).filter_by(id=task["id"]).values(done_at=NOW - timedelta(days=30)))
+
+    assert (await ask_assistant(workspace.member, "What did I miss?"))["links"] == []

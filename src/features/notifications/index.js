@@ -5,6 +5,8 @@ import { SettingsSection } from './components/SettingsSection';
 import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
 import { NotificationsScreen } from './screens/NotificationsScreen';
 
+export { useTargetNavigation } from './hooks/useTargetNavigation';
+
 export const notificationsFeature = {
   // After the other header actions of My Day, so that the bell is the last.
   order: 95,

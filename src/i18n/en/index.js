@@ -1,5 +1,6 @@
 export { default as account } from './account.json';
 export { default as administration } from './administration.json';
+export { default as assistant } from './assistant.json';
 export { default as auth } from './auth.json';
 export { default as boards } from './boards.json';
 export { default as calendar } from './calendar.json';

@@ -57,11 +57,12 @@ async def summarize_task_changes(context: ToolContext) -> tuple[str, list[Record
     is_own_unedited = (Task.creator_id == caller.member_id) & (
         Task.updated_at < Task.created_at + timedelta(seconds=1)
     )
+    was_done_earlier = Task.done_at.is_not(None) & (Task.done_at < since)
     result = await context.session.execute(
         select_tasks(caller)
         .add_columns(has_new_comment.label("has_new_comment"), func.count().over().label("total_count"))
         .where(or_(Task.performer_id == caller.member_id, Task.creator_id == caller.member_id))
-        .where(or_(has_new_comment, (Task.updated_at >= since) & ~is_own_unedited))
+        .where(or_(has_new_comment, (Task.updated_at >= since) & ~is_own_unedited & ~was_done_earlier))
         .order_by(Task.updated_at.desc(), Task.id)
         .limit(MAX_LINK_COUNT)
     )

@@ -2,10 +2,18 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Column, EmptyState, FeatureSlot, QueryView, Screen } from '../../../components';
+import {
+  AppText,
+  Column,
+  ConversationSkeleton,
+  EmptyState,
+  FeatureSlot,
+  KeyboardSpacer,
+  QueryView,
+  Screen,
+} from '../../../components';
 import { ChatBoundary } from '../components/ChatBoundary';
 import { Composer } from '../components/composer/Composer';
-import { ConversationSkeleton } from '../components/ConversationSkeleton';
 import { ConversationTitle } from '../components/ConversationTitle';
 import { MessageActionsSheet } from '../components/messages/MessageActionsSheet';
 import { MessageList } from '../components/messages/MessageList';

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Row, Skeleton, SkeletonGroup } from '../../../components';
+import { Row } from '../Row';
+import { Skeleton, SkeletonGroup } from './Skeleton';
 
 const BUBBLES = [
   { width: '62%', justify: 'flex-start' },

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip, Row } from '../../../components';
+import { spacing } from '../../../theme';
+
+const SUGGESTION_KEYS = ['planDay', 'digest', 'overdue', 'meetings', 'loggedTime', 'away'];
+
+/** The answers to the assistant's question, or without one, common requests. */
+export function Suggestions({ lastMessage, disabled, onSend }) {
+  const { t } = useTranslation('assistant');
+  const renderChip = (text) => (
+    <Chip key={text} label={text} disabled={disabled} onPress={() => onSend(text)} style={styles.chip} />
+  );
+
+  if (lastMessage.expectsAnswer) {
+    return (
+      <Row wrap gap={0} style={styles.choices}>
+        {lastMessage.choices.map(renderChip)}
+      </Row>
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
+      {SUGGESTION_KEYS.map((key) => renderChip(t(`suggestions.${key}`)))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%', minHeight: 44, justifyContent: 'center' },
+  choices: { columnGap: 8 },
+  bar: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  barContent: { gap: 8, paddingHorizontal: spacing.gutter },
+});
