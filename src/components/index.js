@@ -31,7 +31,6 @@ export * from './RecordMenu';
 export * from './Row';
 export * from './screen/CardList';
 export * from './screen/Header';
-export * from './screen/KeyboardSpacer';
 export * from './screen/Screen';
 export * from './screen/ScrollBody';
 export * from './screen/TrashList';

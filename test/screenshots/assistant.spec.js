@@ -1,5 +1,5 @@
 const logins = require('../../dev/logins.json');
-const { clickButton, signIn } = require('../e2e/support/actions');
+const { clickButton, createTask, getCalendarDate, signIn } = require('../e2e/support/actions');
 const { askAssistant } = require('../e2e/support/assistant');
 const { test } = require('../e2e/support/fixtures');
 const { captureScreen, failRequests, reopenInLanguage, stallRequests } = require('./support/capture');
@@ -25,16 +25,32 @@ test('answers and proposals', async ({ page }) => {
   await page.getByText('Confirmed').waitFor();
   await captureAnswer(page, 'question', 'Start the timer');
   await captureAnswer(page, 'digest', 'What did I miss?');
-  await captureAnswer(page, 'plan', 'Plan my day');
+});
+
+test('proposals in Ukrainian and Polish', async ({ page, workspace }) => {
+  const { member } = workspace;
+  await createTask(workspace, member, {
+    title: 'Макет головної сторінки для мобільного застосунку',
+    performerId: member.id,
+    estimateMin: 90,
+    deadline: getCalendarDate(1),
+  });
+  await createTask(workspace, member, { title: 'Raport kwartalny', performerId: member.id, estimateMin: 45 });
+  await signIn(page, member);
 
   await reopenInLanguage(page, 'uk', '/assistant');
+  await member.fetchJson('PATCH', '/me', { locale: 'uk' });
+  await captureAnswer(page, 'plan.uk', 'Сплануй мій день');
   await captureAnswer(
     page,
     'task.uk',
-    'Створи завдання для Андрія: перевірити оплату до п’ятниці на 2 години',
+    'Створи завдання для Олени: перевірити оплату до п’ятниці на 2 години',
   );
+
   await reopenInLanguage(page, 'pl', '/assistant');
-  await captureAnswer(page, 'slot.pl', 'Znajdź godzinę na spotkanie z Piotrem i Łucją');
+  await member.fetchJson('PATCH', '/me', { locale: 'pl' });
+  await captureAnswer(page, 'slot.pl', 'Znajdź godzinę na spotkanie z Piotrem i Oleną');
+  await captureAnswer(page, 'message.pl', 'Napisz do Piotra, że raport będzie gotowy jutro przed południem');
 });
 
 test('assistant states', async ({ page, context, workspace }) => {

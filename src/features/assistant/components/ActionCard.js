@@ -8,6 +8,7 @@ import { describeAction } from '../lib/actionDetails';
 import { ActionButtons, ActionOutcome } from './ActionFooter';
 
 const EXPIRY_CHECK_INTERVAL_MS = 15_000;
+const AVATAR_SIZE = 24;
 
 function DetailRow({ icon: Icon, label, value, members = [], hasLongLabel = false }) {
   const styles = useStyles();
@@ -28,7 +29,7 @@ function DetailRow({ icon: Icon, label, value, members = [], hasLongLabel = fals
         )}
         {members.map(({ id, name }) => (
           <Row key={id} gap={6} style={styles.member}>
-            <MemberAvatar memberId={id} name={name} size={24} />
+            <MemberAvatar memberId={id} name={name} size={AVATAR_SIZE} />
             <AppText variant="label" style={styles.text}>
               {name}
             </AppText>
@@ -73,9 +74,9 @@ const useStyles = createStyles(({ colors, tones }) => ({
   card: { gap: 12, borderWidth: 1, borderColor: colors.border },
   pendingCard: { borderColor: tones.brand.text },
   row: { alignItems: 'flex-start' },
-  label: { maxWidth: '50%' },
+  label: { minHeight: AVATAR_SIZE, maxWidth: '50%' },
   longLabel: { flex: 1, maxWidth: '100%' },
   text: { flexShrink: 1 },
-  values: { alignItems: 'flex-end' },
+  values: { minHeight: AVATAR_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
   member: { maxWidth: '100%' },
 }));

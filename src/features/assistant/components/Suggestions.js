@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Chip, Row } from '../../../components';
-import { spacing } from '../../../theme';
+import { Chip } from '../../../components';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 
 const SUGGESTION_KEYS = ['planDay', 'digest', 'overdue', 'meetings', 'loggedTime', 'away'];
 
@@ -14,11 +14,7 @@ export function Suggestions({ lastMessage, disabled, onSend }) {
   );
 
   if (lastMessage.expectsAnswer) {
-    return (
-      <Row wrap gap={0} style={styles.choices}>
-        {lastMessage.choices.map(renderChip)}
-      </Row>
-    );
+    return <View style={styles.choices}>{lastMessage.choices.map(renderChip)}</View>;
   }
   return (
     <ScrollView
@@ -34,8 +30,8 @@ export function Suggestions({ lastMessage, disabled, onSend }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '100%', minHeight: 44, justifyContent: 'center' },
-  choices: { columnGap: 8 },
+  chip: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   bar: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   barContent: { gap: 8, paddingHorizontal: spacing.gutter },
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { Column, ConversationSkeleton, KeyboardSpacer, QueryView, Screen } from '../../../components';
+import { Column, ConversationSkeleton, QueryView, Screen } from '../../../components';
 import { useIsOnline } from '../../../store';
 import { AssistantTitle } from '../components/AssistantTitle';
 import { ClearHistoryButton } from '../components/ClearHistoryButton';
@@ -57,7 +57,6 @@ export function AssistantScreen() {
           {renderConversation}
         </QueryView>
       </Column>
-      <KeyboardSpacer />
     </Screen>
   );
 }

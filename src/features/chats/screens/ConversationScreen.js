@@ -8,7 +8,6 @@ import {
   ConversationSkeleton,
   EmptyState,
   FeatureSlot,
-  KeyboardSpacer,
   QueryView,
   Screen,
 } from '../../../components';
