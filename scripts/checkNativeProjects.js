@@ -10,10 +10,24 @@ const { AndroidConfig } = require('expo/config-plugins');
 const { locales } = require('../app.json').expo;
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
-const PREBUILD_INPUTS = ['app.config.js', 'app.json', 'assets', 'package.json'];
+const PREBUILD_INPUTS = ['app.config.js', 'app.json', 'assets', 'package.json', 'plugins'];
 
 // docs/phones.md gives the reason for each.
-const EXPECTED_ANDROID_PERMISSIONS = ['INTERNET', 'RECORD_AUDIO', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'];
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'BLUETOOTH',
+  'BLUETOOTH_CONNECT',
+  'CAMERA',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'FOREGROUND_SERVICE_MICROPHONE',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'RECORD_AUDIO',
+  'VIBRATE',
+  'WAKE_LOCK',
+  'WRITE_EXTERNAL_STORAGE',
+];
 const EXPECTED_IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
