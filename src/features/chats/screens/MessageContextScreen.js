@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, Screen } from '../../../components';
+import { Button, ConversationSkeleton, QueryView, Screen } from '../../../components';
 import { ChatBoundary } from '../components/ChatBoundary';
-import { ConversationSkeleton } from '../components/ConversationSkeleton';
 import { ConversationTitle } from '../components/ConversationTitle';
 import { ContextList } from '../components/messages/ContextList';
 import { useMessageContext } from '../hooks/useHistory';
