@@ -51,6 +51,7 @@ EQUIVALENT_FILES = {
     "Polish headings": f"Firma,Imię i nazwisko,Nr tel.,E-mail,Stanowisko,Uwagi\n{DATA_LINES}",
     "empty rows": CLIENTS_CSV.replace("\n", "\n\n,,,,,\n"),
     "title above the header": f"Clients\nSpring 2027, all regions\n\n{CLIENTS_CSV}",
+    "value past the last column that is read": CLIENTS_CSV + "," * 100 + "x",
     "repeated header": f"{CLIENTS_CSV}{HEADER_LINE}\n",
     "spaces around values": "\n".join(" ; ".join(row) for row in ROWS),
     "decomposed letters": unicodedata.normalize("NFD", CLIENTS_CSV),

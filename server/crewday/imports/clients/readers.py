@@ -56,8 +56,9 @@ def read_csv_rows(text: str, delimiter: str) -> Iterator[SourceRow]:
     number = 0
     try:
         for number, record in enumerate(records, 1):
-            if "".join(record).strip():
-                yield SourceRow(number, [clean_text(cell) for cell in record[:MAX_COLUMN_COUNT]])
+            cells = [clean_text(cell) if cell else "" for cell in record[:MAX_COLUMN_COUNT]]
+            if any(cells):
+                yield SourceRow(number, cells)
     except csv.Error as error:
         raise MalformedCsvError(
             f"Row {number + 1} is not valid CSV: {error}", server_record=RowLocation(row_number=number + 1)
