@@ -1,6 +1,6 @@
 """Responses for large reads, which select columns and serialise once instead of validating each row."""
 
-from hashlib import blake2b
+from hashlib import sha256
 from typing import Any
 
 from fastapi import Request, Response
@@ -27,7 +27,7 @@ def dump_rows(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
 def build_cacheable_response(request: Request, content: object) -> Response:
     """Serialise `content` with an ETag, and answer 304 if the request's If-None-Match has it."""
     body = to_json(content)
-    etag = f'"{blake2b(body, digest_size=16).hexdigest()}"'
+    etag = f'"{sha256(body).hexdigest()[:32]}"'
     headers = {"ETag": etag, "Cache-Control": "private, no-cache"}
     if etag in request.headers.get("if-none-match", ""):
         return Response(status_code=304, headers=headers)

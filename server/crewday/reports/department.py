@@ -56,13 +56,20 @@ async def read_department_report(
     """Lists every active member, and the deactivated ones who logged time in `period`."""
     is_reported = await match_reported_members(session, caller, department_id)
     time_zone = await get_workspace_time_zone(session, caller.workspace_id)
+    member_result = await session.execute(
+        select(Member.id, Member.name, Member.active)
+        .where(is_reported)
+        .order_by(collate_for_locale(Member.name, caller.locale), Member.id)
+    )
+    member_rows = member_result.all()
     entries = PROJECT_ENTRIES.c
     minutes = func.sum(entries.minutes).label("minutes")
     project_rows = await session.execute(
         select(entries.member_id, Project.id.label("project_id"), Project.name, minutes)
-        .join_from(PROJECT_ENTRIES, Member, Member.id == entries.member_id)
-        .outerjoin(Project, Project.id == entries.project_id)
-        .where(is_reported, period.match_instants(entries.started_at, time_zone))
+        .outerjoin_from(PROJECT_ENTRIES, Project, Project.id == entries.project_id)
+        # PostgreSQL pushes a list of ids into the union's index scans, but not a join.
+        .where(entries.member_id.in_([row.id for row in member_rows]))
+        .where(period.match_instants(entries.started_at, time_zone))
         .group_by(entries.member_id, Project.id)
         .order_by(minutes.desc(), Project.id)
     )
@@ -70,11 +77,6 @@ async def read_department_report(
     for row in project_rows:
         projects_by_member_id[row.member_id].append(ProjectMinutes.model_validate(row))
 
-    member_rows = await session.execute(
-        select(Member.id, Member.name)
-        .where(is_reported, Member.active | Member.id.in_(list(projects_by_member_id)))
-        .order_by(collate_for_locale(Member.name, caller.locale), Member.id)
-    )
     members = [
         MemberProjectMinutes(
             member_id=member_id,
@@ -82,7 +84,8 @@ async def read_department_report(
             minutes=sum(project.minutes for project in projects_by_member_id[member_id]),
             by_project=projects_by_member_id[member_id],
         )
-        for member_id, name in member_rows
+        for member_id, name, is_active in member_rows
+        if is_active or member_id in projects_by_member_id
     ]
     return DepartmentReport(
         total_minutes=sum(member.minutes for member in members),
