@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Keyboard, Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useTheme } from '../../../theme';
 import { useCallAudio } from '../hooks/useCallAudio';
@@ -16,7 +17,9 @@ const ENDED_SCREEN_DURATION_MS = 2000;
 /** A modal rather than a route, so that a call also covers an open sheet or form and leaves it intact. */
 function CallModal({ onBack, children }) {
   const { callGradient } = useTheme();
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    KeyboardController.dismiss();
+  }, []);
   return (
     <Modal
       transparent
