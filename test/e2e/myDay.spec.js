@@ -1,4 +1,4 @@
-const { createPlannedTask, getCalendarDate, openSection, signIn } = require('./support/actions');
+const { createPlannedTask, createTask, getCalendarDate, openSection, signIn } = require('./support/actions');
 const { expect, test } = require('./support/fixtures');
 
 const MINUTE_MS = 60_000;
@@ -100,4 +100,15 @@ test('signing out with queued changes warns with their count', async ({ page, co
   await openSection(page, 'Sign out');
 
   await expect(page.getByRole('heading', { name: '1 change has not synced' })).toBeVisible();
+});
+
+test('a task without a performer is offered for today with no search', async ({ page, workspace }) => {
+  await createTask(workspace, workspace.manager, { title: 'Basket' });
+  await signIn(page, workspace.member);
+
+  await page.getByRole('button', { name: 'Add from boards' }).click();
+  await page.getByRole('checkbox', { name: /^Basket/ }).click();
+  await page.getByRole('button', { name: 'Done', exact: true }).click();
+
+  await expect(page.getByRole('checkbox', { name: 'Done: Basket' })).toBeVisible();
 });

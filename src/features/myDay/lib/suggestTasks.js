@@ -12,7 +12,7 @@ function sortByDeadline(tasks) {
     .slice(0, MAX_GROUP_SIZE);
 }
 
-/** Returns the non-empty groups of open tasks to offer: matches of `query`, or else the member's own. */
+/** Returns the non-empty groups of open tasks to offer: matches of `query`, or else own and unassigned. */
 export function suggestTasks({ tasks, memberId, today, query }) {
   const openTasks = tasks.filter((task) => !task.doneAt);
   const ownTasks = openTasks.filter((task) => task.performerId === memberId);
@@ -22,7 +22,11 @@ export function suggestTasks({ tasks, memberId, today, query }) {
 
   const tasksByGroup = query
     ? { matches: openTasks.filter((task) => matchesQuery(task.title)) }
-    : { dueSoon: ownTasks.filter(isDueSoon), assigned: ownTasks.filter((task) => !isDueSoon(task)) };
+    : {
+        dueSoon: ownTasks.filter(isDueSoon),
+        assigned: ownTasks.filter((task) => !isDueSoon(task)),
+        unassigned: openTasks.filter((task) => !task.performerId),
+      };
   return Object.entries(tasksByGroup)
     .filter(([, groupTasks]) => groupTasks.length > 0)
     .map(([name, groupTasks]) => ({ name, tasks: sortByDeadline(groupTasks) }));
