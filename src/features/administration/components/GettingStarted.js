@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import Import from 'lucide-react-native/icons/import';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { useDirectory } from '../../../sync';
 
 const STEPS = [
   { name: 'invite', icon: UserPlus, tone: 'violet', screenName: 'Invite' },
+  { name: 'import', icon: Import, tone: 'sky', screenName: 'Import' },
   { name: 'client', icon: Briefcase, tone: 'amber', screenName: 'ClientForm' },
 ];
 
