@@ -6,7 +6,7 @@ const PATHS_WITHOUT_PARAMS = `
   absences absence-form clients client-form projects project-form invoices billing-settings reports goals
   objective-form kpi-form people edit-profile courses course-form drives manage-drives wiki wiki-trash
   administration members invitations invite departments edit-workspace notifications notification-settings
-  settings change-password`
+  settings change-password import client-import trello-import export assistant search`
   .trim()
   .split(/\s+/);
 
