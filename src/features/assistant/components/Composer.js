@@ -57,6 +57,6 @@ export function Composer({ disabled, onSend }) {
 const useStyles = createStyles(({ colors }) => ({
   row: { alignItems: 'flex-end' },
   frame: { flex: 1, minHeight: 44 },
-  input: { minHeight: 42, maxHeight: 110, paddingVertical: 10, textAlignVertical: 'center' },
+  input: { minHeight: 44, maxHeight: 110, paddingVertical: 11, textAlignVertical: 'center' },
   send: { backgroundColor: colors.brandFill },
 }));
