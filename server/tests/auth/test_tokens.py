@@ -32,6 +32,15 @@ async def test_access_token_expires_after_15_minutes(workspace):
     assert response.status_code == 401
 
 
+async def test_access_token_expires_after_it_was_verified(workspace):
+    await workspace.member.fetch_json("GET", "/me")
+
+    with time_machine.travel(get_now() + timedelta(minutes=15, seconds=1)):
+        response = await workspace.member.get("/me")
+
+    assert response.status_code == 401
+
+
 async def test_refresh_token_is_not_an_access_token(workspace):
     headers = {"Authorization": f"Bearer {workspace.member.refresh_token}"}
 
