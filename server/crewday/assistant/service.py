@@ -12,7 +12,8 @@ from crewday.assistant.dialog import DialogState, Reply
 from crewday.assistant.errors import ActionClosedError, ActionExpiredError
 from crewday.assistant.history import build_action_read, build_message_read, list_dialog_messages
 from crewday.assistant.links import list_linked_task_ids
-from crewday.assistant.model_engine import ModelError, answer_with_model
+from crewday.assistant.model_client import ModelError
+from crewday.assistant.model_engine import answer_with_model
 from crewday.assistant.models import ActionStatus, AssistantMessage, AssistantRole
 from crewday.assistant.schemas import AssistantMessageCreate, AssistantMessageRead, ProposedActionRead
 from crewday.assistant.settings import get_assistant_settings
