@@ -67,7 +67,7 @@ test('a group call', async ({ page, openPage, workspace: { member, manager, coll
   await connectCall(page, secondPage, 'Start a video call');
   await captureWhenShown(thirdPage, 'Вхідний відеодзвінок', 'incoming-group.uk');
   await clickButton(thirdPage, 'Відхилити');
-  await captureWhenShown(thirdPage, 'Долучитися', 'join.uk');
+  await captureWhenShown(thirdPage, 'Приєднатися', 'join.uk');
 
   await reopenInLanguage(thirdPage, 'pl', `/conversation?chatId=${personalChat.id}`);
   await clickButton(thirdPage, 'Rozpocznij połączenie głosowe');
