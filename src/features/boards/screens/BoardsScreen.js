@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, FloatingButton, IconButton, Screen, Segments, SkeletonList } from '../../../components';
-import { useRuntime } from '../../../runtime';
+import { FloatingButton, IconButton, Screen, Segments } from '../../../components';
 import { useMembership, useMemberValue, useRole } from '../../../store';
-import { useDirectory, useFetchError } from '../../../sync';
+import { useDirectory } from '../../../sync';
+import { FirstLoadState } from '../../offline';
 import { BoardList } from '../components/BoardList';
 import { ActiveFilters, FilterButton } from '../components/FilterControls';
 import { OpenTaskList } from '../components/OpenTaskList';
@@ -12,12 +12,6 @@ import { useTaskFilters } from '../hooks/useTaskFilters';
 import { NO_FILTERS } from '../lib/filters';
 
 const FILTER_NAMES = Object.keys(NO_FILTERS);
-
-function FirstLoad() {
-  const { catchUp } = useRuntime();
-  const error = useFetchError('directory');
-  return error ? <ErrorState error={error} onRetry={catchUp} /> : <SkeletonList />;
-}
 
 export function BoardsScreen({ navigation }) {
   const { t } = useTranslation('boards');
@@ -62,7 +56,7 @@ export function BoardsScreen({ navigation }) {
         canCreateTask && <FloatingButton icon={Plus} label={t('tasks:newTask')} onPress={openTaskForm} />
       }
     >
-      {!isLoaded && <FirstLoad />}
+      {!isLoaded && <FirstLoadState fetchName="directory" />}
       {isLoaded && (view === 'boards' ? <BoardList /> : <OpenTaskList key={filters.performerId} />)}
     </Screen>
   );

@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 
 import {
   EmptyState,
-  ErrorState,
   FeatureSlot,
   Screen,
   ScrollBody,
@@ -14,8 +13,9 @@ import {
   SkeletonList,
 } from '../../../components';
 import { useRuntime } from '../../../runtime';
-import { selectWorkspaceData, useFetchError } from '../../../sync';
+import { selectWorkspaceData } from '../../../sync';
 import { radii } from '../../../theme';
+import { FirstLoadState } from '../../offline';
 import { AddTaskSheet } from '../components/AddTaskSheet';
 import { PlanItemRow } from '../components/PlanItemRow';
 import { PlanItemSheet } from '../components/PlanItemSheet';
@@ -57,11 +57,8 @@ function TodayList() {
   );
 }
 
-function FirstLoad({ onRetry }) {
-  const error = useFetchError('dayPlan');
-  return error ? (
-    <ErrorState error={error} onRetry={onRetry} />
-  ) : (
+function MyDaySkeleton() {
+  return (
     <SkeletonList rowCount={4}>
       <Skeleton height={124} radius={radii.hero} />
       <Skeleton height={116} radius={radii.largeCard} />
@@ -86,7 +83,7 @@ export function MyDayScreen() {
           <FeatureSlot name="myDaySections" plannedMinutes={plannedMinutes} />
         </ScrollBody>
       ) : (
-        <FirstLoad onRetry={catchUp} />
+        <FirstLoadState fetchName="dayPlan" skeleton={<MyDaySkeleton />} />
       )}
     </Screen>
   );
