@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { io } from 'socket.io-client';
 
 import { App } from '../../src/App';
+import { i18n } from '../../src/i18n';
 import { filePicker } from '../../src/services/filePicker';
 import { browserCallMedia, silentCallAudio } from '../standIns/browserCalls';
 import { BrowserDatePicker } from '../standIns/BrowserDatePicker';
@@ -19,6 +20,9 @@ window.pushGateway = createScriptedPushGateway({
 });
 
 window.callMedia = browserCallMedia;
+
+// Screenshots redraw the open screen in another language through this.
+window.i18n = i18n;
 
 // A phone's multiline input starts at one line and grows with its text.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');

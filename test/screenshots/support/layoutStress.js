@@ -16,10 +16,11 @@ function lengthenNames(page, serverUrl) {
 
 /**
  * Scales the text on screen as a phone's 200% font size does. React Native Web drops `allowFontScaling` and
- * `maxFontSizeMultiplier`, so they are read from the React element above each DOM node.
+ * `maxFontSizeMultiplier`, so they are read from the React element above each DOM node. Returns a handle to the
+ * function that restores the sizes.
  */
 function enlargeText(page) {
-  return page.evaluate(() => {
+  return page.evaluateHandle(() => {
     function getFontScale(element) {
       let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
       for (; fiber; fiber = fiber.return) {
@@ -34,14 +35,17 @@ function enlargeText(page) {
       return 2;
     }
 
-    const scaledStyles = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')].map(
-      (element) => {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        const scaleSize = (size) => `${parseFloat(size) * getFontScale(element)}px`;
-        return [element, { fontSize: scaleSize(fontSize), lineHeight: scaleSize(lineHeight) }];
-      },
-    );
-    scaledStyles.forEach(([element, style]) => Object.assign(element.style, style));
+    const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')];
+    const applyStyles = (styles) =>
+      elements.forEach(({ style }, index) => Object.assign(style, styles[index]));
+    const originalStyles = elements.map(({ style: { fontSize, lineHeight } }) => ({ fontSize, lineHeight }));
+    const scaledStyles = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const scaleSize = (size) => `${parseFloat(size) * getFontScale(element)}px`;
+      return { fontSize: scaleSize(fontSize), lineHeight: scaleSize(lineHeight) };
+    });
+    applyStyles(scaledStyles);
+    return () => applyStyles(originalStyles);
   });
 }
 

@@ -8,7 +8,8 @@ const PATHS_WITHOUT_PARAMS = `
   administration members invitations invite departments edit-workspace notifications notification-settings
   settings change-password import client-import trello-import export assistant search`
   .trim()
-  .split(/\s+/);
+  .split(/\s+/)
+  .map((name) => `/${name}`);
 
 /** Returns a link to each screen of the workspace, with the ids of records that `login` can open. */
 async function listScreenPaths(login) {
@@ -29,8 +30,7 @@ async function listScreenPaths(login) {
   const course = await fetchJson('GET', `/courses/${(await fetchFirst('/courses')).id}`);
   const wikiPage = await fetchFirst('/wiki-pages/tree');
 
-  return [
-    ...PATHS_WITHOUT_PARAMS,
+  const pathsWithParams = [
     `board?boardId=${task.boardId}`,
     `task?taskId=${task.id}`,
     `time-entry-form?taskId=${task.id}`,
@@ -57,6 +57,7 @@ async function listScreenPaths(login) {
     `wiki-page?pageId=${wikiPage.id}`,
     `wiki-history?pageId=${wikiPage.id}`,
   ].map((path) => `/${path}`);
+  return [...PATHS_WITHOUT_PARAMS, ...pathsWithParams];
 }
 
-module.exports = { listScreenPaths };
+module.exports = { listScreenPaths, PATHS_WITHOUT_PARAMS };
