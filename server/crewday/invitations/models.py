@@ -17,3 +17,4 @@ class Invitation(MailedLink):
     department_id: Mapped[UUID | None] = mapped_column(ForeignKey("departments.id"))
     role: Mapped[Role]
     sent_at: Mapped[Timestamp]
+    updated_at: Mapped[Timestamp]

@@ -4,7 +4,7 @@ from crewday.auth.dependencies import AdminCaller
 from crewday.core.pagination import Page, PageParameters
 from crewday.core.routing import Session, create_router
 from crewday.invitations import service
-from crewday.invitations.schemas import InvitationCreate, InvitationRead
+from crewday.invitations.schemas import InvitationCreate, InvitationRead, InvitationUpdate
 
 router = create_router("invitations")
 
@@ -19,6 +19,13 @@ async def list_invitations(
 @router.post("/invitations", status_code=201)
 async def create_invitation(session: Session, caller: AdminCaller, body: InvitationCreate) -> InvitationRead:
     return await service.create_invitation(session, caller, body)
+
+
+@router.patch("/invitations/{invitation_id}")
+async def update_invitation(
+    session: Session, caller: AdminCaller, invitation_id: UUID, body: InvitationUpdate
+) -> InvitationRead:
+    return await service.update_invitation(session, caller, invitation_id, body)
 
 
 @router.post("/invitations/{invitation_id}/resend")

@@ -7,14 +7,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewday.accounts.ownership import find_account_locale
 from crewday.auth.caller import Caller
 from crewday.core.clock import get_now
-from crewday.core.errors import RateLimitedError
+from crewday.core.errors import RateLimitedError, build_conflict_error
+from crewday.core.models import assign_attributes
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.departments.access import get_department
 from crewday.directory.events import emit_directory_changed
 from crewday.invitations.access import get_invitation
 from crewday.invitations.errors import AlreadyInvitedError, AlreadyMemberError, MemberDeactivatedError
 from crewday.invitations.models import Invitation
-from crewday.invitations.schemas import InvitationCreate, InvitationRead
+from crewday.invitations.schemas import InvitationCreate, InvitationRead, InvitationUpdate
 from crewday.mail.links import RATE_LIMIT_WINDOW, issue_token
 from crewday.mail.service import queue_link_mail
 from crewday.members.models import Member
@@ -84,6 +85,23 @@ async def create_invitation(session: AsyncSession, caller: Caller, body: Invitat
     )
     await send_invitation_link(session, invitation)
     session.add(invitation)
+    await session.flush()
+    return InvitationRead.model_validate(invitation)
+
+
+async def update_invitation(
+    session: AsyncSession, caller: Caller, invitation_id: UUID, body: InvitationUpdate
+) -> InvitationRead:
+    """The link stays valid. `caller` becomes the inviter, so the change is revoked with their role."""
+    await lock_workspace(session, caller.workspace_id)
+    invitation = await get_invitation(session, caller, invitation_id, for_update=True)
+    if body.updated_at != invitation.updated_at:
+        raise build_conflict_error(InvitationRead.model_validate(invitation))
+    if body.department_id:
+        await get_department(session, caller, body.department_id, field="departmentId")
+    assign_attributes(
+        invitation, body.get_changes() | {"inviter_id": caller.member_id, "updated_at": get_now()}
+    )
     return InvitationRead.model_validate(invitation)
 
 

@@ -12,6 +12,12 @@ async def create_invitation(workspace):
     return RouteExample("/invitations", {"email": generate_email(), "departmentId": workspace.department_id})
 
 
+async def update_invitation(workspace):
+    invitation = await factories.create_invitation(workspace.admin)
+    body = {"departmentId": workspace.department_id, "updatedAt": invitation["updatedAt"]}
+    return RouteExample(f"/invitations/{invitation['id']}", body)
+
+
 async def resend_invitation(workspace):
     invitation = await factories.create_invitation(workspace.admin)
     return RouteExample(f"/invitations/{invitation['id']}/resend")

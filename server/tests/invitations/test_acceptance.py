@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.accounts.factories import NEW_PASSWORD, generate_email, mark_unconfirmed, sign_in
-from tests.invitations.factories import create_invitation
+from tests.invitations.factories import create_invitation, patch_invitation
 from tests.pages.factories import expire_links, fetch_csrf_token, submit_form
 from tests.support.workspace import PASSWORD
 
@@ -30,6 +30,18 @@ async def test_invitee_joins_with_the_role_and_department(workspace, anonymous_c
     [membership] = (await sign_in(anonymous_client, email, NEW_PASSWORD)).json()["workspaces"]
     expected = {"memberName": "Łucja Zielińska", "role": "manager", "departmentId": workspace.department_id}
     assert membership.items() >= expected.items()
+
+
+async def test_link_that_was_sent_grants_the_edited_role_and_department(workspace, anonymous_client, mailbox):
+    invitation = await create_invitation(workspace.admin)
+    link = await mailbox.receive_link(invitation["email"])
+    changes = {"role": "manager", "departmentId": workspace.department_id}
+
+    await patch_invitation(workspace.admin, invitation, **changes)
+    await accept_invitation(anonymous_client, link)
+
+    [membership] = (await sign_in(anonymous_client, invitation["email"], NEW_PASSWORD)).json()["workspaces"]
+    assert membership.items() >= changes.items()
 
 
 async def test_concurrent_uses_of_a_link_succeed_once(anonymous_client, receive_invitation):

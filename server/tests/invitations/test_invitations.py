@@ -4,7 +4,7 @@ import pytest
 
 from crewday.members.models import Role
 from tests.accounts.factories import generate_email
-from tests.invitations.factories import create_invitation
+from tests.invitations.factories import create_invitation, patch_invitation
 from tests.members.factories import patch_member
 from tests.pages.factories import expire_links
 
@@ -104,3 +104,29 @@ async def test_invitations_of_a_former_admin_are_revoked(workspace, change):
     await patch_member(workspace.admin, inviter, **change)
 
     assert (await workspace.admin.fetch_json("GET", "/invitations"))["items"] == []
+
+
+async def test_invitation_is_revoked_with_the_admin_who_edited_it(workspace):
+    editor = await workspace.add_member(Role.ADMIN)
+    await patch_invitation(editor, await create_invitation(workspace.admin), role="admin")
+
+    await patch_member(workspace.admin, editor, role="member")
+
+    assert (await workspace.admin.fetch_json("GET", "/invitations"))["items"] == []
+
+
+async def test_edit_of_a_stale_version_gets_the_server_record(workspace):
+    stale = await create_invitation(workspace.admin)
+    await patch_invitation(workspace.admin, stale, role="manager")
+
+    response = await patch_invitation(workspace.admin, stale, role="admin")
+
+    assert (response.status_code, response.json()["serverRecord"]["role"]) == (409, "manager")
+
+
+async def test_edit_to_a_department_of_another_workspace_is_refused(workspace, other_workspace):
+    invitation = await create_invitation(workspace.admin)
+
+    response = await patch_invitation(workspace.admin, invitation, departmentId=other_workspace.department_id)
+
+    assert response.json()["fields"] == {"departmentId": "not_found"}

@@ -21,6 +21,7 @@ def build_member_change(*, is_active=True, **fields):
 ACTIONS = {
     "list invitations": ("GET", invitations.list_invitations, 200),
     "invite": ("POST", invitations.create_invitation, 201),
+    "edit an invitation": ("PATCH", invitations.update_invitation, 200),
     "resend an invitation": ("POST", invitations.resend_invitation, 200),
     "revoke an invitation": ("DELETE", invitations.revoke_invitation, 204),
     "change a role": ("PATCH", build_member_change(role="admin"), 200),
