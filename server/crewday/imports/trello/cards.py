@@ -111,17 +111,15 @@ class CardConverter:
         ]
 
     def build_comment_row(self, task_id: UUID, comment: TrelloComment, index: int) -> Row:
-        """The comment of an unmatched person belongs to the importer, and starts with its author's name."""
-        author_id = self.member_ids.get(comment.author_id)
+        """The importer can edit the file, so each comment is theirs and only quotes its Trello author."""
         author_name = self.person_names.get(comment.author_id)
         prefix = f"{author_name} (Trello): " if author_name else "Trello: "
-        text = comment.data.text if author_id else prefix + comment.data.text
         # The offset keeps the order of comments that have the same date.
-        created_at = comment.date + timedelta(microseconds=index)
+        created_at = min(comment.date, get_now()) + timedelta(microseconds=index)
         return {
             "task_id": task_id,
-            "author_id": author_id or self.destination.importer_id,
-            "text": self.fit_text(text, MAX_TEXT_LENGTH),
+            "author_id": self.destination.importer_id,
+            "text": self.fit_text(prefix + comment.data.text, MAX_TEXT_LENGTH),
             "created_at": created_at,
             "updated_at": created_at,
         }
