@@ -12,6 +12,9 @@ from crewday.core.settings import get_settings, list_settings_classes
 from crewday.migrations import upgrade_database
 from crewday.openapi import build_openapi_document
 
+# Longer than the 60 s after which proxies drop an idle connection, so that none reuses one as it closes.
+KEEP_ALIVE_SECONDS = 75
+
 
 def validate_settings() -> None:
     """Exit with the name of each invalid setting. Values are left out, since some are secrets."""
@@ -59,6 +62,7 @@ def serve_api(host: str, port: int, workers: int, reload: bool) -> None:
         reload_dirs=[str(Path(__file__).parent)] if reload else None,
         access_log=False,
         log_config=build_logging_config(),
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=get_settings().shutdown_timeout_seconds,
     )
 
