@@ -29,10 +29,12 @@ i18n.use(initReactI18next).init({
 
 /** Keeps the language at the phone's choice, else the member's, else the system's. Returns `unsubscribe`. */
 export function followStoreLanguage(store) {
+  let appliedLanguage;
   function applyLanguage() {
     const state = store.getState();
     const language = state.preferences.language ?? selectMembership(state)?.locale ?? systemLanguage;
-    if (language !== i18n.language) {
+    if (language !== appliedLanguage) {
+      appliedLanguage = language;
       i18n.changeLanguage(language);
     }
   }
