@@ -31,6 +31,7 @@ export * from './RecordMenu';
 export * from './Row';
 export * from './screen/CardList';
 export * from './screen/Header';
+export * from './screen/restrictToRole';
 export * from './screen/Screen';
 export * from './screen/ScrollBody';
 export * from './screen/TrashList';

@@ -41,3 +41,11 @@ test('the switcher shows a timer that runs in another workspace', async ({ page 
     'Timer running',
   );
 });
+
+test("a link to a higher role's form shows a refusal instead", async ({ page, workspace }) => {
+  await signIn(page, workspace.manager);
+
+  await page.goto('/client-form');
+
+  await expect(page.getByText('For Admins only')).toBeVisible();
+});

@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
+import { restrictToAdmins } from '../../components';
 import { AdministrationUpdates } from './components/AdministrationUpdates';
 import { GettingStarted } from './components/GettingStarted';
-import { restrictToAdmins } from './components/restrictToAdmins';
 import { AdministrationScreen } from './screens/AdministrationScreen';
 import { DepartmentsScreen } from './screens/DepartmentsScreen';
 import { EditWorkspaceScreen } from './screens/EditWorkspaceScreen';

@@ -1,5 +1,6 @@
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 
+import { restrictToManagers } from '../../components';
 import { BoardFormScreen } from './screens/BoardFormScreen';
 import { BoardScreen } from './screens/BoardScreen';
 import { BoardsScreen } from './screens/BoardsScreen';
@@ -8,5 +9,5 @@ export const boardsFeature = {
   order: 20,
   tab: { name: 'Boards', screen: BoardsScreen, labelKey: 'boards:title', icon: SquareKanban },
   screens: { Board: BoardScreen },
-  fullScreens: { BoardForm: BoardFormScreen },
+  fullScreens: { BoardForm: restrictToManagers(BoardFormScreen) },
 };

@@ -1,5 +1,6 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 
+import { restrictToAdmins } from '../../components';
 import { ClientFormScreen } from './screens/ClientFormScreen';
 import { ClientScreen } from './screens/ClientScreen';
 import { ClientsScreen } from './screens/ClientsScreen';
@@ -9,5 +10,5 @@ export const clientsFeature = {
   order: 45,
   tab: { name: 'Clients', screen: ClientsScreen, labelKey: 'clients:title', icon: Briefcase },
   screens: { Client: ClientScreen },
-  fullScreens: { ClientForm: ClientFormScreen, ContactForm: ContactFormScreen },
+  fullScreens: { ClientForm: restrictToAdmins(ClientFormScreen), ContactForm: ContactFormScreen },
 };

@@ -1,5 +1,6 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 
+import { restrictToAdmins } from '../../components';
 import { UnfinishedBadge } from './components/UnfinishedBadge';
 import { CourseFormScreen } from './screens/CourseFormScreen';
 import { CourseScreen } from './screens/CourseScreen';
@@ -22,8 +23,8 @@ export const coursesFeature = {
   ],
   fullScreens: {
     Course: CourseScreen,
-    CourseForm: CourseFormScreen,
+    CourseForm: restrictToAdmins(CourseFormScreen),
     Lesson: LessonScreen,
-    LessonForm: LessonFormScreen,
+    LessonForm: restrictToAdmins(LessonFormScreen),
   },
 };

@@ -1,5 +1,6 @@
 import Import from 'lucide-react-native/icons/import';
 
+import { restrictToAdmins, restrictToManagers } from '../../components';
 import { WorkspaceExportRow } from './components/WorkspaceExportRow';
 import { ClientImportScreen } from './screens/ClientImportScreen';
 import { ExportScreen } from './screens/ExportScreen';
@@ -12,7 +13,7 @@ export const dataTransferFeature = {
   sections: [
     {
       name: 'Import',
-      screen: ImportScreen,
+      screen: restrictToManagers(ImportScreen),
       labelKey: 'dataTransfer:title',
       icon: Import,
       tone: 'sky',
@@ -21,10 +22,10 @@ export const dataTransferFeature = {
     },
   ],
   fullScreens: {
-    ClientImport: ClientImportScreen,
-    TrelloImport: TrelloImportScreen,
-    ImportProgress: ImportProgressScreen,
-    Export: ExportScreen,
+    ClientImport: restrictToAdmins(ClientImportScreen),
+    TrelloImport: restrictToManagers(TrelloImportScreen),
+    ImportProgress: restrictToManagers(ImportProgressScreen),
+    Export: restrictToAdmins(ExportScreen),
   },
   slots: { administrationRows: WorkspaceExportRow },
 };

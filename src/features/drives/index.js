@@ -1,5 +1,6 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 
+import { restrictToAdmins } from '../../components';
 import { ManageDrivesRow } from './components/ManageDrivesRow';
 import { DrivesScreen } from './screens/DrivesScreen';
 import { DriveTrashScreen } from './screens/DriveTrashScreen';
@@ -17,6 +18,6 @@ export const drivesFeature = {
       group: 'company',
     },
   ],
-  fullScreens: { DriveTrash: DriveTrashScreen, ManageDrives: ManageDrivesScreen },
+  fullScreens: { DriveTrash: DriveTrashScreen, ManageDrives: restrictToAdmins(ManageDrivesScreen) },
   slots: { administrationRows: ManageDrivesRow },
 };

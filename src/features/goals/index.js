@@ -1,5 +1,6 @@
 import Target from 'lucide-react-native/icons/target';
 
+import { restrictToManagers } from '../../components';
 import { GoalsScreen } from './screens/GoalsScreen';
 import { KeyResultScreen } from './screens/KeyResultScreen';
 import { KpiFormScreen } from './screens/KpiFormScreen';
@@ -21,9 +22,9 @@ export const goalsFeature = {
   ],
   fullScreens: {
     Objective: ObjectiveScreen,
-    ObjectiveForm: ObjectiveFormScreen,
+    ObjectiveForm: restrictToManagers(ObjectiveFormScreen),
     KeyResult: KeyResultScreen,
     Kpi: KpiScreen,
-    KpiForm: KpiFormScreen,
+    KpiForm: restrictToManagers(KpiFormScreen),
   },
 };

@@ -1,3 +1,4 @@
+import { restrictToManagers } from '../../components';
 import { ProfileSections } from './components/ProfileSections';
 import { AssessmentFormScreen } from './screens/AssessmentFormScreen';
 import { AssessmentsScreen, DevelopmentPlanScreen } from './screens/sectionScreens';
@@ -7,7 +8,7 @@ export const growthFeature = {
   fullScreens: {
     DevelopmentPlan: DevelopmentPlanScreen,
     Assessments: AssessmentsScreen,
-    AssessmentForm: AssessmentFormScreen,
+    AssessmentForm: restrictToManagers(AssessmentFormScreen),
   },
   slots: { profileSections: ProfileSections },
 };

@@ -1,5 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
+import { restrictToAdmins } from '../../components';
 import { BillingSettingsScreen } from './screens/BillingSettingsScreen';
 import { InvoiceEntriesScreen } from './screens/InvoiceEntriesScreen';
 import { InvoiceScreen } from './screens/InvoiceScreen';
@@ -15,7 +16,7 @@ export const invoicesFeature = {
   sections: [
     {
       name: 'Invoices',
-      screen: InvoicesScreen,
+      screen: restrictToAdmins(InvoicesScreen),
       labelKey: 'invoices:title',
       icon: ReceiptText,
       tone: 'green',
@@ -24,8 +25,8 @@ export const invoicesFeature = {
     },
   ],
   fullScreens: {
-    BillingSettings: BillingSettingsScreen,
-    Invoice: InvoiceScreen,
-    InvoiceEntries: InvoiceEntriesScreen,
+    BillingSettings: restrictToAdmins(BillingSettingsScreen),
+    Invoice: restrictToAdmins(InvoiceScreen),
+    InvoiceEntries: restrictToAdmins(InvoiceEntriesScreen),
   },
 };

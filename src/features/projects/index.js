@@ -1,5 +1,6 @@
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 
+import { restrictToAdmins } from '../../components';
 import { TaskLinkFields } from './components/TaskLinkFields';
 import { TaskLinkRows } from './components/TaskLinkRows';
 import { ProjectFormScreen } from './screens/ProjectFormScreen';
@@ -24,6 +25,6 @@ export const projectsFeature = {
     },
   ],
   screens: { Project: ProjectScreen },
-  fullScreens: { ProjectForm: ProjectFormScreen },
+  fullScreens: { ProjectForm: restrictToAdmins(ProjectFormScreen) },
   slots: { taskDetailRows: TaskLinkRows, taskFormFields: TaskLinkFields },
 };

@@ -1,3 +1,4 @@
+import { restrictToAdmins } from '../../components';
 import { OpenTaskRow } from './components/OpenTaskRow';
 import { TaskLiveUpdates } from './components/TaskLiveUpdates';
 import { TemplatesAdministrationRow } from './components/TemplatesAdministrationRow';
@@ -17,7 +18,7 @@ export const tasksFeature = {
   fullScreens: {
     Task: TaskScreen,
     TaskForm: TaskFormScreen,
-    TaskTemplateForm: TemplateFormScreen,
+    TaskTemplateForm: restrictToAdmins(TemplateFormScreen),
     TimeEntryForm: TimeEntryFormScreen,
   },
   slots: {

@@ -1,33 +1,16 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AppText,
-  EmptyState,
-  Hero,
-  ListRow,
-  RowGroup,
-  Screen,
-  ScrollBody,
-  SectionHeader,
-} from '../../../components';
+import { AppText, Hero, ListRow, RowGroup, Screen, ScrollBody, SectionHeader } from '../../../components';
 import { useRole } from '../../../store';
 import { ClientExportRow } from '../components/ClientExportRow';
 import { WorkspaceExportRow } from '../components/WorkspaceExportRow';
 
 export function ImportScreen({ navigation }) {
   const { t } = useTranslation('dataTransfer');
-  const { isAdmin, isManager } = useRole();
+  const { isAdmin } = useRole();
 
-  if (!isManager) {
-    return (
-      <Screen title={t('title')}>
-        <EmptyState icon={ShieldCheck} title={t('restricted.title')} message={t('restricted.message')} />
-      </Screen>
-    );
-  }
   return (
     <Screen title={t('title')}>
       <ScrollBody>
