@@ -53,13 +53,16 @@ def measure_duration_seconds(call: Call) -> int:
     return round((last_seen_at - call.answered_at).total_seconds())
 
 
-async def end_call(session: AsyncSession, chat: Chat, call: Call, outcome: CallOutcome) -> None:
+async def close_call(session: AsyncSession, call: Call, outcome: CallOutcome) -> None:
     call.ended_at = get_now()
     call.outcome = outcome
     for participant in call.list_participants(ParticipantState.JOINED):
         participant.state = ParticipantState.LEFT
     await stop_ringing(session, call)
 
+
+async def record_ended_call(session: AsyncSession, chat: Chat, call: Call, outcome: CallOutcome) -> None:
+    """Leave the call's line in the conversation, and notify the members who missed it."""
     is_missed = outcome in (CallOutcome.MISSED, CallOutcome.BUSY)
     details = CallLineDetails(
         kind=call.kind, outcome=outcome, duration_seconds=measure_duration_seconds(call)
@@ -80,7 +83,8 @@ async def publish_change(session: AsyncSession, chat: Chat, call: Call, event: s
     """Send the changed call to the chat as `event`, followed by `call:end` if the change ended it."""
     call.revision += 1
     if outcome := decide_outcome(chat, call):
-        await end_call(session, chat, call, outcome)
+        await close_call(session, call, outcome)
+        await record_ended_call(session, chat, call, outcome)
     member_ids = await list_active_chat_member_ids(session, chat.id)
     payload = CallRead.model_validate(call)
     emit_to_members(session, member_ids, event, payload)

@@ -5,6 +5,7 @@ from crewday.calls.notification_kinds import INCOMING_CALL, MISSED_CALL
 from crewday.chats.models import Chat
 from crewday.clients.models import Client
 from crewday.members.models import Member
+from crewday.messages.notifications import get_topic
 from crewday.notifications.kinds import NotificationTemplate, Translations
 from crewday.notifications.schemas import NotificationTarget
 from crewday.notifications.service import notify_members
@@ -29,6 +30,8 @@ async def notify_participants(
     chat: Chat,
     call: Call,
     participants: list[CallParticipant],
+    *,
+    topic: str,
     key: str | None = None,
 ) -> None:
     await notify_members(
@@ -39,15 +42,19 @@ async def notify_participants(
         values={"source": await describe_source(session, chat, call), "kind": KIND_NAMES[call.kind]},
         actor_id=call.started_by,
         key=key,
-        topic=key,
+        topic=topic,
     )
 
 
 async def notify_incoming_call(session: AsyncSession, chat: Chat, call: Call) -> None:
     participants = call.list_participants(ParticipantState.RINGING)
-    await notify_participants(session, INCOMING_CALL, chat, call, participants, key=call.room_name)
+    await notify_participants(
+        session, INCOMING_CALL, chat, call, participants, topic=call.room_name, key=call.room_name
+    )
 
 
 async def notify_missed_call(session: AsyncSession, chat: Chat, call: Call) -> None:
     participants = call.list_participants(ParticipantState.MISSED, ParticipantState.BUSY)
-    await notify_participants(session, MISSED_CALL, chat, call, participants)
+    await notify_participants(
+        session, MISSED_CALL, chat, call, participants, topic=get_topic(MISSED_CALL, chat.id)
+    )

@@ -1,13 +1,12 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
 from crewday.calls.access import get_call, lock_call
 from crewday.calls.errors import CallEndedError, CallFullError
-from crewday.calls.lifecycle import apply_timeouts, publish_change
-from crewday.calls.models import Call, CallParticipant, ParticipantState
+from crewday.calls.lifecycle import apply_timeouts, close_call, publish_change
+from crewday.calls.models import Call, CallOutcome, CallParticipant, ParticipantState
 from crewday.calls.notifications import notify_incoming_call
 from crewday.calls.queries import find_busy_member_ids, find_ongoing_call
 from crewday.calls.schemas import (
@@ -19,9 +18,9 @@ from crewday.calls.schemas import (
     CallSignal,
     PeerState,
 )
-from crewday.chats.access import get_chat, list_active_chat_member_ids
+from crewday.chats.access import get_chat, list_active_chat_member_ids, load_mute_states
 from crewday.chats.errors import RecipientDeactivatedError
-from crewday.chats.models import Chat, ChatKind, ChatMember
+from crewday.chats.models import Chat, ChatKind
 from crewday.core.clock import get_now
 from crewday.core.errors import FieldCode, ForbiddenError, InvalidInputError, NotFoundError
 from crewday.notifications.service import mark_topic_read
@@ -49,10 +48,10 @@ def record_presence(participant: CallParticipant, peer_state: PeerState) -> None
 
 
 async def build_invitees(session: AsyncSession, caller: Caller, chat: Chat) -> list[CallParticipant]:
-    member_ids = set(await list_active_chat_member_ids(session, chat.id)) - {caller.member_id}
+    mute_states = await load_mute_states(session, chat.id)
+    member_ids = set(mute_states) - {caller.member_id}
     if chat.kind is not ChatKind.PERSONAL:
-        select_muted_ids = select(ChatMember.member_id).filter_by(chat_id=chat.id, is_muted=True)
-        member_ids -= set(await session.scalars(select_muted_ids))
+        member_ids = {member_id for member_id in member_ids if not mute_states[member_id]}
     elif not member_ids:
         raise RecipientDeactivatedError(f"The other member of chat {chat.id} is deactivated")
     busy_ids = await find_busy_member_ids(session, member_ids)
@@ -148,6 +147,15 @@ async def leave_call(session: AsyncSession, caller: Caller, payload: CallLeave) 
         participant.last_seen_at = get_now()
         await publish_change(session, chat, call, "call:update")
     return CallRead.model_validate(call)
+
+
+async def terminate_ongoing_call(session: AsyncSession, chat: Chat) -> None:
+    """End the call of a locked chat that is about to be deleted. It leaves no line and no missed call."""
+    if call := await find_ongoing_call(session, chat.id):
+        call.revision += 1
+        await close_call(session, call, CallOutcome.COMPLETED)
+        member_ids = await list_active_chat_member_ids(session, chat.id)
+        emit_to_members(session, member_ids, "call:end", CallRead.model_validate(call))
 
 
 async def record_heartbeat(session: AsyncSession, caller: Caller, payload: CallPresence) -> CallRead:

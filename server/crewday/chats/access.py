@@ -2,14 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, true
+from sqlalchemy import ColumnElement, and_, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
 from crewday.chats.models import Chat, ChatKind, ChatMember
+from crewday.core.database import fetch_rows
 from crewday.core.errors import ForbiddenError
 from crewday.core.records import get_workspace_record
 from crewday.members.models import Member
+
+SELECT_ACTIVE_MEMBERSHIPS = (
+    select(ChatMember.member_id, ChatMember.is_muted)
+    .join(Member)
+    .where(ChatMember.chat_id == bindparam("chat_id"), Member.active)
+)
 
 
 def match_joined_chats(caller: Caller) -> ColumnElement[bool]:
@@ -18,6 +25,11 @@ def match_joined_chats(caller: Caller) -> ColumnElement[bool]:
 
 def match_editable_chats(caller: Caller) -> ColumnElement[bool]:
     is_permitted = true() if caller.is_manager else Chat.creator_id == caller.member_id
+    return and_(Chat.kind != ChatKind.PERSONAL, is_permitted)
+
+
+def match_deletable_chats(caller: Caller) -> ColumnElement[bool]:
+    is_permitted = true() if caller.is_admin else Chat.creator_id == caller.member_id
     return and_(Chat.kind != ChatKind.PERSONAL, is_permitted)
 
 
@@ -45,6 +57,16 @@ async def validate_chat_editable(session: AsyncSession, caller: Caller, chat: Ch
         raise ForbiddenError(f"Member {caller.member_id} may not change chat {chat.id}")
 
 
+async def validate_chat_deletable(session: AsyncSession, caller: Caller, chat: Chat) -> None:
+    if not await session.scalar(select(match_deletable_chats(caller)).where(Chat.id == chat.id)):
+        raise ForbiddenError(f"Member {caller.member_id} may not delete chat {chat.id}")
+
+
+async def load_mute_states(session: AsyncSession, chat_id: UUID) -> dict[UUID, bool]:
+    """Return `is_muted` by member id, for each active member of the chat."""
+    rows = await fetch_rows(session, SELECT_ACTIVE_MEMBERSHIPS, {"chat_id": chat_id})
+    return {row.member_id: row.is_muted for row in rows}
+
+
 async def list_active_chat_member_ids(session: AsyncSession, chat_id: UUID) -> list[UUID]:
-    statement = select(Member.id).join(ChatMember).where(ChatMember.chat_id == chat_id, Member.active)
-    return list(await session.scalars(statement))
+    return list(await load_mute_states(session, chat_id))

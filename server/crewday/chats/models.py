@@ -47,3 +47,5 @@ class ChatMember(Model):
     # Derived from `read_sequence`, and stored so that neither a send nor the chat list scans messages.
     unread_count: Mapped[int] = mapped_column(default=0)
     is_muted: Mapped[bool] = mapped_column(default=False)
+    # The chat's `last_sequence` when the member removed it from their list. A later message brings it back.
+    hidden_sequence: Mapped[int | None]

@@ -1,3 +1,4 @@
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -5,8 +6,8 @@ from sqlalchemy import Select, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from crewday.auth.caller import Caller
-from crewday.chats.access import match_editable_chats
+from crewday.auth.caller import CALLER_CACHE_SIZE, Caller
+from crewday.chats.access import match_deletable_chats, match_editable_chats
 from crewday.chats.models import Chat, ChatKind, ChatMember
 from crewday.chats.schemas import ChatFilter, ChatRead
 from crewday.clients.models import Client
@@ -38,6 +39,7 @@ CHAT_TITLE = case(
 )
 
 
+@lru_cache(CALLER_CACHE_SIZE)
 def select_chats(caller: Caller) -> Select[*tuple[Any, ...]]:
     """Select the columns of `ChatRead`, except the last message, for the chats that `caller` is in."""
     return (
@@ -56,7 +58,9 @@ def select_chats(caller: Caller) -> Select[*tuple[Any, ...]]:
             OTHERS_READ_SEQUENCE.label("others_read_sequence"),
             ChatMember.unread_count,
             ChatMember.is_muted,
+            ChatMember.hidden_sequence,
             match_editable_chats(caller).label("can_edit"),
+            match_deletable_chats(caller).label("can_delete"),
         )
         .join_from(Chat, ChatMember)
         .where(ChatMember.member_id == caller.member_id)

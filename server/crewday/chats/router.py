@@ -6,7 +6,15 @@ from fastapi import Depends, Query
 from crewday.auth.dependencies import MemberCaller
 from crewday.chats import queries, service
 from crewday.chats.models import ChatKind
-from crewday.chats.schemas import ChatCreate, ChatFilter, ChatMembers, ChatMuteUpdate, ChatRead, ChatUpdate
+from crewday.chats.schemas import (
+    ChatCreate,
+    ChatFilter,
+    ChatHiddenUpdate,
+    ChatMembers,
+    ChatMuteUpdate,
+    ChatRead,
+    ChatUpdate,
+)
 from crewday.core.pagination import Page, PageParameters
 from crewday.core.routing import Session, create_router
 from crewday.core.text_search import SearchQuery
@@ -49,6 +57,12 @@ async def rename_chat(session: Session, caller: MemberCaller, chat_id: UUID, bod
     return await service.rename_chat(session, caller, chat_id, body)
 
 
+@router.delete("/chats/{chat_id}", status_code=204)
+async def delete_chat(session: Session, caller: MemberCaller, chat_id: UUID) -> None:
+    """Delete a team or client chat for all of its members, with its messages, and end its call."""
+    await service.delete_chat(session, caller, chat_id)
+
+
 @router.post("/chats/{chat_id}/members")
 async def add_chat_members(
     session: Session, caller: MemberCaller, chat_id: UUID, body: ChatMembers
@@ -67,3 +81,11 @@ async def set_chat_muted(
     session: Session, caller: MemberCaller, chat_id: UUID, body: ChatMuteUpdate
 ) -> ChatRead:
     return await service.set_chat_muted(session, caller, chat_id, body.is_muted)
+
+
+@router.put("/chats/{chat_id}/hidden")
+async def set_chat_hidden(
+    session: Session, caller: MemberCaller, chat_id: UUID, body: ChatHiddenUpdate
+) -> ChatRead:
+    """Remove a personal chat from the caller's list until its next message. No message is deleted."""
+    return await service.set_chat_hidden(session, caller, chat_id, body.is_hidden)

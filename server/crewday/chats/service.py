@@ -6,7 +6,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
-from crewday.chats.access import get_chat, list_active_chat_member_ids, validate_chat_editable
+from crewday.calls.service import terminate_ongoing_call
+from crewday.chats.access import (
+    get_chat,
+    list_active_chat_member_ids,
+    validate_chat_deletable,
+    validate_chat_editable,
+)
 from crewday.chats.errors import ClientChatExistsError
 from crewday.chats.events import emit_chat_changed
 from crewday.chats.models import Chat, ChatKind, ChatMember
@@ -24,7 +30,7 @@ from crewday.core.errors import (
 from crewday.core.records import build_not_found_error
 from crewday.members.models import Member
 from crewday.messages.models import MessageKind
-from crewday.messages.notifications import mark_chat_notifications_read
+from crewday.messages.notifications import mark_chat_notifications_read, withdraw_chat_notifications
 from crewday.messages.service import append_message
 
 
@@ -164,6 +170,16 @@ async def lock_group_chat(session: AsyncSession, caller: Caller, chat_id: UUID) 
     return chat
 
 
+async def delete_chat(session: AsyncSession, caller: Caller, chat_id: UUID) -> None:
+    """Its members, messages and calls cascade, which leaves its files to `delete_unattached_files`."""
+    chat = await get_chat(session, caller, chat_id, for_update=True)
+    await validate_chat_deletable(session, caller, chat)
+    await terminate_ongoing_call(session, chat)
+    await withdraw_chat_notifications(session, chat)
+    emit_chat_changed(session, chat_id, await list_active_chat_member_ids(session, chat_id))
+    await session.execute(delete(Chat).filter_by(id=chat_id))
+
+
 async def add_chat_members(
     session: AsyncSession, caller: Caller, chat_id: UUID, body: ChatMembers
 ) -> ChatRead:
@@ -196,5 +212,20 @@ async def set_chat_muted(session: AsyncSession, caller: Caller, chat_id: UUID, i
     await session.execute(
         update(ChatMember).filter_by(chat_id=chat_id, member_id=caller.member_id).values(is_muted=is_muted)
     )
+    emit_chat_changed(session, chat_id, [caller.member_id])
+    return await read_chat(session, caller, chat_id)
+
+
+async def set_chat_hidden(session: AsyncSession, caller: Caller, chat_id: UUID, is_hidden: bool) -> ChatRead:
+    chat = await get_chat(session, caller, chat_id, for_update=True)
+    if chat.kind is not ChatKind.PERSONAL:
+        raise ForbiddenError(f"Chat {chat_id} is not personal: leave it or delete it instead")
+    await session.execute(
+        update(ChatMember)
+        .filter_by(chat_id=chat_id, member_id=caller.member_id)
+        .values(hidden_sequence=chat.last_sequence if is_hidden else None)
+    )
+    if is_hidden:
+        await mark_chat_notifications_read(session, chat_id, caller.member_id)
     emit_chat_changed(session, chat_id, [caller.member_id])
     return await read_chat(session, caller, chat_id)

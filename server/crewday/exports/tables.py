@@ -27,7 +27,9 @@ EXPORTED_TABLES = {
     "calendar_events": ExportRule(omitted_columns=("remind_from",)),
     "call_participants": ExportRule("call_id"),
     "calls": ExportRule("chat_id"),
-    "chat_members": ExportRule("chat_id", omitted_columns=("read_sequence", "unread_count", "is_muted")),
+    "chat_members": ExportRule(
+        "chat_id", omitted_columns=("read_sequence", "unread_count", "is_muted", "hidden_sequence")
+    ),
     "chats": ExportRule(),
     "check_ins": ExportRule(),
     "client_contacts": ExportRule(),

@@ -1,16 +1,23 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
-from crewday.chats.models import Chat, ChatKind, ChatMember
+from crewday.calls.notification_kinds import MISSED_CALL
+from crewday.chats.models import Chat, ChatKind
 from crewday.clients.models import Client
 from crewday.messages.notification_kinds import GROUP_MESSAGE, MENTION, PERSONAL_MESSAGE
 from crewday.messages.schemas import MessageRead
 from crewday.notifications.kinds import NotificationTemplate, Translations
+from crewday.notifications.models import Notification
 from crewday.notifications.schemas import NotificationTarget
-from crewday.notifications.service import mark_topic_read, notify_members, withdraw_notifications
+from crewday.notifications.service import (
+    clear_notifications,
+    mark_notifications_read,
+    notify_members,
+    withdraw_notifications,
+)
 
 PHOTO_PREVIEW = Translations(en="Photo", uk="Фото", pl="Zdjęcie")
 
@@ -30,11 +37,10 @@ def get_preview(message: MessageRead) -> str | Translations:
     return PHOTO_PREVIEW if message.file.is_image else message.file.name
 
 
-async def notify_message(session: AsyncSession, caller: Caller, chat: Chat, message: MessageRead) -> None:
+async def notify_message(
+    session: AsyncSession, caller: Caller, chat: Chat, message: MessageRead, unmuted_ids: list[UUID]
+) -> None:
     """Notify the members who have not muted `chat`, and those who are mentioned even if they have."""
-    unmuted_ids = list(
-        await session.scalars(select(ChatMember.member_id).filter_by(chat_id=chat.id, is_muted=False))
-    )
     client = await session.get(Client, chat.client_id) if chat.client_id else None
     if chat.kind is ChatKind.PERSONAL:
         audiences = [(PERSONAL_MESSAGE, unmuted_ids)]
@@ -62,6 +68,15 @@ async def withdraw_message_notifications(session: AsyncSession, message_id: UUID
     await withdraw_notifications(session, get_notification_key(message_id))
 
 
+async def withdraw_chat_notifications(session: AsyncSession, chat: Chat) -> None:
+    """Delete every notification that opens `chat`, whatever its kind."""
+    statement = delete(Notification).where(
+        Notification.workspace_id == chat.workspace_id,
+        Notification.target.contains({"params": {"chatId": str(chat.id)}}),
+    )
+    await clear_notifications(session, statement)
+
+
 async def mark_chat_notifications_read(session: AsyncSession, chat_id: UUID, member_id: UUID) -> None:
-    for template in (GROUP_MESSAGE, MENTION):
-        await mark_topic_read(session, member_id, get_topic(template, chat_id))
+    topics = [get_topic(template, chat_id) for template in (GROUP_MESSAGE, MENTION, MISSED_CALL)]
+    await mark_notifications_read(session, member_id, Notification.topic.in_(topics))

@@ -1,14 +1,16 @@
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, select
+from sqlalchemy import Select, and_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from crewday.auth.caller import Caller
+from crewday.auth.caller import CALLER_CACHE_SIZE, Caller
 from crewday.chats.access import get_chat
 from crewday.chats.models import Chat
+from crewday.core.database import fetch_rows
 from crewday.core.errors import FieldCode, InvalidInputError
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.files.queries import select_file_json
@@ -38,6 +40,7 @@ QUOTED_MESSAGE = (
 STORED_COLUMNS = [column for column in Message.__table__.columns if column.name in MessageRead.model_fields]
 
 
+@lru_cache(CALLER_CACHE_SIZE)
 def select_messages(reader_id: UUID) -> Select[*tuple[Any, ...]]:
     """Select the columns of `MessageRead`. The caller must restrict them to the reader's chats."""
     return select(
@@ -49,21 +52,31 @@ def select_messages(reader_id: UUID) -> Select[*tuple[Any, ...]]:
     )
 
 
+@lru_cache(CALLER_CACHE_SIZE)
+def select_message_by_id(reader_id: UUID) -> Select[*tuple[Any, ...]]:
+    return select_messages(reader_id).where(Message.id == bindparam("message_id"))
+
+
+@lru_cache(CALLER_CACHE_SIZE)
+def select_last_messages(reader_id: UUID) -> Select[*tuple[Any, ...]]:
+    return (
+        select_messages(reader_id)
+        .join(Chat, and_(Chat.id == Message.chat_id, Chat.last_sequence == Message.sequence))
+        .where(Chat.id.in_(bindparam("chat_ids")))
+    )
+
+
 async def read_message(session: AsyncSession, reader_id: UUID, message_id: UUID) -> MessageRead:
     await session.flush()
-    result = await session.execute(select_messages(reader_id).where(Message.id == message_id))
-    return MessageRead.model_validate(result.one())
+    result = await fetch_rows(session, select_message_by_id(reader_id), {"message_id": message_id})
+    return MessageRead.model_validate(result.one()._asdict())
 
 
 async def read_last_messages(
     session: AsyncSession, caller: Caller, chat_ids: list[UUID]
 ) -> dict[UUID, MessageRead]:
-    result = await session.execute(
-        select_messages(caller.member_id)
-        .join(Chat, and_(Chat.id == Message.chat_id, Chat.last_sequence == Message.sequence))
-        .where(Chat.id.in_(chat_ids))
-    )
-    return {row.chat_id: MessageRead.model_validate(row) for row in result}
+    result = await fetch_rows(session, select_last_messages(caller.member_id), {"chat_ids": chat_ids})
+    return {row.chat_id: MessageRead.model_validate(row._asdict()) for row in result}
 
 
 async def list_messages(

@@ -4,13 +4,13 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
-from crewday.chats.access import get_chat, list_active_chat_member_ids
+from crewday.chats.access import get_chat, list_active_chat_member_ids, load_mute_states
 from crewday.chats.errors import RecipientDeactivatedError
 from crewday.chats.models import Chat, ChatKind
 from crewday.core.clock import get_now
 from crewday.core.errors import FieldCode, InvalidInputError, build_conflict_error
 from crewday.core.models import assign_attributes
-from crewday.core.records import insert_once
+from crewday.core.records import build_not_found_error, insert_once
 from crewday.files.access import get_file
 from crewday.messages.access import get_editable_message, get_message
 from crewday.messages.events import emit_message
@@ -82,7 +82,11 @@ async def send_message(
             raise build_duplicate_id_error(body.id)
         return await read_message(session, caller.member_id, body.id)
 
-    member_ids = await list_active_chat_member_ids(session, chat_id)
+    mute_states = await load_mute_states(session, chat_id)
+    member_ids = list(mute_states)
+    if caller.member_id not in member_ids:
+        # The caller was removed while this request waited for the lock.
+        raise build_not_found_error(Chat, chat_id)
     if chat.kind is ChatKind.PERSONAL and len(member_ids) < 2:
         raise RecipientDeactivatedError(f"The other member of chat {chat_id} is deactivated")
     if body.reply_to_id:
@@ -99,7 +103,8 @@ async def send_message(
         "file_key": body.file_key,
     }
     message = await store_message(session, chat, member_ids, values)
-    await notify_message(session, caller, chat, message)
+    unmuted_ids = [member_id for member_id, is_muted in mute_states.items() if not is_muted]
+    await notify_message(session, caller, chat, message, unmuted_ids)
     return message
 
 

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
@@ -16,21 +16,30 @@ from crewday.messages.notifications import mark_chat_notifications_read
 from crewday.messages.schemas import MessageReadEvent, UnreadState
 from crewday.realtime.events import emit_to_members
 
+UPDATE_UNREAD_COUNTS = (
+    update(ChatMember)
+    .where(
+        ChatMember.chat_id == bindparam("target_chat_id"),
+        ChatMember.member_id != bindparam("sender_id"),
+        ChatMember.read_sequence < bindparam("sequence"),
+    )
+    .values(unread_count=ChatMember.unread_count + bindparam("delta"))
+    .returning(ChatMember.member_id, ChatMember.unread_count, ChatMember.read_sequence)
+    .execution_options(synchronize_session=False)
+)
+
 
 async def adjust_unread_counts(session: AsyncSession, chat: Chat, message: Message, delta: int) -> None:
     """Add `delta` to the count of each recipient who has not read `message`, and tell their phones."""
     if not message.counts_as_unread:
         return
-    result = await session.execute(
-        update(ChatMember)
-        .where(
-            ChatMember.chat_id == chat.id,
-            ChatMember.member_id != message.sender_id,
-            ChatMember.read_sequence < message.sequence,
-        )
-        .values(unread_count=ChatMember.unread_count + delta)
-        .returning(ChatMember.member_id, ChatMember.unread_count, ChatMember.read_sequence)
-    )
+    parameters = {
+        "target_chat_id": chat.id,
+        "sender_id": message.sender_id,
+        "sequence": message.sequence,
+        "delta": delta,
+    }
+    result = await session.execute(UPDATE_UNREAD_COUNTS, parameters)
     # Members with the same state share one event.
     member_ids_by_state = defaultdict(list)
     for member_id, unread_count, read_sequence in result:

@@ -1,7 +1,7 @@
 from crewday.calls.jobs import end_abandoned_calls
 from crewday.core.jobs import run_job
 from tests.calls.factories import advance_clock, get_state, read_last_message
-from tests.chats.factories import create_team_chat, read_chat
+from tests.chats.factories import create_team_chat, delete_chat, read_chat
 
 
 async def test_hanging_up_ends_a_personal_call_with_its_duration(initiator, invitee, personal_chat):
@@ -79,6 +79,15 @@ async def test_member_removed_from_the_chat_is_dropped(initiator, invitee, team_
     await initiator.client.fetch_json("DELETE", f"/chats/{team_chat['id']}/members/{invitee.client.id}")
 
     assert get_state(await initiator.send_heartbeat(call), invitee.client) == "left"
+
+
+async def test_deleting_the_chat_ends_its_call(initiator, invitee, team_chat):
+    await invitee.accept_call(await initiator.start_call(team_chat))
+
+    await delete_chat(initiator.client, team_chat)
+
+    assert (await invitee.socket.receive_event("call:end"))["outcome"] == "completed"
+    assert await invitee.client.fetch_json("GET", "/calls/ongoing") == []
 
 
 async def test_job_ends_an_abandoned_call_at_its_last_heartbeat(initiator, invitee, team_chat):

@@ -1,7 +1,8 @@
 import asyncio
 
 from tests.calls.factories import advance_clock, get_state, read_last_message
-from tests.chats.factories import create_personal_chat, read_chat
+from tests.chats.factories import create_personal_chat, delete_chat, read_chat
+from tests.messages.factories import mark_read
 from tests.notifications.factories import list_notifications
 
 
@@ -100,6 +101,25 @@ async def test_missed_call_is_in_the_notification_list(workspace, initiator, per
     notifications = await list_notifications(workspace.colleague)
 
     assert [notification["body"] for notification in notifications] == ["Missed audio call"]
+
+
+async def test_reading_the_chat_reads_its_missed_call(workspace, initiator, personal_chat):
+    await initiator.leave_call(await initiator.start_call(personal_chat))
+
+    await mark_read(workspace.colleague, await read_last_message(workspace.colleague, personal_chat))
+
+    [notification] = await list_notifications(workspace.colleague)
+    assert notification["readAt"] is not None
+
+
+async def test_deleting_the_chat_withdraws_its_ringing_notification(initiator, invitee, team_chat):
+    await initiator.start_call(team_chat)
+    notification = await invitee.socket.receive_event("notification:new")
+
+    await delete_chat(initiator.client, team_chat)
+
+    cleared_event = await invitee.socket.receive_event("notification:cleared")
+    assert cleared_event["notificationIds"] == [notification["id"]]
 
 
 async def test_member_in_another_call_is_busy(workspace, initiator, invitee, personal_chat):

@@ -18,3 +18,7 @@ async def build_client_chat_body(workspace):
 
 async def read_chat(client, chat):
     return await client.fetch_json("GET", f"/chats/{chat['id']}")
+
+
+async def delete_chat(client, chat):
+    return await client.delete(f"/chats/{chat['id']}")

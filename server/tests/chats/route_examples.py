@@ -1,4 +1,4 @@
-from tests.chats.factories import create_team_chat
+from tests.chats.factories import create_personal_chat, create_team_chat
 from tests.support.route_example import RouteExample
 
 
@@ -34,3 +34,13 @@ async def remove_chat_member(workspace):
 async def set_chat_muted(workspace):
     chat = await create_team_chat(workspace.admin)
     return RouteExample(f"/chats/{chat['id']}/mute", {"isMuted": True})
+
+
+async def delete_chat(workspace):
+    chat = await create_team_chat(workspace.admin)
+    return RouteExample(f"/chats/{chat['id']}")
+
+
+async def set_chat_hidden(workspace):
+    chat = await create_personal_chat(workspace.admin, workspace.member)
+    return RouteExample(f"/chats/{chat['id']}/hidden", {"isHidden": True})

@@ -1,5 +1,10 @@
-import pytest
+import asyncio
 
+import pytest
+from sqlalchemy import delete, text
+
+from crewday.chats.models import Chat, ChatMember
+from crewday.core.database import begin_transaction
 from tests.chats.factories import create_personal_chat, create_team_chat, read_chat
 from tests.messages.factories import list_messages, send_message
 
@@ -65,6 +70,30 @@ async def test_removed_member_receives_no_more_messages(workspace, chat, connect
     await send_message(workspace.member, personal_chat, "For you")
 
     assert (await socket.receive_event("message:new"))["text"] == "For you"
+
+
+async def wait_until_blocking(session):
+    """Wait until another connection waits for a lock of the transaction of `session`."""
+    statement = text(
+        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    async with asyncio.timeout(30):
+        while not await session.scalar(statement):
+            await session.execute(text("SELECT pg_sleep(0.01)"))
+
+
+async def test_message_that_waited_for_the_senders_removal_is_refused(workspace, chat):
+    async with begin_transaction() as session:
+        await session.get(Chat, chat["id"], with_for_update=True)
+        await session.execute(
+            delete(ChatMember).filter_by(chat_id=chat["id"], member_id=workspace.colleague.id)
+        )
+        request = asyncio.create_task(
+            workspace.colleague.post(f"/chats/{chat['id']}/messages", json={"text": "Hi"})
+        )
+        await wait_until_blocking(session)
+
+    assert (await request).status_code == 404
 
 
 async def test_members_of_a_personal_chat_cannot_change(workspace):

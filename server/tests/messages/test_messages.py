@@ -5,6 +5,7 @@ from crewday.core.database import begin_transaction
 from crewday.members.models import Member
 from tests.chats.factories import create_team_chat
 from tests.messages.factories import delete_message, edit_message, list_messages, send_message
+from tests.support.queries import capture_queries
 
 
 async def post_message(client, chat, **body):
@@ -106,3 +107,14 @@ async def test_deleted_text_is_erased_from_history_and_quotes(workspace, chat):
 
     deleted, reply = await list_messages(workspace.colleague, chat)
     assert (deleted["text"], reply["replyTo"]["text"]) == ("", "")
+
+
+@pytest.mark.parametrize("recipient_count", [1, 4])
+async def test_sending_takes_eleven_queries(workspace, recipient_count):
+    recipients = [await workspace.add_member() for _ in range(recipient_count)]
+    chat = await create_team_chat(workspace.member, *recipients)
+
+    with capture_queries() as statements:
+        await send_message(workspace.member, chat)
+
+    assert len(statements) == 11
