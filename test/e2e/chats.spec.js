@@ -225,3 +225,56 @@ test('a member is removed from a team chat', async ({ page, workspace }) => {
 
   await expect(page.getByText('1 member')).toBeVisible();
 });
+
+test('deleting a team chat closes it for a colleague who is reading it', async ({
+  page,
+  openPage,
+  workspace,
+}) => {
+  const { member, colleague } = workspace;
+  const chat = await member.fetchJson('POST', '/chats', {
+    kind: 'team',
+    title: 'Launch',
+    memberIds: [colleague.id],
+  });
+  await postMessage(member, chat, 'See you at 10');
+  const colleaguePage = await openPage();
+  await openConversation(colleaguePage, colleague, chat);
+  await openConversation(page, member, chat);
+
+  await clickButton(page, 'Chat details: Launch');
+  await clickButton(page, 'Delete chat');
+  await clickButton(page, 'Delete');
+
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  await expect(colleaguePage.getByText('This chat is not available')).toBeVisible();
+});
+
+test.describe('a personal chat removed from the list', () => {
+  const getChatRow = (page) => page.getByRole('button', { name: /^Tomasz Baran/ });
+  let chat;
+
+  test.beforeEach(async ({ page, workspace }) => {
+    chat = await createPersonalChat(workspace);
+    await postMessage(workspace.colleague, chat, 'Lunch?');
+    await signIn(page, workspace.member);
+    await page.getByRole('tab', { name: /Chats/ }).click();
+    await getChatRow(page).click({ delay: 800 });
+    await clickButton(page, 'Remove from my list');
+    await page.getByText('No chats yet').waitFor();
+  });
+
+  test('comes back on Undo', async ({ page }) => {
+    await clickButton(page, 'Undo');
+
+    await expect(getChatRow(page)).toBeVisible();
+  });
+
+  test('comes back with its history at the next message', async ({ page, workspace }) => {
+    await postMessage(workspace.colleague, chat, 'Or coffee?');
+
+    await getChatRow(page).click();
+
+    await expect(getMessage(page, 'Lunch?')).toBeVisible();
+  });
+});

@@ -45,7 +45,9 @@ export function buildChat(fields) {
     othersReadSequence: 0,
     unreadCount: 0,
     isMuted: false,
+    hiddenSequence: null,
     canEdit: false,
+    canDelete: false,
     ...fields,
   };
 }

@@ -87,3 +87,22 @@ test('a call started offline says so and opens no device', async () => {
   expect(await screen.findByText('Calls need an internet connection.')).toBeOnTheScreen();
   expect(phone.services.callMedia.openTracks.size).toBe(0);
 });
+
+test('removal from the chat stops its call ringing', async () => {
+  await server.scriptResponse('GET /calls/ongoing', { body: [] });
+  act(() => phone.socket.receiveEvent('call:invite', buildRingingCall()));
+  expect(listRunningAudio()).toEqual(['ringtone']);
+
+  act(() => phone.socket.receiveEvent('chat:changed', { chatId: CHAT_ID }));
+
+  await waitFor(() => expect(listRunningAudio()).toEqual([]));
+});
+
+test('a member who is added to a chat is offered its call', async () => {
+  await openConversation();
+  await server.scriptResponse('GET /calls/ongoing', { body: [buildCall([PIOTR])] });
+
+  act(() => phone.socket.receiveEvent('chat:changed', { chatId: CHAT_ID }));
+
+  expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
+});

@@ -30,11 +30,14 @@ export function useCallEvents(manager) {
   const socket = useSocket();
   useNetworkChanges(manager, socket);
   useSocketEvent('call:signal', manager.receiveSignal);
+  // After a failure, the next event or connection brings the calls.
+  const refreshCalls = () => manager.refreshCalls().catch(() => {});
   useSocketEvent('connect', () => {
     manager.sendHeartbeat();
-    // After a failure, the next event or connection brings the calls.
-    manager.refreshCalls().catch(() => {});
+    refreshCalls();
   });
+  // The member may have been added to, or removed from, a chat that has a call.
+  useSocketEvent('chat:changed', refreshCalls);
 
   useEffect(() => {
     CALL_EVENTS.forEach((event) => socket.on(event, manager.receiveCall));

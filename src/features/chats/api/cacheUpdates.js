@@ -36,6 +36,12 @@ export function storeChat(queryClient, chat) {
   ]);
 }
 
+/** Drops a chat that the member deleted or left. The refetch corrects a list response that began earlier. */
+export function removeChat(queryClient, chatId) {
+  queryClient.setQueryData(chatKeys.list, (chats) => chats?.filter(({ id }) => id !== chatId));
+  refetchChats(queryClient);
+}
+
 /** Applies a new, edited or deleted message if it is the chat's next change, and otherwise catches up. */
 export async function receiveMessage(queryClient, message) {
   updateChat(queryClient, message.chatId, (chat) => applyLastMessage(chat, message));

@@ -3,10 +3,12 @@ import fc from 'fast-check';
 
 import { buildChat, buildMessage, buildMessages, CHAT_ID } from '../../../../test/support/chatFactories';
 import { receiveMessage } from './cacheUpdates';
+import { fetchChats } from './chatsApi';
 import { fetchMessagePage } from './messagesApi';
-import { buildHistoryQuery } from './queries';
+import { buildHistoryQuery, chatListQuery } from './queries';
 import { chatKeys } from './queryKeys';
 
+jest.mock('./chatsApi');
 jest.mock('./messagesApi');
 
 let serverMessages;
@@ -101,4 +103,15 @@ test('lost, repeated and reordered events still give every message once, in orde
   });
 
   await fc.assert(property, { seed: 1 });
+});
+
+test('the messages of a chat that is no longer in the list leave the cache', async () => {
+  await openConversation(buildMessages(1, 2));
+  queryClient.setQueryData(chatKeys.getHistory('other-chat'), { messages: [] });
+  fetchChats.mockResolvedValue([buildChat({ id: 'other-chat' })]);
+
+  await queryClient.fetchQuery(chatListQuery);
+
+  const histories = queryClient.getQueriesData({ queryKey: chatKeys.histories });
+  expect(histories.map(([queryKey]) => queryKey)).toEqual([chatKeys.getHistory('other-chat')]);
 });

@@ -32,6 +32,19 @@ export function setChatMuted({ chatId, ...data }) {
 }
 
 /**
+ * @param {Schemas['ChatHiddenUpdate'] & {chatId: string}} fields
+ * @returns {Promise<Schemas['ChatRead']>}
+ */
+export function setChatHidden({ chatId, ...data }) {
+  return sendRequest({ method: 'PUT', url: `/chats/${chatId}/hidden`, data });
+}
+
+/** @returns {Promise<void>} */
+export function deleteChat({ chatId }) {
+  return sendRequest({ method: 'DELETE', url: `/chats/${chatId}` });
+}
+
+/**
  * @param {Schemas['ChatMembers'] & {chatId: string}} fields
  * @returns {Promise<Schemas['ChatRead']>}
  */

@@ -8,10 +8,20 @@ import { chatKeys } from './queryKeys';
 const CATCH_UP_PAGE_SIZE = 200;
 const MAX_CATCH_UP_PAGE_COUNT = 5;
 
+/** The cache is stored on the phone, which must not keep a chat that was deleted or left. */
+function removeOrphanedHistories(queryClient, chats) {
+  const chatIds = new Set(chats.map((chat) => chat.id));
+  queryClient.removeQueries({
+    queryKey: chatKeys.histories,
+    predicate: ({ queryKey }) => !chatIds.has(queryKey.at(-1)),
+  });
+}
+
 export const chatListQuery = {
   queryKey: chatKeys.list,
   async queryFn({ client }) {
     const fetchedChats = await fetchChats();
+    removeOrphanedHistories(client, fetchedChats);
     const cachedChats = new Map(client.getQueryData(chatKeys.list)?.map((chat) => [chat.id, chat]));
     return fetchedChats.map((chat) => mergeFetchedChat(cachedChats.get(chat.id), chat));
   },

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, CountBadge, Row } from '../../../components';
 import { addDays, convertToCalendarDate } from '../../../domain/dates';
 import { useFormat } from '../../../i18n/useFormat';
+import { playImpactHaptic } from '../../../lib/haptics';
 import { useToday } from '../../../store';
 import { radii, useTheme } from '../../../theme';
 import { ChatAvatar } from './ChatAvatar';
@@ -25,16 +26,22 @@ function ActivityTime({ instant }) {
   return date > addDays(today, -7) ? formatDateWith(date, { weekday: 'long' }) : formatDate(date);
 }
 
-export function ChatRow({ chat }) {
+export function ChatRow({ chat, onOpenActions }) {
   const { t } = useTranslation('chats');
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isUnread = chat.unreadCount > 0;
 
+  function openActions() {
+    playImpactHaptic();
+    onOpenActions(chat);
+  }
+
   return (
     <Card
       accessibilityHint={isUnread ? t('unreadCount', { count: chat.unreadCount }) : undefined}
       onPress={() => navigation.navigate('Conversation', { chatId: chat.id })}
+      onLongPress={openActions}
       style={styles.card}
     >
       <ChatAvatar chat={chat} />

@@ -3,8 +3,16 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApiMutation } from '../../../api';
 import { showErrorToast } from '../../../components';
-import { receiveMessage, storeChat } from '../api/cacheUpdates';
-import { addChatMembers, createChat, removeChatMember, renameChat, setChatMuted } from '../api/chatsApi';
+import { receiveMessage, removeChat, storeChat } from '../api/cacheUpdates';
+import {
+  addChatMembers,
+  createChat,
+  deleteChat,
+  removeChatMember,
+  renameChat,
+  setChatHidden,
+  setChatMuted,
+} from '../api/chatsApi';
 import { deleteMessage, editMessage } from '../api/messagesApi';
 import { chatKeys } from '../api/queryKeys';
 import { useChats } from './useChats';
@@ -12,6 +20,11 @@ import { useChats } from './useChats';
 function useChatWrite(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({ mutationFn, onSuccess: (chat) => storeChat(queryClient, chat) });
+}
+
+function useChatRemoval(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({ mutationFn, onSuccess: (_data, { chatId }) => removeChat(queryClient, chatId) });
 }
 
 function useMessageWrite(mutationFn) {
@@ -26,6 +39,9 @@ function useMessageWrite(mutationFn) {
 export const useCreateChat = () => useChatWrite(createChat);
 export const useRenameChat = () => useChatWrite(renameChat);
 export const useSetChatMuted = () => useChatWrite(setChatMuted);
+export const useSetChatHidden = () => useChatWrite(setChatHidden);
+export const useDeleteChat = () => useChatRemoval(deleteChat);
+export const useLeaveChat = () => useChatRemoval(removeChatMember);
 export const useAddChatMembers = () => useChatWrite(addChatMembers);
 export const useRemoveChatMember = () => useApiMutation(removeChatMember, [chatKeys.list]);
 export const useEditMessage = () => useMessageWrite(editMessage);

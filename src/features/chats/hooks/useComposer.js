@@ -2,10 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { countCharacters } from '../../../lib/countCharacters';
 import { useIsOnline, useMembership } from '../../../store';
 import { useUploads } from '../../files';
 import { createQuote } from '../lib/history';
-import { countCharacters } from '../../../lib/countCharacters';
 import { findMentionIds, MAX_MESSAGE_LENGTH } from '../lib/messageText';
 import { addEntry } from '../lib/outbox';
 import { useEditMessage } from './useChatMutations';

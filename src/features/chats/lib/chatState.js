@@ -33,7 +33,14 @@ export function sortByActivity(chats) {
   );
 }
 
-/** Muted chats do not count towards the tab's badge. */
+/** True from the member's removal of the chat from their list until its next message. */
+export function isChatHidden({ hiddenSequence = null, lastMessage }) {
+  return hiddenSequence !== null && (lastMessage?.sequence ?? 0) <= hiddenSequence;
+}
+
+/** Muted and hidden chats do not count towards the tab's badge. */
 export function countUnreadMessages(chats) {
-  return chats.reduce((total, chat) => total + (chat.isMuted ? 0 : chat.unreadCount), 0);
+  return chats
+    .filter((chat) => !chat.isMuted && !isChatHidden(chat))
+    .reduce((total, chat) => total + chat.unreadCount, 0);
 }

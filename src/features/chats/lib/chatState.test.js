@@ -1,5 +1,11 @@
 import { buildChat, buildMessage } from '../../../../test/support/chatFactories';
-import { applyLastMessage, applyUnreadState, countUnreadMessages, mergeFetchedChat } from './chatState';
+import {
+  applyLastMessage,
+  applyUnreadState,
+  countUnreadMessages,
+  isChatHidden,
+  mergeFetchedChat,
+} from './chatState';
 
 test('an unread count from before the last read is ignored', () => {
   const chat = buildChat({ revision: 3, readSequence: 3, unreadCount: 0 });
@@ -29,4 +35,20 @@ test('muted chats are left out of the total', () => {
   const chats = [buildChat({ unreadCount: 2 }), buildChat({ unreadCount: 5, isMuted: true })];
 
   expect(countUnreadMessages(chats)).toBe(2);
+});
+
+test('hidden chats are left out of the total', () => {
+  const chat = buildChat({ unreadCount: 2, hiddenSequence: 2, lastMessage: buildMessage(2) });
+
+  expect(countUnreadMessages([chat])).toBe(0);
+});
+
+test.each([
+  ['an empty chat that was never hidden', { hiddenSequence: null }, false],
+  ['a cached chat that lacks the field', { hiddenSequence: undefined }, false],
+  ['an empty chat that was hidden', { hiddenSequence: 0 }, true],
+  ['a chat hidden at its last message', { hiddenSequence: 2, lastMessage: buildMessage(2) }, true],
+  ['a hidden chat with a later message', { hiddenSequence: 2, lastMessage: buildMessage(3) }, false],
+])('isChatHidden of %s', (_description, fields, expectedResult) => {
+  expect(isChatHidden(buildChat(fields))).toBe(expectedResult);
 });

@@ -2,9 +2,10 @@ import fieldLimits from '../../../api/fieldLimits.json';
 
 export const MAX_MESSAGE_LENGTH = fieldLimits.MessageCreate.text.maxLength;
 
-const URL_PATTERN = String.raw`\b(?:https?://|www\.)[^\s<>«»"]+`;
+// A phone's keyboard capitalises the first letter of a message.
+const URL_PATTERN = String.raw`\b(?:[Hh]ttps?://|[Ww]ww\.)[^\s<>«»"]+`;
 const LETTER_PATTERN = '[A-Za-zÀ-žЀ-ӿ]';
-const TRAILING_PUNCTUATION = /[.,;:!?'’”\]]$/;
+const TRAILING_PUNCTUATION = `.,;:!?'’”]`;
 // At most two words, so that the suggestions close once the sentence goes on.
 const MENTION_QUERY_PATTERN = /(?:^|\s)@((?:[^\s@]+(?: [^\s@]*)?)?)$/;
 
@@ -13,11 +14,13 @@ const escapePattern = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 /** Removes the punctuation of the sentence around a URL, keeping a bracket that the URL itself opened. */
 function trimUrl(url) {
   const hasUnmatchedBracket = () => url.endsWith(')') && !url.includes('(');
-  while (TRAILING_PUNCTUATION.test(url) || hasUnmatchedBracket()) {
+  while (TRAILING_PUNCTUATION.includes(url.at(-1)) || hasUnmatchedBracket()) {
     url = url.slice(0, -1);
   }
   return url;
 }
+
+const normalizeUrl = (url) => url.replace(/^www/i, 'https://www').replace(/^Http/, 'http');
 
 /** Splits `text` into `{text}`, `{text, url}` and `{text, memberId}` segments. */
 export function splitText(text, members) {
@@ -30,7 +33,7 @@ export function splitText(text, members) {
   for (const match of text.matchAll(new RegExp([URL_PATTERN, ...mentionPatterns].join('|'), 'g'))) {
     const member = members.find(({ name }) => match[0] === `@${name}`);
     const segmentText = member ? match[0] : trimUrl(match[0]);
-    const target = member ? { memberId: member.id } : { url: segmentText.replace(/^www/, 'https://www') };
+    const target = member ? { memberId: member.id } : { url: normalizeUrl(segmentText) };
     segments.push({ text: text.slice(offset, match.index) }, { text: segmentText, ...target });
     offset = match.index + segmentText.length;
   }

@@ -16,6 +16,7 @@ test.each([
   ['See https://example.com/a?b=1.', ['https://example.com/a?b=1']],
   ['(www.example.com)', ['https://www.example.com']],
   ['https://example.com/Kyiv_(city)', ['https://example.com/Kyiv_(city)']],
+  ['Www.example.com or Http://example.org', ['https://www.example.com', 'http://example.org']],
   ['javascript:alert(1) and file:///notes', []],
 ])('the links of %p', (text, expectedUrls) => {
   expect(splitText(text, []).flatMap((segment) => segment.url ?? [])).toEqual(expectedUrls);

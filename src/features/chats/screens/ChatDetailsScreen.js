@@ -1,6 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
@@ -17,7 +16,6 @@ import {
   showErrorToast,
   SkeletonList,
   SwitchRow,
-  useConfirm,
 } from '../../../components';
 import { openTab } from '../../../lib/openScreen';
 import { useIsOnline, useMembership } from '../../../store';
@@ -26,29 +24,17 @@ import { ChatBoundary } from '../components/ChatBoundary';
 import { ChatSubtitle } from '../components/ConversationTitle';
 import { ChatMembers } from '../components/details/ChatMembers';
 import { RenameChatSheet } from '../components/details/RenameChatSheet';
-import { useRemoveChatMember, useSetChatMuted } from '../hooks/useChatMutations';
+import { useSetChatMuted } from '../hooks/useChatMutations';
+import { useChatRemovalActions } from '../hooks/useChatRemovalActions';
 
 function ChatDetails({ chat, navigation }) {
   const { t } = useTranslation('chats');
-  const confirm = useConfirm();
   const isOnline = useIsOnline();
   const { memberId } = useMembership();
   const [isRenaming, setIsRenaming] = useState(false);
   const muting = useSetChatMuted();
-  const removal = useRemoveChatMember();
+  const removalActions = useChatRemovalActions(chat, () => openTab(navigation, 'Chats'));
   const isPersonal = chat.kind === 'personal';
-
-  async function leaveChat() {
-    const prompt = {
-      title: t('leavePrompt.title', { title: chat.title }),
-      message: t('leavePrompt.message'),
-    };
-    if (await confirm({ ...prompt, confirmLabel: t('leavePrompt.confirm') })) {
-      await removal
-        .mutateAsync({ chatId: chat.id, memberId })
-        .then(() => openTab(navigation, 'Chats'), showErrorToast);
-    }
-  }
 
   const openProfile = () =>
     navigation.navigate('Profile', { memberId: chat.memberIds.find((id) => id !== memberId) });
@@ -62,7 +48,7 @@ function ChatDetails({ chat, navigation }) {
           <AppText variant="title" align="center" style={styles.title}>
             {chat.title}
           </AppText>
-          <AppText color="muted">
+          <AppText color="muted" align="center">
             <ChatSubtitle chat={chat} />
           </AppText>
         </Column>
@@ -90,22 +76,20 @@ function ChatDetails({ chat, navigation }) {
             />
           )}
         </RowGroup>
-        {!isPersonal && (
-          <>
-            <ChatMembers chat={chat} />
-            <RowGroup>
-              <ListRow
-                icon={LogOut}
-                tone="red"
-                title={t('leave')}
-                titleColor="danger"
-                trailing={null}
-                disabled={!isOnline}
-                onPress={leaveChat}
-              />
-            </RowGroup>
-          </>
-        )}
+        {!isPersonal && <ChatMembers chat={chat} />}
+        <RowGroup>
+          {removalActions.map(({ label, hint, isDestructive, ...rowProps }) => (
+            <ListRow
+              key={label}
+              tone={isDestructive ? 'red' : 'grey'}
+              title={label}
+              titleColor={isDestructive ? 'danger' : undefined}
+              subtitle={hint}
+              trailing={null}
+              {...rowProps}
+            />
+          ))}
+        </RowGroup>
       </ScrollBody>
       {isRenaming && <RenameChatSheet chat={chat} onClose={() => setIsRenaming(false)} />}
     </Screen>

@@ -20,14 +20,14 @@ import {
 } from '../../../components';
 import { createQueryMatcher } from '../../../lib/textSearch';
 import { useIsOnline } from '../../../store';
+import { ChatActionsSheet } from '../components/ChatActionsSheet';
 import { ChatRow } from '../components/ChatRow';
 import { NewChatSheet } from '../components/NewChatSheet';
 import { useChats } from '../hooks/useChats';
 import { usePrefetchHistories } from '../hooks/useHistory';
+import { isChatHidden } from '../lib/chatState';
 
 const FILTERS = ['all', 'personal', 'team', 'client'];
-
-const renderChat = ({ item }) => <ChatRow chat={item} />;
 
 export function ChatsScreen() {
   const { t } = useTranslation('chats');
@@ -37,12 +37,14 @@ export function ChatsScreen() {
   // Null while the search field is hidden.
   const [query, setQuery] = useState(null);
   const [isCreating, setIsCreating] = useState(false);
+  const [selectedChat, setSelectedChat] = useState(null);
   usePrefetchHistories(chatsQuery.data);
 
   const isSearching = query !== null;
   const matchesQuery = createQueryMatcher(query ?? '');
+  // A search also finds hidden chats.
   const chats = chatsQuery.data?.filter(
-    (chat) => ['all', chat.kind].includes(filter) && matchesQuery(chat.title),
+    (chat) => ['all', chat.kind].includes(filter) && (query ? matchesQuery(chat.title) : !isChatHidden(chat)),
   );
   const startChat = () => setIsCreating(true);
 
@@ -94,11 +96,12 @@ export function ChatsScreen() {
             query={chatsQuery}
             header={<Segments options={filterOptions} value={filter} onChange={setFilter} />}
             emptyState={emptyState}
-            renderItem={renderChat}
+            renderItem={({ item }) => <ChatRow chat={item} onOpenActions={setSelectedChat} />}
           />
         )}
       </QueryView>
       {isCreating && <NewChatSheet onClose={() => setIsCreating(false)} />}
+      {selectedChat && <ChatActionsSheet chat={selectedChat} onClose={() => setSelectedChat(null)} />}
     </Screen>
   );
 }

@@ -50,7 +50,11 @@ function Conversation({ chat }) {
   const [selectedMessage, setSelectedMessage] = useState(null);
   const [otherMember] = useOtherMembers(chat);
   const isClosed = chat.kind === 'personal' && otherMember?.active === false;
-  const startReply = useCallback((message) => composerRef.current?.startReply(message), []);
+  const startReply = useCallback((message) => composerRef.current.startReply(message), []);
+  const startEditing = (message) => composerRef.current.startEditing(message);
+  // A closed chat has no composer.
+  const onReply = isClosed ? undefined : startReply;
+  const onEdit = isClosed ? undefined : startEditing;
 
   const footer = isClosed ? (
     <AppText color="muted" align="center">
@@ -75,7 +79,7 @@ function Conversation({ chat }) {
               history={history}
               isCatchingUp={historyQuery.isFetching}
               onOpenActions={setSelectedMessage}
-              onReply={startReply}
+              onReply={onReply}
             />
           )}
         </QueryView>
@@ -84,8 +88,8 @@ function Conversation({ chat }) {
         <MessageActionsSheet
           chat={chat}
           message={selectedMessage}
-          onReply={startReply}
-          onEdit={(message) => composerRef.current?.startEditing(message)}
+          onReply={onReply}
+          onEdit={onEdit}
           onClose={() => setSelectedMessage(null)}
         />
       )}

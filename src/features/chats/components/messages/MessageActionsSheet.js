@@ -59,15 +59,16 @@ export function MessageActionsSheet({ chat, message, onReply, onEdit, onClose })
 
   const actions = [
     hasFailed && { icon: RotateCw, label: t('sendAgain'), onPress: () => dispatch(retryEntry(message)) },
-    isStored && { icon: Reply, label: t('reply'), onPress: () => onReply(message) },
+    isStored && onReply && { icon: Reply, label: t('reply'), onPress: () => onReply(message) },
     hasText && { icon: Copy, label: t('copy'), onPress: copyText },
     hasText && { icon: ListPlus, label: t('createTask'), onPress: createTask },
-    message.canEdit && {
-      icon: Pencil,
-      label: t('edit'),
-      disabled: !isOnline,
-      onPress: () => onEdit(message),
-    },
+    message.canEdit &&
+      onEdit && {
+        icon: Pencil,
+        label: t('edit'),
+        disabled: !isOnline,
+        onPress: () => onEdit(message),
+      },
     (message.canDelete || hasFailed) && {
       icon: Trash,
       label: t('delete'),

@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { AppText, FeatureSlot, MemberAvatar, Touchable } from '../../../../components';
 import { translateError } from '../../../../i18n';
 import { useDirectoryRecord } from '../../../../sync';
-import { createStyles, spacing } from '../../../../theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from '../../../../theme';
 import { retryEntry } from '../../lib/outbox';
 import { MessageBubble } from './MessageBubble';
 import { DateSeparator, SystemLine, UnreadDivider } from './Separators';
@@ -19,12 +19,7 @@ function FailureNote({ entry }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   return (
-    <Touchable
-      aria-label={t('retry')}
-      onPress={() => dispatch(retryEntry(entry))}
-      hitSlop={12}
-      style={styles.failure}
-    >
+    <Touchable aria-label={t('retry')} onPress={() => dispatch(retryEntry(entry))} style={styles.failure}>
       <AppText variant="meta" color="danger" align="right">
         {entry.isRetryable ? t('tapToRetry') : translateError({ code: entry.errorCode })}
       </AppText>
@@ -89,5 +84,5 @@ const useStyles = createStyles(({ tones }) => ({
   avatar: { width: AVATAR_SIZE },
   column: { maxWidth: '82%', flexShrink: 1, alignItems: 'flex-start' },
   ownColumn: { alignItems: 'flex-end' },
-  failure: { paddingVertical: 4 },
+  failure: { minHeight: MIN_TOUCH_SIZE, paddingTop: 4 },
 }));
