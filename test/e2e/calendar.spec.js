@@ -2,6 +2,23 @@ const { clickButton, createPlannedTask, createTask, getCalendarDate, signIn } = 
 const { createApprovedAbsence, createMeeting, pickValue, requestAbsence } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 
+/** Signs in and opens 13 May 2047 of a meeting that is on each Monday at 10:00 from 6 May. */
+async function openSecondDateOfSeries(page, member) {
+  await createMeeting(member, {
+    start: '2047-05-06T10:00+02:00',
+    end: '2047-05-06T10:30+02:00',
+    repeat: 'weekly',
+  });
+  await signIn(page, member);
+  await page.goto('/calendar?date=2047-05-13');
+  await page.getByRole('button', { name: /^Sprint planning/ }).click();
+}
+
+async function listStarts(member) {
+  const { meetings } = await member.fetchJson('GET', '/calendar?from=2047-05-06&to=2047-05-20');
+  return meetings.map(({ start }) => start);
+}
+
 test('acceptance 9: a request inside an approved absence is refused with its dates', async ({
   page,
   workspace,
@@ -59,25 +76,51 @@ test('a series is moved from a later date, and that date is then cancelled alone
   workspace,
 }) => {
   const { member } = workspace;
-  await createMeeting(member, {
-    start: '2047-05-06T10:00+02:00',
-    end: '2047-05-06T10:30+02:00',
-    repeat: 'weekly',
-  });
-  await signIn(page, member);
-  await page.goto('/calendar?date=2047-05-13');
-  await page.getByRole('button', { name: /^Sprint planning/ }).click();
+  await openSecondDateOfSeries(page, member);
 
-  await page.getByRole('button', { name: 'Edit' }).click();
+  await clickButton(page, 'Edit');
+  await clickButton(page, 'All dates');
   await pickValue(page, 'Starts, time', '12:00');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('12:00–12:30', { exact: true }).filter({ visible: true })).toBeVisible();
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Sprint planning, 12:00–12:30');
   await page.getByRole('button', { name: 'Cancel meeting' }).click();
-  await page.getByRole('button', { name: /Cancel this date/ }).click();
+  await page.getByRole('button', { name: /Only this date/ }).click();
 
   await expect(page.getByText('Meeting cancelled')).toBeVisible();
-  const { meetings } = await member.fetchJson('GET', '/calendar?from=2047-05-06&to=2047-05-20');
-  expect(meetings.map(({ start }) => start)).toEqual(['2047-05-06T10:00:00Z', '2047-05-20T10:00:00Z']);
+  expect(await listStarts(member)).toEqual(['2047-05-06T10:00:00Z', '2047-05-20T10:00:00Z']);
+});
+
+for (const { scopeLabel, expectedStarts } of [
+  {
+    scopeLabel: 'Only this date',
+    expectedStarts: ['2047-05-06T08:00:00Z', '2047-05-13T10:00:00Z', '2047-05-20T08:00:00Z'],
+  },
+  {
+    scopeLabel: 'This and all later dates',
+    expectedStarts: ['2047-05-06T08:00:00Z', '2047-05-13T10:00:00Z', '2047-05-20T10:00:00Z'],
+  },
+]) {
+  test(`"${scopeLabel}" moves no other date of a series`, async ({ page, workspace }) => {
+    await openSecondDateOfSeries(page, workspace.member);
+
+    await clickButton(page, 'Edit');
+    await page.getByRole('button', { name: scopeLabel }).click();
+    await pickValue(page, 'Starts, time', '12:00');
+    await clickButton(page, 'Save');
+
+    await expect(page.getByRole('button', { name: 'Sprint planning, 12:00–12:30' })).toBeVisible();
+    expect(await listStarts(workspace.member)).toEqual(expectedStarts);
+  });
+}
+
+test('a series is cancelled from one of its dates on', async ({ page, workspace }) => {
+  await openSecondDateOfSeries(page, workspace.member);
+
+  await clickButton(page, 'Cancel meeting');
+  await clickButton(page, 'This and all later dates');
+
+  await expect(page.getByText('Meeting cancelled')).toBeVisible();
+  expect(await listStarts(workspace.member)).toEqual(['2047-05-06T08:00:00Z']);
 });
 
 test('a swipe to the left shows the next period', async ({ page, workspace }) => {
@@ -143,4 +186,43 @@ test('a member extends their pending request', async ({ page, workspace }) => {
   await clickButton(page, 'Save');
 
   await expect(page.getByText('· 5 days')).toBeVisible();
+});
+
+test('extending an approved absence sends it for review again', async ({ page, workspace }) => {
+  const absence = await createApprovedAbsence(workspace, workspace.member, '2047-05-03', '2047-05-05');
+  await signIn(page, workspace.member);
+  await page.goto(`/absence?eventId=${absence.id}`);
+
+  await clickButton(page, 'Edit request');
+  await pickValue(page, 'Last day', '2047-05-07');
+  await clickButton(page, 'Save');
+
+  await expect(page.getByText('Pending')).toBeVisible();
+});
+
+test('a Manager revokes an approval', async ({ page, workspace }) => {
+  const absence = await createApprovedAbsence(workspace, workspace.member, '2047-05-03', '2047-05-05');
+  await signIn(page, workspace.manager);
+  await page.goto(`/absence?eventId=${absence.id}`);
+
+  await clickButton(page, 'Revoke approval');
+  await clickButton(page, 'Reject');
+
+  await expect(page.getByText('Rejected', { exact: true })).toBeVisible();
+});
+
+test('dates that change while the approval sheet is open are not approved', async ({ page, workspace }) => {
+  const { id, updatedAt } = await requestAbsence(workspace.member, '2047-05-03', '2047-05-05');
+  await signIn(page, workspace.manager);
+  await page.goto(`/absence?eventId=${id}`);
+  await clickButton(page, 'Approve');
+  await workspace.member.fetchJson('PATCH', `/calendar-events/${id}/request`, {
+    endDate: '2047-05-20',
+    updatedAt,
+  });
+  await page.getByText('· 18 days').waitFor();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+
+  await expect(page.getByText('Someone else changed this first')).toBeVisible();
 });

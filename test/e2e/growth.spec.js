@@ -1,43 +1,41 @@
-const { getCalendarDate, openSection, signIn } = require('./support/actions');
+const { clickButton, getCalendarDate, openSection, signIn } = require('./support/actions');
 const { expect, test } = require('./support/fixtures');
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('a Manager sets a team objective and checks in', async ({ page, workspace }) => {
   await signIn(page, workspace.manager);
   await openSection(page, 'Goals');
   await page.getByRole('tab', { name: 'Teams' }).click();
-  await pressButton(page, 'New objective');
+  await clickButton(page, 'New objective');
   await page.getByLabel('Objective', { exact: true }).fill('Answer clients faster');
   await page.getByLabel('What to measure').fill('Days to an estimate');
   await page.getByLabel('Start', { exact: true }).fill('6');
   await page.getByLabel('Target', { exact: true }).fill('2');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await page.getByRole('button', { name: /Answer clients faster/ }).click();
-  await pressButton(page, 'Check in');
+  await clickButton(page, 'Check in');
   await page.getByLabel('Current value').fill('3');
   await page.getByLabel('Note', { exact: true }).fill('We now use a template');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(page.getByText('75%').filter({ visible: true })).toBeVisible();
-  await pressButton(page, 'History');
+  await clickButton(page, 'History');
   await expect(page.getByText('We now use a template')).toBeVisible();
 });
 
 test('an Admin creates a KPI and enters a value with a decimal comma', async ({ page, workspace }) => {
   await signIn(page, workspace.admin);
   await openSection(page, 'Goals');
-  await pressButton(page, 'Add a goal');
-  await pressButton(page, 'New KPI');
+  await clickButton(page, 'Add a goal');
+  await clickButton(page, 'New KPI');
   await page.getByLabel('Name', { exact: true }).fill('Reply time');
   await page.getByLabel('Target', { exact: true }).fill('2');
   await page.getByRole('switch', { name: 'Lower is better' }).click();
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
-  await pressButton(page, 'Add value');
+  await clickButton(page, 'Add value');
   await page.getByLabel('Value', { exact: true }).fill('2,5');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(page.getByText('80%').filter({ visible: true })).toBeVisible();
 });
@@ -47,10 +45,10 @@ test('a Manager writes an assessment that the person then reads', async ({ page,
   await signIn(page, workspace.manager);
   await page.goto(profilePath);
 
-  await pressButton(page, 'Assess');
+  await clickButton(page, 'Assess');
   await page.getByRole('radio', { name: '4 · Very good' }).click();
   await page.getByLabel('Comment', { exact: true }).fill('Led the checkout work with care');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(page.getByRole('img', { name: '4 of 5' })).toBeVisible();
   const memberPage = await openPage();
@@ -66,7 +64,7 @@ test('a Manager can retry a plan that failed to load', async ({ page, workspace 
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await page.unrouteAll();
 
-  await pressButton(page, 'Retry');
+  await clickButton(page, 'Retry');
 
   await expect(page.getByText('No plan yet')).toBeVisible();
 });
@@ -95,11 +93,11 @@ test('a member finishes a course', async ({ page, workspace }) => {
   await openSection(page, 'Courses');
   await page.getByRole('button', { name: /Welcome/ }).click();
 
-  await pressButton(page, 'Start course');
-  await pressButton(page, 'Mark complete');
-  await pressButton(page, 'Next lesson');
-  await pressButton(page, 'Mark complete');
-  await pressButton(page, 'Back to course');
+  await clickButton(page, 'Start course');
+  await clickButton(page, 'Mark complete');
+  await clickButton(page, 'Next lesson');
+  await clickButton(page, 'Mark complete');
+  await clickButton(page, 'Back to course');
 
   await expect(page.getByText('2 of 2 lessons').filter({ visible: true })).toBeVisible();
 });
@@ -107,23 +105,23 @@ test('a member finishes a course', async ({ page, workspace }) => {
 test('an Admin writes, reorders and deletes lessons', async ({ page, workspace }) => {
   await signIn(page, workspace.admin);
   await openSection(page, 'Courses');
-  await pressButton(page, 'Create a course');
+  await clickButton(page, 'Create a course');
   await page.getByLabel('Title', { exact: true }).fill('Safety');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   for (const title of ['Passwords', 'Laptops']) {
-    await pressButton(page, 'Add lesson');
+    await clickButton(page, 'Add lesson');
     await page.getByLabel('Title', { exact: true }).fill(title);
-    await pressButton(page, 'Save');
+    await clickButton(page, 'Save');
     await page.getByRole('button', { name: new RegExp(title) }).waitFor();
   }
 
-  await pressButton(page, 'Actions: Safety');
-  await pressButton(page, 'Reorder lessons');
-  await pressButton(page, 'Move up: Laptops');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Actions: Safety');
+  await clickButton(page, 'Reorder lessons');
+  await clickButton(page, 'Move up: Laptops');
+  await clickButton(page, 'Save');
   await page.getByRole('button', { name: /^2 Passwords/ }).click();
-  await pressButton(page, 'Actions: Passwords');
-  await pressButton(page, 'Delete');
+  await clickButton(page, 'Actions: Passwords');
+  await clickButton(page, 'Delete');
   await page
     .getByRole('dialog', { name: 'Delete “Passwords”?' })
     .getByRole('button', { name: 'Delete' })

@@ -4,7 +4,7 @@ const { expect, test } = require('./support/fixtures');
 const findText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
 async function editRecord(page, name, label, text) {
-  await clickButton(page, `Actions: ${name}`);
+  await page.getByRole('button', { name: `Actions: ${name}` }).click();
   await clickButton(page, 'Edit');
   await page.getByLabel(label, { exact: true }).fill(text);
   await clickButton(page, 'Save');
@@ -49,6 +49,36 @@ test('an objective is renamed and then deleted', async ({ page, workspace }) => 
   await deleteRecord(page, 'Grow abroad');
 
   await expect(page.getByText(/^No objectives for/)).toBeVisible();
+});
+
+test('a mistyped check-in is corrected', async ({ page, workspace }) => {
+  const objective = await workspace.admin.fetchJson('POST', '/objectives', {
+    scope: 'company',
+    title: 'Grow',
+    period: '2027',
+    keyResults: [{ title: 'Clients', start: 0, target: 5, current: 40 }],
+  });
+  await signIn(page, workspace.admin);
+  await page.goto(`/key-result?objectiveId=${objective.id}&keyResultId=${objective.keyResults[0].id}`);
+
+  await editRecord(page, '40', 'Value', '4');
+
+  await expect(findText(page, '4 of 5')).toBeVisible();
+});
+
+test('a KPI value is moved to another date', async ({ page, workspace }) => {
+  const kpi = await workspace.admin.fetchJson('POST', '/kpis', { name: 'Leads', target: 10, current: 4 });
+  await signIn(page, workspace.admin);
+  await page.goto(`/kpi?kpiId=${kpi.id}`);
+
+  await page.getByRole('button', { name: 'Actions: 4' }).click();
+  await clickButton(page, 'Edit');
+  await page.getByRole('button', { name: /^Date/ }).click();
+  await page.getByLabel('YYYY-MM-DD').fill('2024-05-03');
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: 'Actions: 4' })).toHaveAccessibleName(/3 May 2024/);
 });
 
 test('a course is renamed and then deleted', async ({ page, workspace }) => {

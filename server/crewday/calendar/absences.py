@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -10,7 +10,12 @@ from crewday.calendar.absence_notifications import (
     notify_absence_reviewed,
     notify_absence_withdrawn,
 )
-from crewday.calendar.access import can_withdraw_absence, lock_event, match_reviewable_events
+from crewday.calendar.access import (
+    can_withdraw_absence,
+    is_absence_taken,
+    lock_event,
+    match_reviewable_events,
+)
 from crewday.calendar.agenda import match_approved_absences
 from crewday.calendar.errors import AbsenceOverlapError, AbsenceReviewedError
 from crewday.calendar.events import emit_calendar_changed
@@ -74,29 +79,39 @@ async def request_absence(session: AsyncSession, caller: Caller, body: AbsenceCr
     )
 
 
+def validate_decision_is_open(absence: Absence, updated_at: datetime | None) -> None:
+    """Only a request that names the reviewed version may undo a decision, so none is undone unseen."""
+    is_decided = absence.absence_status is not AbsenceStatus.REQUESTED
+    if is_absence_taken(absence) or (is_decided and updated_at != absence.updated_at):
+        raise AbsenceReviewedError(f"Absence {absence.id} is already {absence.absence_status}")
+
+
 async def update_absence(
     session: AsyncSession, caller: Caller, event_id: UUID, body: AbsenceUpdate
 ) -> AbsenceRead:
+    """A reviewed absence becomes a request again, unless only the notes of an approved one change."""
     absence = await lock_event(session, caller, Absence, event_id)
     if absence.creator_id != caller.member_id:
         raise ForbiddenError(f"Member {caller.member_id} may not change absence {event_id}")
-    if absence.absence_status is not AbsenceStatus.REQUESTED:
-        raise AbsenceReviewedError(f"Absence {event_id} is already {absence.absence_status}")
+    validate_decision_is_open(absence, body.updated_at)
     is_reviewer = await is_absence_reviewer(session, caller, absence)
     if body.updated_at != absence.updated_at:
         raise build_conflict_error(build_absence_read(caller, absence, is_reviewer=is_reviewer))
 
-    changes = body.get_changes()
+    changes = {name: value for name, value in body.get_changes().items() if value != getattr(absence, name)}
     start_date = changes.get("start_date", absence.start_date)
     end_date = changes.get("end_date", absence.end_date)
     validate_date_range(start_date, end_date, "endDate")
     await validate_no_overlap(session, caller, absence.id, caller.member_id, start_date, end_date)
-    has_new_dates = (start_date, end_date) != (absence.start_date, absence.end_date)
     assign_attributes(absence, changes | {"updated_at": get_now()})
     absence.start = get_day_start(start_date, caller.time_zone)
     _, absence.end = get_day_bounds(end_date, caller.time_zone)
 
-    if has_new_dates:
+    if changes.keys() - {"notes"} or absence.absence_status is AbsenceStatus.REJECTED:
+        if absence.absence_status is AbsenceStatus.APPROVED:
+            emit_directory_changed(session, caller.workspace_id)
+        absence.absence_status = AbsenceStatus.REQUESTED
+        absence.reviewer_id = absence.review_comment = None
         await notify_absence_requested(session, caller, absence)
     emit_calendar_changed(session, absence)
     return build_absence_read(caller, absence, is_reviewer=is_reviewer)
@@ -105,14 +120,13 @@ async def update_absence(
 async def review_absence(
     session: AsyncSession, caller: Caller, event_id: UUID, status: AbsenceStatus, review: AbsenceReview
 ) -> AbsenceRead:
-    """Approve or reject a request. Repeating the stored decision changes nothing."""
+    """Approve or reject a request, or reverse a decision. Repeating the stored decision changes nothing."""
     absence = await lock_event(session, caller, Absence, event_id)
     if not await is_absence_reviewer(session, caller, absence):
         raise ForbiddenError(f"Member {caller.member_id} may not review absence {event_id}")
     if absence.absence_status is status:
         return build_absence_read(caller, absence, is_reviewer=True)
-    if absence.absence_status is not AbsenceStatus.REQUESTED:
-        raise AbsenceReviewedError(f"Absence {event_id} is already {absence.absence_status}")
+    validate_decision_is_open(absence, review.updated_at)
     if review.updated_at not in (None, absence.updated_at):
         raise build_conflict_error(build_absence_read(caller, absence, is_reviewer=True))
 
@@ -120,6 +134,7 @@ async def review_absence(
         await validate_no_overlap(
             session, caller, absence.id, absence.creator_id, absence.start_date, absence.end_date
         )
+    if AbsenceStatus.APPROVED in (status, absence.absence_status):
         emit_directory_changed(session, caller.workspace_id)
     absence.absence_status = status
     absence.reviewer_id = caller.member_id

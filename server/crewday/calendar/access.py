@@ -42,14 +42,17 @@ def can_edit_meeting(caller: Caller, meeting: Meeting) -> bool:
     return caller.is_manager or meeting.creator_id == caller.member_id
 
 
+def is_absence_taken(absence: Absence) -> bool:
+    """An approved absence that has ended is a record: nobody changes it, and only an Admin removes it."""
+    return absence.absence_status is AbsenceStatus.APPROVED and absence.end <= get_now()
+
+
 def can_edit_absence(caller: Caller, absence: Absence) -> bool:
-    return absence.creator_id == caller.member_id and absence.absence_status is AbsenceStatus.REQUESTED
+    return absence.creator_id == caller.member_id and not is_absence_taken(absence)
 
 
 def can_withdraw_absence(caller: Caller, absence: Absence) -> bool:
-    """An approved absence that has ended is a record, which only an Admin may remove."""
-    is_taken = absence.absence_status is AbsenceStatus.APPROVED and absence.end <= get_now()
-    return caller.is_admin or (absence.creator_id == caller.member_id and not is_taken)
+    return caller.is_admin or can_edit_absence(caller, absence)
 
 
 async def lock_event(session: AsyncSession, caller: Caller, model: type[EventT], event_id: UUID) -> EventT:

@@ -76,6 +76,21 @@ async def notify_occurrence_cancelled(
         )
 
 
+async def notify_series_ended(
+    session: AsyncSession, caller: Caller, meeting: Meeting, first_cancelled: Occurrence
+) -> None:
+    """Call this while `meeting` still has the cancelled dates. If they are all over, it notifies nobody."""
+    if next(iterate_occurrences(meeting, get_now()), None):
+        await notify_members(
+            session,
+            templates.SERIES_ENDED,
+            meeting.attendee_ids,
+            target=CALENDAR_TARGET,
+            values={"title": meeting.title, "start": first_cancelled.start, "actor": caller.name},
+            actor_id=caller.member_id,
+        )
+
+
 async def notify_meeting_starting(session: AsyncSession, meeting: Meeting, occurrence: Occurrence) -> None:
     away_periods = await list_away_periods(session, meeting.workspace_id, occurrence.start, occurrence.end)
     await notify_members(

@@ -1,4 +1,6 @@
-from datetime import UTC, date, datetime
+import math
+from datetime import UTC, date, datetime, timedelta
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -12,11 +14,10 @@ from crewday.calendar.meeting_notifications import (
     notify_meeting_cancelled,
     notify_meeting_changed,
     notify_meeting_invited,
-    notify_occurrence_cancelled,
 )
 from crewday.calendar.models import Meeting, Repeat
 from crewday.calendar.queries import build_meeting_read
-from crewday.calendar.recurrence import build_occurrence, find_occurrence
+from crewday.calendar.recurrence import build_occurrence
 from crewday.calendar.schemas import MeetingCreate, MeetingRead, MeetingUpdate
 from crewday.calendar.validation import validate_schedule
 from crewday.core.clock import get_now
@@ -25,6 +26,7 @@ from crewday.core.models import assign_attributes
 from crewday.core.records import insert_once
 from crewday.members.models import Member
 
+DAYS_PER_WEEK = 7
 SCHEDULE_COLUMNS = {"start", "repeat", "repeat_until"}
 
 
@@ -78,63 +80,93 @@ def move_series(meeting: Meeting, occurrence_date: date, body: MeetingUpdate) ->
     return {"start": start, "end": start + (new_end - new_start)}
 
 
-async def update_meeting(
-    session: AsyncSession, caller: Caller, event_id: UUID, body: MeetingUpdate
-) -> MeetingRead:
-    """Change a meeting, or every occurrence of a repeating one."""
-    meeting = await lock_editable_meeting(session, caller, event_id)
-    if body.updated_at != meeting.updated_at:
-        raise build_conflict_error(build_meeting_read(caller, meeting))
+async def list_detached_occurrences(session: AsyncSession, series: Meeting) -> list[Meeting]:
+    """Lock and return the occurrences of `series` that were edited on their own."""
+    statement = select(Meeting).where(Meeting.series_id == series.id).order_by(Meeting.series_date)
+    return list(await session.scalars(statement.with_for_update(key_share=True)))
 
-    values = body.get_changes()
-    occurrence_date = values.pop("occurrence_date", None)
-    repeat = values.get("repeat", meeting.repeat)
-    if occurrence_date and repeat is meeting.repeat and repeat is not Repeat.NEVER:
-        values |= move_series(meeting, occurrence_date, body)
-    previous_ids = set(meeting.attendee_ids)
+
+async def follow_weekday_change(session: AsyncSession, series: Meeting, new_start: datetime) -> None:
+    """Move the cancelled dates and the last date of a weekly series to the weekday of its new start."""
+    time_zone = ZoneInfo(series.time_zone)
+    start_offset = new_start.astimezone(time_zone).date() - series.start.astimezone(time_zone).date()
+    # `fmod` drops whole weeks and keeps the sign.
+    weekday_offset = timedelta(days=math.fmod(start_offset.days, DAYS_PER_WEEK))
+    series.cancelled_dates = [day + weekday_offset for day in series.cancelled_dates]
+    if series.repeat_until:
+        series.repeat_until += weekday_offset
+    for occurrence in await list_detached_occurrences(session, series):
+        assert occurrence.series_date
+        occurrence.series_date += weekday_offset
+
+
+def find_changes(meeting: Meeting, values: dict[str, Any]) -> dict[str, Any]:
+    """Return the entries of the request's `values` that differ from `meeting`."""
     if "attendee_ids" in values:
-        values["attendee_ids"] = list_attendee_ids(meeting.creator_id, body.attendee_ids)
-        await validate_attendees(session, caller, set(body.attendee_ids) - previous_ids)
-    if repeat is Repeat.NEVER:
-        values |= {"repeat_until": None, "cancelled_dates": []}
-    changes = {name: value for name, value in values.items() if value != getattr(meeting, name)}
-    if not changes:
-        return build_meeting_read(caller, meeting)
+        values = values | {"attendee_ids": list_attendee_ids(meeting.creator_id, values["attendee_ids"])}
+    if values.get("repeat", meeting.repeat) is Repeat.NEVER:
+        values = values | {"repeat_until": None, "cancelled_dates": []}
+    return {name: value for name, value in values.items() if value != getattr(meeting, name)}
+
+
+async def apply_changes(
+    session: AsyncSession, caller: Caller, meeting: Meeting, changes: dict[str, Any]
+) -> None:
+    """Store the result of `find_changes`, and notify the attendees that it affects."""
+    previous_ids = set(meeting.attendee_ids)
+    current_ids = set(changes.get("attendee_ids", previous_ids))
+    await validate_attendees(session, caller, current_ids - previous_ids)
+    if "repeat" in changes:
+        # The dates of the old rule no longer identify occurrences.
+        for occurrence in [meeting, *await list_detached_occurrences(session, meeting)]:
+            occurrence.series_id = occurrence.series_date = None
+    elif "start" in changes and meeting.repeat is Repeat.WEEKLY:
+        await follow_weekday_change(session, meeting, changes["start"])
 
     assign_attributes(meeting, changes | {"updated_at": get_now()})
     validate_schedule(meeting)
     if changes.keys() & SCHEDULE_COLUMNS:
         meeting.remind_from = get_now()
 
-    current_ids = set(meeting.attendee_ids)
     await notify_meeting_invited(session, caller, meeting, current_ids - previous_ids)
     await notify_meeting_cancelled(session, caller, meeting, previous_ids - current_ids)
     if changes.keys() != {"attendee_ids"}:
         await notify_meeting_changed(session, caller, meeting, current_ids & previous_ids)
     emit_calendar_changed(session, meeting)
+
+
+async def lock_meeting_version(
+    session: AsyncSession, caller: Caller, event_id: UUID, updated_at: datetime
+) -> Meeting:
+    meeting = await lock_editable_meeting(session, caller, event_id)
+    if updated_at != meeting.updated_at:
+        raise build_conflict_error(build_meeting_read(caller, meeting))
+    return meeting
+
+
+async def update_meeting(
+    session: AsyncSession, caller: Caller, event_id: UUID, body: MeetingUpdate
+) -> MeetingRead:
+    """Change a meeting, or every occurrence of a repeating one."""
+    meeting = await lock_meeting_version(session, caller, event_id, body.updated_at)
+    values = body.get_changes()
+    occurrence_date = values.pop("occurrence_date", None)
+    repeat = values.get("repeat", meeting.repeat)
+    if occurrence_date and repeat is meeting.repeat and repeat is not Repeat.NEVER:
+        values |= move_series(meeting, occurrence_date, body)
+    if changes := find_changes(meeting, values):
+        await apply_changes(session, caller, meeting, changes)
     return build_meeting_read(caller, meeting)
 
 
-async def cancel_meeting(session: AsyncSession, caller: Caller, event_id: UUID) -> None:
-    meeting = await lock_editable_meeting(session, caller, event_id)
+async def delete_meeting(session: AsyncSession, caller: Caller, meeting: Meeting) -> None:
     await notify_meeting_cancelled(session, caller, meeting, meeting.attendee_ids)
     emit_calendar_changed(session, meeting)
     await session.delete(meeting)
 
 
-async def cancel_occurrence(
-    session: AsyncSession, caller: Caller, event_id: UUID, occurrence_date: date
-) -> None:
+async def cancel_meeting(session: AsyncSession, caller: Caller, event_id: UUID) -> None:
     meeting = await lock_editable_meeting(session, caller, event_id)
-    if occurrence_date in meeting.cancelled_dates:
-        return
-    occurrence = find_occurrence(meeting, occurrence_date)
-    if occurrence is None:
-        raise NotFoundError(f"Meeting {event_id} has no occurrence on {occurrence_date}")
-    if meeting.repeat is Repeat.NEVER:
-        await cancel_meeting(session, caller, event_id)
-        return
-
-    meeting.cancelled_dates = sorted([*meeting.cancelled_dates, occurrence_date])
-    await notify_occurrence_cancelled(session, caller, meeting, occurrence)
-    emit_calendar_changed(session, meeting)
+    for occurrence in await list_detached_occurrences(session, meeting):
+        await delete_meeting(session, caller, occurrence)
+    await delete_meeting(session, caller, meeting)

@@ -69,6 +69,11 @@ class Meeting(CalendarEvent):
     cancelled_dates: Mapped[list[date]] = mapped_column(ARRAY(Date), nullable=True)
     # Occurrences that start at or after this instant still need a reminder. Null once none is left.
     remind_from: Mapped[datetime | None] = mapped_column(index=True)
+    # Set on an occurrence that was edited on its own. The series lists `series_date` as cancelled.
+    series_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("calendar_events.id", ondelete="SET NULL"), index=True
+    )
+    series_date: Mapped[date | None]
 
 
 class Absence(CalendarEvent):

@@ -12,7 +12,9 @@ MEETING_CHANGES = NotificationKind(
     "meeting_changes",
     NotificationGroup.CALENDAR,
     Translations(
-        "Meeting invitations and changes", "Запрошення та зміни зустрічей", "Zaproszenia i zmiany spotkań"
+        "Meeting invitations and changes",
+        "Запрошення на зустрічі та зміни в них",
+        "Zaproszenia na spotkania i ich zmiany",
     ),
 )
 MEETING_REMINDERS = NotificationKind(
@@ -30,7 +32,7 @@ ABSENCE_DECISIONS = NotificationKind(
     "absence_decisions",
     NotificationGroup.CALENDAR,
     Translations(
-        "Decisions on my absences", "Рішення щодо моїх відсутностей", "Decyzje o moich nieobecnościach"
+        "Decisions on my absences", "Рішення щодо моїх відсутностей", "Decyzje w sprawie moich nieobecności"
     ),
 )
 
@@ -54,9 +56,18 @@ SERIES_CANCELLED = NotificationTemplate(
     MEETING_CANCELLED.title,
     Translations("All dates · {actor}", "Усі дати · {actor}", "Wszystkie terminy · {actor}"),
 )
+SERIES_ENDED = NotificationTemplate(
+    MEETING_CHANGES,
+    MEETING_CANCELLED.title,
+    Translations(
+        "{start} and all later dates · {actor}",
+        "{start} і всі наступні дати · {actor}",
+        "{start} i wszystkie kolejne terminy · {actor}",
+    ),
+)
 MEETING_STARTING = NotificationTemplate(
     MEETING_REMINDERS,
-    Translations("Starting soon: {title}", "Незабаром: {title}", "Już wkrótce: {title}"),
+    Translations("Starting soon: {title}", "Скоро початок: {title}", "Za chwilę: {title}"),
     "{start}",
     lifetime=timedelta(minutes=15),
 )
@@ -81,7 +92,9 @@ ABSENCE_APPROVED = NotificationTemplate(
 ABSENCE_REJECTED = NotificationTemplate(
     ABSENCE_DECISIONS,
     Translations(
-        "Your absence is rejected", "Вашу відсутність відхилено", "Twój wniosek o nieobecność odrzucono"
+        "Your absence is rejected",
+        "Ваш запит на відсутність відхилено",
+        "Twój wniosek o nieobecność został odrzucony",
     ),
     "{dates} · {member}",
 )

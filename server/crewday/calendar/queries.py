@@ -12,6 +12,7 @@ from crewday.calendar.access import (
     can_edit_absence,
     can_edit_meeting,
     can_withdraw_absence,
+    is_absence_taken,
     match_reviewable_events,
     match_visible_events,
 )
@@ -46,6 +47,7 @@ def build_absence_read(caller: Caller, absence: Absence, *, is_reviewer: bool) -
     result.can_edit = can_edit_absence(caller, absence)
     result.can_delete = can_withdraw_absence(caller, absence)
     result.can_review = is_reviewer and absence.absence_status is AbsenceStatus.REQUESTED
+    result.can_reverse_decision = is_reviewer and not result.can_review and not is_absence_taken(absence)
     if not is_reviewer and absence.creator_id != caller.member_id:
         result.absence_type = result.notes = result.reviewer_id = result.review_comment = None
     return result
@@ -70,10 +72,14 @@ def select_events(caller: Caller) -> Select[CalendarEvent, bool]:
 async def read_event(
     session: AsyncSession, caller: Caller, event_id: UUID, occurrence_date: date | None = None
 ) -> MeetingRead | AbsenceRead:
+    """If the occurrence on `occurrence_date` was edited on its own, return the meeting that replaced it."""
     row = (await session.execute(select_events(caller).where(CalendarEvent.id == event_id))).first()
     if row is None:
         raise build_not_found_error(CalendarEvent, event_id)
     event, is_reviewer = row
+    if isinstance(event, Meeting) and occurrence_date in event.cancelled_dates:
+        statement = select(Meeting).filter_by(series_id=event_id, series_date=occurrence_date)
+        event = await session.scalar(statement) or event
     return build_event_read(caller, event, is_reviewer=is_reviewer, occurrence_date=occurrence_date)
 
 

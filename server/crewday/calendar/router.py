@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import Depends, Query
 
 from crewday.auth.dependencies import ManagerCaller, MemberCaller
-from crewday.calendar import absences, agenda, meetings, queries
+from crewday.calendar import absences, agenda, meetings, occurrences, queries
 from crewday.calendar.access import lock_event
 from crewday.calendar.models import Absence, AbsenceStatus, CalendarEvent, EventKind
 from crewday.calendar.schemas import (
@@ -20,6 +20,8 @@ from crewday.calendar.schemas import (
     EventPage,
     MeetingRead,
     MeetingUpdate,
+    OccurrenceUpdate,
+    SeriesUpdate,
 )
 from crewday.core.pagination import PageParameters
 from crewday.core.routing import Session, create_router
@@ -109,18 +111,45 @@ async def delete_calendar_event(session: Session, caller: MemberCaller, event_id
         await meetings.cancel_meeting(session, caller, event_id)
 
 
+@router.patch("/calendar-events/{event_id}/occurrences/{occurrence_date}")
+async def update_occurrence(
+    session: Session,
+    caller: MemberCaller,
+    event_id: UUID,
+    occurrence_date: CalendarDate,
+    body: OccurrenceUpdate,
+) -> MeetingRead:
+    """Change one date of a series. The response is the new meeting that replaces that date."""
+    return await occurrences.update_occurrence(session, caller, event_id, occurrence_date, body)
+
+
 @router.delete("/calendar-events/{event_id}/occurrences/{occurrence_date}", status_code=204)
 async def cancel_occurrence(
     session: Session, caller: MemberCaller, event_id: UUID, occurrence_date: CalendarDate
 ) -> None:
-    await meetings.cancel_occurrence(session, caller, event_id, occurrence_date)
+    await occurrences.cancel_occurrence(session, caller, event_id, occurrence_date)
+
+
+@router.patch("/calendar-events/{event_id}/occurrences/{occurrence_date}/following")
+async def update_following_occurrences(
+    session: Session, caller: MemberCaller, event_id: UUID, occurrence_date: CalendarDate, body: SeriesUpdate
+) -> MeetingRead:
+    """Change a date of a series and all later ones. The response is the series that now has them."""
+    return await occurrences.update_following_occurrences(session, caller, event_id, occurrence_date, body)
+
+
+@router.delete("/calendar-events/{event_id}/occurrences/{occurrence_date}/following", status_code=204)
+async def cancel_following_occurrences(
+    session: Session, caller: MemberCaller, event_id: UUID, occurrence_date: CalendarDate
+) -> None:
+    await occurrences.cancel_following_occurrences(session, caller, event_id, occurrence_date)
 
 
 @router.patch("/calendar-events/{event_id}/request")
 async def update_absence(
     session: Session, caller: MemberCaller, event_id: UUID, body: AbsenceUpdate
 ) -> AbsenceRead:
-    """Change the caller's own absence request until it is reviewed."""
+    """Change the caller's own absence. New dates or a new type need a new review."""
     return await absences.update_absence(session, caller, event_id, body)
 
 

@@ -55,14 +55,20 @@ def parse_event_create(body: Any) -> MeetingCreate | AbsenceCreate:
 EventCreate = Annotated[MeetingCreate | AbsenceCreate, BeforeValidator(parse_event_create)]
 
 
-class MeetingUpdate(UpdateSchema):
+class OccurrenceUpdate(UpdateSchema):
     title: Name = OMITTED
     notes: LongText = OMITTED
     start: Instant = OMITTED
     end: Instant = OMITTED
     attendee_ids: AttendeeIds = OMITTED
+
+
+class SeriesUpdate(OccurrenceUpdate):
     repeat: Repeat = OMITTED
     repeat_until: CalendarDate | None = OMITTED
+
+
+class MeetingUpdate(SeriesUpdate):
     occurrence_date: CalendarDate | None = Field(
         default=None,
         description="`start` and `end` are the new ones of this occurrence, and the series moves with it. "
@@ -80,7 +86,9 @@ class AbsenceUpdate(UpdateSchema):
 class AbsenceReview(Schema):
     comment: ShortText = ""
     updated_at: Instant | None = Field(
-        default=None, description="The version that the reviewer read. A request edited since is a conflict."
+        default=None,
+        description="The version that the reviewer read. A request edited since is a conflict. "
+        "Required to reverse a decision.",
     )
 
 
@@ -109,6 +117,7 @@ class MeetingRead(EventRead):
     repeat_until: date | None
     time_zone: str
     cancelled_dates: list[date]
+    series_id: UUID | None = Field(description="Set on an occurrence that was edited on its own.")
     occurrence: OccurrenceTime | None = Field(
         default=None, description="The one on `occurrenceDate`, or else the next that has not ended."
     )
@@ -123,6 +132,7 @@ class AbsenceRead(EventRead):
     reviewer_id: UUID | None
     review_comment: str | None
     can_review: bool = False
+    can_reverse_decision: bool = False
 
 
 class EventKey(Schema):

@@ -18,7 +18,9 @@ async def reorder_records(
     session: AsyncSession, model: OrderedModel, siblings: ColumnElement[bool], ids: list[UUID]
 ) -> None:
     """Put `ids` first. A sibling that someone added meanwhile is not among them, and stays at the end."""
-    stored_ids = list(await session.scalars(select(model.id).where(siblings).order_by(model.order, model.id)))
+    statement = select(model.id).where(siblings).order_by(model.order, model.id)
+    # The lock keeps each row until the update, which fails if one of them is missing.
+    stored_ids = list(await session.scalars(statement.with_for_update(key_share=True)))
     if unknown_ids := set(ids) - set(stored_ids):
         raise build_not_found_error(model, unknown_ids.pop(), "ids")
     rows = [

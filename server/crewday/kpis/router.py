@@ -42,7 +42,7 @@ async def delete_kpi(session: Session, caller: ManagerCaller, kpi_id: UUID) -> N
 async def set_kpi_value(
     session: Session, caller: ManagerCaller, kpi_id: UUID, date: CalendarDate, body: KpiValueInput
 ) -> KpiRead:
-    return await service.set_kpi_value(session, caller, kpi_id, date, body.value)
+    return await service.set_kpi_value(session, caller, kpi_id, date, body)
 
 
 @router.delete("/kpis/{kpi_id}/values/{date}", status_code=204)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from crewday.core.schemas import OMITTED, CreateSchema, Name, Schema, UpdateSchema
+from crewday.core.schemas import OMITTED, CalendarDate, CreateSchema, Name, Schema, UpdateSchema
 from crewday.goals.schemas import GoalValue, Unit
 from crewday.kpis.models import KpiSource
 
@@ -51,3 +51,4 @@ class KpiUpdate(UpdateSchema):
 
 class KpiValueInput(Schema):
     value: GoalValue
+    previous_date: CalendarDate | None = Field(default=None, description="Removes that date's value.")

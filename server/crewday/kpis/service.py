@@ -15,7 +15,7 @@ from crewday.kpis.access import lock_kpi
 from crewday.kpis.errors import KpiComputedError, KpiDateInFutureError
 from crewday.kpis.models import Kpi, KpiSource, KpiValue
 from crewday.kpis.queries import read_kpi
-from crewday.kpis.schemas import KpiCreate, KpiRead, KpiUpdate
+from crewday.kpis.schemas import KpiCreate, KpiRead, KpiUpdate, KpiValueInput
 
 
 async def store_value(session: AsyncSession, kpi: Kpi, day: date, value: float) -> None:
@@ -53,12 +53,14 @@ async def delete_kpi(session: AsyncSession, caller: Caller, kpi_id: UUID) -> Non
 
 
 async def set_kpi_value(
-    session: AsyncSession, caller: Caller, kpi_id: UUID, day: date, value: float
+    session: AsyncSession, caller: Caller, kpi_id: UUID, day: date, body: KpiValueInput
 ) -> KpiRead:
     kpi = await lock_kpi(session, caller, kpi_id)
     if day > get_today(caller.time_zone):
         raise KpiDateInFutureError(f"date {day} is after today", fields={"date": KpiDateInFutureError.code})
-    await store_value(session, kpi, day, value)
+    if body.previous_date:
+        await session.execute(delete(KpiValue).filter_by(kpi_id=kpi_id, date=body.previous_date))
+    await store_value(session, kpi, day, body.value)
     return await read_kpi(session, caller, kpi_id)
 
 

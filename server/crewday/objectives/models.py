@@ -47,3 +47,4 @@ class CheckIn(Model):
     value: Mapped[float]
     note: Mapped[str] = mapped_column(default="")
     created_at: Mapped[Timestamp]
+    updated_at: Mapped[Timestamp]

@@ -12,6 +12,7 @@ from crewday.objectives import queries, service
 from crewday.objectives.schemas import (
     CheckInCreate,
     CheckInRead,
+    CheckInUpdate,
     ObjectiveCreate,
     ObjectivePeriodsRead,
     ObjectiveRead,
@@ -71,6 +72,13 @@ async def create_check_in(
     session: Session, caller: ManagerCaller, key_result_id: UUID, body: CheckInCreate
 ) -> CheckInRead:
     return await service.create_check_in(session, caller, key_result_id, body)
+
+
+@router.patch("/check-ins/{check_in_id}")
+async def update_check_in(
+    session: Session, caller: ManagerCaller, check_in_id: UUID, body: CheckInUpdate
+) -> CheckInRead:
+    return await service.update_check_in(session, caller, check_in_id, body)
 
 
 @router.delete("/check-ins/{check_in_id}", status_code=204)

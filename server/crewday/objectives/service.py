@@ -9,13 +9,14 @@ from crewday.core.models import assign_attributes
 from crewday.core.records import get_workspace_record, insert_once
 from crewday.goals.access import validate_goal_department
 from crewday.goals.schemas import GoalScope
-from crewday.objectives.access import lock_key_result, lock_objective
+from crewday.objectives.access import lock_check_in, lock_key_result, lock_objective
 from crewday.objectives.key_results import replace_key_results
 from crewday.objectives.models import CheckIn, Objective
 from crewday.objectives.queries import read_objective
 from crewday.objectives.schemas import (
     CheckInCreate,
     CheckInRead,
+    CheckInUpdate,
     ObjectiveCreate,
     ObjectiveRead,
     ObjectiveUpdate,
@@ -74,7 +75,16 @@ async def create_check_in(
     return CheckInRead.model_validate(check_in)
 
 
+async def update_check_in(
+    session: AsyncSession, caller: Caller, check_in_id: UUID, body: CheckInUpdate
+) -> CheckInRead:
+    """Keeps the author and `createdAt`, so a corrected older check-in does not become the current value."""
+    check_in = await lock_check_in(session, caller, check_in_id)
+    if body.updated_at != check_in.updated_at:
+        raise build_conflict_error(CheckInRead.model_validate(check_in))
+    assign_attributes(check_in, body.get_changes() | {"updated_at": get_now()})
+    return CheckInRead.model_validate(check_in)
+
+
 async def delete_check_in(session: AsyncSession, caller: Caller, check_in_id: UUID) -> None:
-    check_in = await get_workspace_record(session, CheckIn, caller.workspace_id, check_in_id)
-    await lock_key_result(session, caller, check_in.key_result_id)
-    await session.delete(check_in)
+    await session.delete(await lock_check_in(session, caller, check_in_id))

@@ -35,6 +35,10 @@ async def create_absence(client, *dates, **fields):
     return response.json()
 
 
+async def review_absence(client, absence, action="approve", **body):
+    return await client.post(f"/calendar-events/{absence['id']}/{action}", json=body)
+
+
 async def create_approved_absence(client, *dates, **fields):
     absence = await create_absence(client, *dates, **fields)
     return await client.workspace.admin.fetch_json("POST", f"/calendar-events/{absence['id']}/approve")

@@ -50,6 +50,23 @@ async def cancel_occurrence(workspace):
     return RouteExample(f"/calendar-events/{meeting['id']}/occurrences/2047-05-07")
 
 
+async def cancel_following_occurrences(workspace):
+    return RouteExample(f"{(await cancel_occurrence(workspace)).path}/following")
+
+
+async def update_occurrence(workspace):
+    meeting = await factories.create_meeting(workspace.admin, repeat="daily")
+    return RouteExample(
+        f"/calendar-events/{meeting['id']}/occurrences/2047-05-07",
+        {"title": "Brief", "updatedAt": meeting["updatedAt"]},
+    )
+
+
+async def update_following_occurrences(workspace):
+    example = await update_occurrence(workspace)
+    return RouteExample(f"{example.path}/following", example.body)
+
+
 async def update_absence(workspace):
     absence = await factories.create_absence(workspace.admin)
     return RouteExample(

@@ -17,12 +17,9 @@ from tests.calendar.factories import (
     create_meeting,
     fetch_calendar,
     post_absence,
+    review_absence,
 )
 from tests.support.workspace import PASSWORD
-
-
-async def review_absence(client, absence, action="approve", **body):
-    return await client.post(f"/calendar-events/{absence['id']}/{action}", json=body)
 
 
 @pytest.mark.parametrize("day", ["2047-05-02", "2047-05-06"])
@@ -146,7 +143,7 @@ async def test_rejection_stores_the_reviewer_and_comment(workspace):
     )
 
 
-async def test_approved_absence_cannot_be_rejected(workspace):
+async def test_rejection_does_not_replace_an_approval_that_the_reviewer_has_not_read(workspace):
     absence = await create_approved_absence(workspace.member)
 
     response = await review_absence(workspace.manager, absence, "reject")

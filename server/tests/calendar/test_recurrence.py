@@ -149,3 +149,20 @@ async def test_changing_the_repeat_from_an_occurrence_restarts_the_series_there(
     )
 
     assert await list_occurrence_days(workspace.member) == [15, 22, 29]
+
+
+async def test_cancelled_week_stays_cancelled_when_the_weekday_changes(workspace):
+    meeting = await create_meeting(workspace.member, repeat="weekly")
+    await workspace.member.fetch_json("DELETE", f"/calendar-events/{meeting['id']}/occurrences/2047-05-13")
+
+    await patch_meeting(workspace.member, meeting, start="2047-05-07T09:00:00Z", end="2047-05-07T10:00:00Z")
+
+    assert await list_occurrence_days(workspace.member) == [7, 21, 28]
+
+
+async def test_series_keeps_its_last_week_when_it_moves_to_a_later_weekday(workspace):
+    meeting = await create_meeting(workspace.member, repeat="weekly", repeatUntil="2047-05-20")
+
+    await patch_meeting(workspace.member, meeting, start="2047-05-07T09:00:00Z", end="2047-05-07T10:00:00Z")
+
+    assert await list_occurrence_days(workspace.member) == [7, 14, 21]

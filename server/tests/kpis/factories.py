@@ -6,5 +6,5 @@ async def create_kpi(client, **fields):
     return await client.fetch_json("POST", "/kpis", build_kpi(**fields))
 
 
-async def put_value(client, kpi, date, value):
-    return await client.put(f"/kpis/{kpi['id']}/values/{date}", json={"value": value})
+async def put_value(client, kpi, date, value, **fields):
+    return await client.put(f"/kpis/{kpi['id']}/values/{date}", json={"value": value, **fields})

@@ -47,6 +47,15 @@ async def test_second_value_for_a_date_replaces_the_first(workspace):
     assert response.json()["history"] == [{"date": "2025-05-03", "value": 14}]
 
 
+async def test_value_moves_to_another_date(workspace):
+    kpi = await create_kpi(workspace.admin)
+    await put_value(workspace.admin, kpi, "2025-05-03", 14)
+
+    response = await put_value(workspace.admin, kpi, "2025-04-03", 14, previousDate="2025-05-03")
+
+    assert response.json()["history"] == [{"date": "2025-04-03", "value": 14}]
+
+
 async def test_deleting_the_latest_value_restores_the_previous_one(workspace):
     kpi = await create_kpi(workspace.admin)
     await put_value(workspace.admin, kpi, "2025-04-03", 9)

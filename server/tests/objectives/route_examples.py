@@ -35,6 +35,12 @@ async def create_check_in(workspace):
     return RouteExample(factories.get_check_ins_path(objective), {"value": 4})
 
 
+async def update_check_in(workspace):
+    objective = await factories.create_objective(workspace.admin)
+    check_in = await factories.create_check_in(workspace.admin, objective, 4)
+    return RouteExample(f"/check-ins/{check_in['id']}", {"value": 5, "updatedAt": check_in["updatedAt"]})
+
+
 async def delete_check_in(workspace):
     objective = await factories.create_objective(workspace.admin)
     check_in = await factories.create_check_in(workspace.admin, objective, 4)

@@ -30,12 +30,20 @@ export function createEvent(data) {
   return sendRequest({ method: 'POST', url: '/calendar-events', data });
 }
 
+/** `scope` says which dates of a series are meant: "occurrence", "following" or "all". */
+function buildEventUrl({ eventId, occurrenceDate, scope = 'all' }) {
+  const eventUrl = `/calendar-events/${eventId}`;
+  const occurrenceUrl = `${eventUrl}/occurrences/${occurrenceDate}`;
+  return { occurrence: occurrenceUrl, following: `${occurrenceUrl}/following`, all: eventUrl }[scope];
+}
+
 /**
- * @param {{eventId: string} & Schemas['MeetingUpdate']} update
+ * @param {{eventId: string, scope?: string} & Schemas['MeetingUpdate']} update
  * @returns {Promise<Schemas['MeetingRead']>}
  */
-export function updateMeeting({ eventId, ...data }) {
-  return sendRequest({ method: 'PATCH', url: `/calendar-events/${eventId}`, data });
+export function updateMeeting({ eventId, scope, ...data }) {
+  const url = buildEventUrl({ eventId, occurrenceDate: data.occurrenceDate, scope });
+  return sendRequest({ method: 'PATCH', url, data });
 }
 
 /**
@@ -46,13 +54,9 @@ export function updateAbsence({ eventId, ...data }) {
   return sendRequest({ method: 'PATCH', url: `/calendar-events/${eventId}/request`, data });
 }
 
-/** Cancels a meeting or withdraws an absence. With `occurrenceDate`, cancels only that date of a series. */
-export function deleteEvent({ eventId, occurrenceDate }) {
-  const url = `/calendar-events/${eventId}`;
-  return sendRequest({
-    method: 'DELETE',
-    url: occurrenceDate ? `${url}/occurrences/${occurrenceDate}` : url,
-  });
+/** Cancels a meeting, or the dates of a series that `scope` names, or withdraws an absence. */
+export function deleteEvent({ eventId, occurrenceDate, scope }) {
+  return sendRequest({ method: 'DELETE', url: buildEventUrl({ eventId, occurrenceDate, scope }) });
 }
 
 /**

@@ -27,7 +27,7 @@ function DetailRow({ icon, tone, text, numberOfLines }) {
 /** Shows the fields that the server sent. With `onPress` it is a list item, and long text is cut. */
 export function AbsenceCard({ absence, onPress }) {
   const { t } = useTranslation('calendar');
-  const { formatDateRange } = useCalendarFormat();
+  const { formatAbsenceDates } = useCalendarFormat();
   const { creatorId, absenceStatus, absenceType, notes, reviewComment } = absence;
   const member = useDirectoryRecord('members', creatorId);
   const reviewer = useDirectoryRecord('members', absence.reviewerId);
@@ -54,7 +54,7 @@ export function AbsenceCard({ absence, onPress }) {
         <DetailRow
           icon={Calendar}
           tone="sky"
-          text={`${formatDateRange(absence)} · ${t('days', { count: countDays(absence) })}`}
+          text={`${formatAbsenceDates(absence)} · ${t('days', { count: countDays(absence) })}`}
         />
         {absenceType && (
           <DetailRow

@@ -1,3 +1,4 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +17,35 @@ import { AttendeesField } from './AttendeesField';
 
 const REPEATS = ['never', 'daily', 'weekdays', 'weekly'];
 
-export function MeetingForm({ eventId, organiserId, defaultValues, ...screenProps }) {
+function RepeatFields({ control, repeat }) {
+  const { t } = useTranslation('calendar');
+  return (
+    <>
+      <SelectField
+        control={control}
+        name="repeat"
+        label={t('meeting.repeat')}
+        options={REPEATS.map((value) => ({ value, label: t(`repeats.${value}`) }))}
+      />
+      {repeat !== 'never' && (
+        <DateField
+          control={control}
+          name="repeatUntil"
+          label={t('meeting.repeatUntil')}
+          placeholder={t('meeting.noLastDate')}
+          isClearable
+        />
+      )}
+    </>
+  );
+}
+
+export function MeetingForm({ eventId, organiserId, scope, defaultValues, ...screenProps }) {
   const { t } = useTranslation('calendar');
   const form = useForm({ defaultValues });
   const { control } = form;
   const repeat = useWatch({ control, name: 'repeat' });
+  const restartsSeries = scope === 'all' && repeat !== defaultValues.repeat;
   const previousStartRef = useRef(defaultValues.start);
 
   function moveEnd({ target: { value: newStart } }) {
@@ -36,7 +61,8 @@ export function MeetingForm({ eventId, organiserId, defaultValues, ...screenProp
     <FormScreen form={form} {...screenProps}>
       {defaultValues.repeat !== 'never' && (
         <Notice
-          message={t(repeat === defaultValues.repeat ? 'meeting.editsSeries' : 'meeting.restartsSeries')}
+          icon={restartsSeries ? undefined : Repeat}
+          message={t(restartsSeries ? 'meeting.restartsSeries' : `seriesScopeHints.${scope}`)}
         />
       )}
       <TextField
@@ -59,21 +85,7 @@ export function MeetingForm({ eventId, organiserId, defaultValues, ...screenProp
         rules={{ validate: validateEnd }}
       />
       <AttendeesField control={control} eventId={eventId} organiserId={organiserId} />
-      <SelectField
-        control={control}
-        name="repeat"
-        label={t('meeting.repeat')}
-        options={REPEATS.map((value) => ({ value, label: t(`repeats.${value}`) }))}
-      />
-      {repeat !== 'never' && (
-        <DateField
-          control={control}
-          name="repeatUntil"
-          label={t('meeting.repeatUntil')}
-          placeholder={t('meeting.noLastDate')}
-          isClearable
-        />
-      )}
+      {scope !== 'occurrence' && <RepeatFields control={control} repeat={repeat} />}
       <TextField
         control={control}
         name="notes"

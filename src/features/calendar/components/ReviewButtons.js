@@ -5,15 +5,26 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { buildRules, Button, Row, Sheet, showToast, SubmitButton, TextField } from '../../../components';
+import {
+  buildRules,
+  Button,
+  ListRow,
+  Row,
+  Sheet,
+  showToast,
+  SubmitButton,
+  TextField,
+} from '../../../components';
 import { useIsOnline } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { useCalendarFormat } from '../hooks/useCalendarFormat';
 import { useReviewAbsence } from '../hooks/useCalendarMutations';
 
-function ReviewSheet({ absence, decision, onClose }) {
+function ReviewSheet({ initialAbsence, decision, onClose }) {
+  // A refetch must not replace the version that the reviewer is deciding on.
+  const [absence] = useState(initialAbsence);
   const { t } = useTranslation('calendar');
-  const { formatAbsenceError, formatDateRange } = useCalendarFormat();
+  const { formatAbsenceError, formatAbsenceDates } = useCalendarFormat();
   const member = useDirectoryRecord('members', absence.creatorId);
   const { mutateAsync: reviewAbsence } = useReviewAbsence();
   const form = useForm({ defaultValues: { comment: '' } });
@@ -32,7 +43,7 @@ function ReviewSheet({ absence, decision, onClose }) {
   return (
     <Sheet
       title={t(`review.${decision}.prompt`)}
-      subtitle={`${member?.name ?? ''} · ${formatDateRange(absence)}`}
+      subtitle={`${member?.name ?? ''} · ${formatAbsenceDates(absence)}`}
       onClose={onClose}
     >
       <TextField
@@ -74,8 +85,33 @@ export function ReviewButtons({ absence }) {
         onPress={() => setDecision('approve')}
         style={styles.button}
       />
-      {decision && <ReviewSheet absence={absence} decision={decision} onClose={() => setDecision(null)} />}
+      {decision && (
+        <ReviewSheet initialAbsence={absence} decision={decision} onClose={() => setDecision(null)} />
+      )}
     </Row>
+  );
+}
+
+/** Rejects an approved absence, or approves a rejected one. */
+export function ReverseDecisionRow({ absence }) {
+  const { t } = useTranslation('calendar');
+  const isOnline = useIsOnline();
+  const [decision, setDecision] = useState(null);
+  const oppositeDecision = absence.absenceStatus === 'approved' ? 'reject' : 'approve';
+
+  return (
+    <>
+      <ListRow
+        icon={oppositeDecision === 'reject' ? X : Check}
+        title={t(`review.${oppositeDecision}.reverse`)}
+        trailing={null}
+        disabled={!isOnline}
+        onPress={() => setDecision(oppositeDecision)}
+      />
+      {decision && (
+        <ReviewSheet initialAbsence={absence} decision={decision} onClose={() => setDecision(null)} />
+      )}
+    </>
   );
 }
 

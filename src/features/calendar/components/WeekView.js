@@ -47,7 +47,7 @@ function AllDayBar({ span: { from, to, lane }, tone, icon: Icon, title, ...touch
 
 function AbsenceBar({ span }) {
   const { t } = useTranslation('calendar');
-  const { formatDateRange } = useCalendarFormat();
+  const { formatAbsenceDates } = useCalendarFormat();
   const { openAbsence } = useOpenEvent();
   const { absence } = span;
   const name = useDirectoryRecord('members', absence.creatorId)?.name;
@@ -57,7 +57,7 @@ function AbsenceBar({ span }) {
       span={span}
       tone={getAbsenceTone(absence)}
       title={`${name ?? ''} · ${status}`}
-      aria-label={`${name ?? ''}, ${status}, ${formatDateRange(absence)}`}
+      aria-label={`${name ?? ''}, ${status}, ${formatAbsenceDates(absence)}`}
       onPress={() => openAbsence(absence)}
     />
   );

@@ -11,7 +11,7 @@ export function useCalendarFormat() {
   const { formatDate, formatTime } = formatters;
 
   /** "3 May – 5 May", or one date. */
-  function formatDateRange({ startDate, endDate }) {
+  function formatAbsenceDates({ startDate, endDate }) {
     return startDate === endDate
       ? formatDate(startDate)
       : `${formatDate(startDate)} – ${formatDate(endDate)}`;
@@ -34,9 +34,9 @@ export function useCalendarFormat() {
   /** Like `translateError`, but an overlap names the dates of the approved absence. */
   function formatAbsenceError(error) {
     return error.code === 'absence_overlap'
-      ? t('absence.overlap', { dates: formatDateRange(error.serverRecord) })
+      ? t('absence.overlap', { dates: formatAbsenceDates(error.serverRecord) })
       : translateError(error);
   }
 
-  return { ...formatters, formatDateRange, formatTimeRange, formatMeetingSummary, formatAbsenceError };
+  return { ...formatters, formatAbsenceDates, formatTimeRange, formatMeetingSummary, formatAbsenceError };
 }

@@ -10,6 +10,7 @@ import {
   FormLoader,
   FormScreen,
   IconTile,
+  Notice,
   SelectField,
   showToast,
   TextField,
@@ -21,7 +22,7 @@ import { useCalendarEvent } from '../hooks/useCalendarQueries';
 import { ABSENCE_TYPE_ICONS } from '../lib/appearance';
 import { countDays } from '../lib/periods';
 
-function AbsenceForm({ defaultValues, onSave, successMessage, ...screenProps }) {
+function AbsenceForm({ defaultValues, onSave, successMessage, notice, ...screenProps }) {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { formatAbsenceError } = useCalendarFormat();
@@ -60,6 +61,7 @@ function AbsenceForm({ defaultValues, onSave, successMessage, ...screenProps }) 
 
   return (
     <FormScreen form={form} onSubmit={saveAbsence} {...screenProps}>
+      {notice && <Notice message={notice} />}
       <SelectField control={control} name="absenceType" label={t('absence.type')} options={typeOptions} />
       <DateField
         control={control}
@@ -106,10 +108,11 @@ function NewAbsenceForm({ date }) {
 function EditAbsenceForm({ initialAbsence }) {
   const { t } = useTranslation('calendar');
   const { mutateAsync: updateAbsence } = useUpdateAbsence();
-  const [{ id, updatedAt, absenceType, startDate, endDate, notes }] = useState(initialAbsence);
+  const [{ id, updatedAt, absenceStatus, absenceType, startDate, endDate, notes }] = useState(initialAbsence);
   return (
     <AbsenceForm
       title={t('absence.edit')}
+      notice={absenceStatus !== 'requested' && t(`absence.editNotices.${absenceStatus}`)}
       successMessage={t('absence.saved')}
       defaultValues={{ absenceType, startDate, endDate, notes }}
       onSave={(values) => updateAbsence({ eventId: id, updatedAt, ...values })}
@@ -126,7 +129,7 @@ function AbsenceLoader({ eventId }) {
   );
 }
 
-/** Edits the pending request `eventId`, or requests an absence that starts on the optional `date`. */
+/** Edits the absence `eventId`, or requests an absence that starts on the optional `date`. */
 export function AbsenceFormScreen({ route }) {
   const { eventId, date } = route.params ?? {};
   return eventId ? <AbsenceLoader eventId={eventId} /> : <NewAbsenceForm date={date} />;

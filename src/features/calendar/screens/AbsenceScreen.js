@@ -18,13 +18,14 @@ import {
 import { useIsOnline } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { AbsenceCard } from '../components/AbsenceCard';
+import { ReverseDecisionRow } from '../components/ReviewButtons';
 import { useCalendarFormat } from '../hooks/useCalendarFormat';
 import { useDeleteEvent } from '../hooks/useCalendarMutations';
 import { useCalendarEvent } from '../hooks/useCalendarQueries';
 
-function WithdrawButton({ absence }) {
+function WithdrawRow({ absence }) {
   const { t } = useTranslation('calendar');
-  const { formatDateRange } = useCalendarFormat();
+  const { formatAbsenceDates } = useCalendarFormat();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
@@ -39,7 +40,7 @@ function WithdrawButton({ absence }) {
   async function withdrawAbsence() {
     const isConfirmed = await confirm({
       title: t('absence.withdrawPrompt'),
-      message: `${member?.name ?? ''} · ${formatDateRange(absence)}`,
+      message: `${member?.name ?? ''} · ${formatAbsenceDates(absence)}`,
       confirmLabel: t('absence.withdraw'),
     });
     if (isConfirmed) {
@@ -48,16 +49,14 @@ function WithdrawButton({ absence }) {
   }
 
   return (
-    <RowGroup>
-      <ListRow
-        icon={Undo2}
-        title={t('absence.withdraw')}
-        titleColor="danger"
-        trailing={null}
-        disabled={!isOnline || isPending}
-        onPress={withdrawAbsence}
-      />
-    </RowGroup>
+    <ListRow
+      icon={Undo2}
+      title={t('absence.withdraw')}
+      titleColor="danger"
+      trailing={null}
+      disabled={!isOnline || isPending}
+      onPress={withdrawAbsence}
+    />
   );
 }
 
@@ -65,9 +64,12 @@ export function AbsenceScreen({ navigation, route }) {
   const { t } = useTranslation('calendar');
   const { eventId } = route.params;
   const query = useCalendarEvent(eventId);
-  const editButton = query.data?.canEdit && (
+  const isOnline = useIsOnline();
+  const editButton = query.data?.canEdit && !query.isError && (
     <IconButton
       icon={Pencil}
+      size={20}
+      disabled={!isOnline}
       label={t('absence.edit')}
       onPress={() => navigation.navigate('AbsenceForm', { eventId })}
     />
@@ -79,7 +81,12 @@ export function AbsenceScreen({ navigation, route }) {
         {(absence) => (
           <ScrollBody onRefresh={query.refetch}>
             <AbsenceCard absence={absence} />
-            {absence.canDelete && <WithdrawButton absence={absence} />}
+            {(absence.canReverseDecision || absence.canDelete) && (
+              <RowGroup>
+                {absence.canReverseDecision && <ReverseDecisionRow absence={absence} />}
+                {absence.canDelete && <WithdrawRow absence={absence} />}
+              </RowGroup>
+            )}
           </ScrollBody>
         )}
       </QueryView>

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, showToast } from '../../../components';
+import { FormLoader, showToast } from '../../../components';
 import { convertToCalendarDate } from '../../../domain/dates';
 import { openTab } from '../../../lib/openScreen';
 import { useMembership } from '../../../store';
@@ -38,7 +38,7 @@ function NewMeetingForm({ date, hour }) {
   );
 }
 
-function EditMeetingForm({ initialMeeting }) {
+function EditMeetingForm({ initialMeeting, scope }) {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { mutateAsync: updateMeeting } = useUpdateMeeting();
@@ -49,9 +49,14 @@ function EditMeetingForm({ initialMeeting }) {
   const attendeeIds = meeting.attendeeIds.filter((memberId) => memberId !== creatorId);
 
   async function saveMeeting(values) {
-    await updateMeeting({ eventId: id, occurrenceDate: occurrence?.localDate, updatedAt, ...values });
+    await updateMeeting({ eventId: id, occurrenceDate: occurrence?.localDate, scope, updatedAt, ...values });
     showToast(t('meeting.saved'));
-    navigation.goBack();
+    if (repeat === 'never') {
+      navigation.goBack();
+    } else {
+      // The previous screen shows a date that the series may no longer have.
+      openTab(navigation, 'Calendar', { date: convertToCalendarDate(values.start) });
+    }
   }
 
   return (
@@ -59,31 +64,26 @@ function EditMeetingForm({ initialMeeting }) {
       title={t('meeting.edit')}
       eventId={id}
       organiserId={creatorId}
+      scope={meeting.seriesId ? 'occurrence' : scope}
       defaultValues={{ title, notes, start, end, attendeeIds, repeat, repeatUntil }}
       onSubmit={saveMeeting}
     />
   );
 }
 
-function MeetingLoader({ eventId, occurrenceDate }) {
+function MeetingLoader({ eventId, occurrenceDate, scope = 'all' }) {
   const { t } = useTranslation('calendar');
-  const query = useCalendarEvent(eventId, occurrenceDate);
-  if (query.data) {
-    return <EditMeetingForm initialMeeting={query.data} />;
-  }
   return (
-    <Screen title={t('meeting.edit')}>
-      <QueryView query={query} />
-    </Screen>
+    <FormLoader title={t('meeting.edit')} query={useCalendarEvent(eventId, occurrenceDate)}>
+      {(meeting) => <EditMeetingForm initialMeeting={meeting} scope={scope} />}
+    </FormLoader>
   );
 }
 
-/** Edits the meeting `eventId` from its `occurrenceDate`, or creates one at the optional `date` and `hour`. */
+/**
+ * Edits the meeting `eventId`, or creates one at the optional `date` and `hour`.
+ * For a series, `scope` is an item of `listSeriesScopes`, counted from `occurrenceDate`.
+ */
 export function MeetingFormScreen({ route }) {
-  const { eventId, occurrenceDate, date, hour } = route.params ?? {};
-  return eventId ? (
-    <MeetingLoader eventId={eventId} occurrenceDate={occurrenceDate} />
-  ) : (
-    <NewMeetingForm date={date} hour={hour} />
-  );
+  return route.params?.eventId ? <MeetingLoader {...route.params} /> : <NewMeetingForm {...route.params} />;
 }

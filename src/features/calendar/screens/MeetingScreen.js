@@ -1,6 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,6 @@ import {
   AppText,
   Card,
   Column,
-  IconButton,
   ListRow,
   Notice,
   QueryView,
@@ -17,9 +15,8 @@ import {
   ScrollBody,
   SectionHeader,
 } from '../../../components';
-import { useIsOnline } from '../../../store';
 import { AttendeeRow } from '../components/AttendeesField';
-import { CancelMeetingButton } from '../components/CancelMeetingButton';
+import { CancelMeetingButton, EditMeetingButton } from '../components/MeetingActions';
 import { useCalendarFormat } from '../hooks/useCalendarFormat';
 import { useCalendarEvent } from '../hooks/useCalendarQueries';
 
@@ -58,6 +55,14 @@ function MeetingDetails({ meeting, occurrenceDate, onRefresh }) {
               }
             />
           )}
+          {Boolean(meeting.seriesId) && (
+            <ListRow
+              icon={Repeat}
+              tone="blue"
+              title={t('meeting.partOfSeries')}
+              subtitle={t('meeting.editedAlone')}
+            />
+          )}
         </Column>
       </Card>
       {Boolean(meeting.notes) && (
@@ -81,20 +86,11 @@ function MeetingDetails({ meeting, occurrenceDate, onRefresh }) {
   );
 }
 
-export function MeetingScreen({ navigation, route }) {
+export function MeetingScreen({ route }) {
   const { t } = useTranslation('calendar');
   const { eventId, occurrenceDate } = route.params;
-  const isOnline = useIsOnline();
   const query = useCalendarEvent(eventId, occurrenceDate);
-  const editButton = query.data?.canEdit && !query.isError && (
-    <IconButton
-      icon={Pencil}
-      size={20}
-      label={t('edit')}
-      disabled={!isOnline}
-      onPress={() => navigation.navigate('MeetingForm', { eventId, occurrenceDate })}
-    />
-  );
+  const editButton = query.data?.canEdit && !query.isError && <EditMeetingButton meeting={query.data} />;
 
   return (
     <Screen title={t('meeting.screenTitle')} actions={editButton}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row, showErrorToast, showToast } from '../../../components';
 import { playSuccessHaptic } from '../../../lib/haptics';
-import { useIsOnline } from '../../../store/hooks';
+import { useIsOnline } from '../../../store';
 import { useSetLessonCompletion } from '../hooks/courseQueries';
 import { isFinished } from '../lib/courseProgress';
 

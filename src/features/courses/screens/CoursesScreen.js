@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList, EmptyState, IconButton, QueryView, Screen } from '../../../components';
-import { useIsOnline, useRole } from '../../../store/hooks';
+import { useIsOnline, useRole } from '../../../store';
 import { ContinueHero } from '../components/ContinueHero';
 import { CourseCard } from '../components/CourseCard';
 import { ReorderSheet } from '../components/ReorderSheet';

@@ -43,6 +43,11 @@ export function createCheckIn({ keyResultId, ...data }) {
   return sendRequest({ method: 'POST', url: `/key-results/${keyResultId}/check-ins`, data });
 }
 
+/** @param {{id: string} & Schemas['CheckInUpdate']} checkIn */
+export function updateCheckIn({ id, ...data }) {
+  return sendRequest({ method: 'PATCH', url: `/check-ins/${id}`, data });
+}
+
 export function deleteCheckIn(checkInId) {
   return sendRequest({ method: 'DELETE', url: `/check-ins/${checkInId}` });
 }
@@ -71,9 +76,9 @@ export function deleteKpi(kpiId) {
   return sendRequest({ method: 'DELETE', url: `/kpis/${kpiId}` });
 }
 
-/** @param {{kpiId: string} & Schemas['KpiPoint']} point */
-export function setKpiValue({ kpiId, date, value }) {
-  return sendRequest({ method: 'PUT', url: `/kpis/${kpiId}/values/${date}`, data: { value } });
+/** @param {{kpiId: string, date: string} & Schemas['KpiValueInput']} point */
+export function setKpiValue({ kpiId, date, ...data }) {
+  return sendRequest({ method: 'PUT', url: `/kpis/${kpiId}/values/${date}`, data });
 }
 
 export function deleteKpiValue({ kpiId, date }) {

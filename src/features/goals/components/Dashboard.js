@@ -1,3 +1,4 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
@@ -7,8 +8,10 @@ import { StyleSheet } from 'react-native';
 import {
   Column,
   EmptyState,
+  ListRow,
   OptionSheet,
   Row,
+  RowGroup,
   SectionHeader,
   Skeleton,
   SkeletonGroup,
@@ -36,8 +39,31 @@ export function DashboardSkeleton() {
   );
 }
 
-/** `onCreateObjective` is undefined for a member who may not create one here. */
-export function Dashboard({ kpis, objectives, period, onPeriodChange, emptyMessage, onCreateObjective }) {
+function NoKpisCard({ onCreate }) {
+  const { t } = useTranslation('goals');
+  return (
+    <RowGroup>
+      <ListRow
+        icon={ChartLine}
+        tone="sky"
+        title={t(onCreate ? 'kpi.addFirst' : 'kpi.emptyTitle')}
+        subtitle={t('kpi.emptyMessage')}
+        onPress={onCreate}
+      />
+    </RowGroup>
+  );
+}
+
+/** `onCreateObjective` and `onCreateKpi` are undefined for a member who may not create goals here. */
+export function Dashboard({
+  kpis,
+  objectives,
+  period,
+  onPeriodChange,
+  emptyMessage,
+  onCreateObjective,
+  onCreateKpi,
+}) {
   const { t } = useTranslation('goals');
   const { formatPeriod } = useGoalFormat();
   const periodOptions = usePeriodOptions(period);
@@ -45,6 +71,7 @@ export function Dashboard({ kpis, objectives, period, onPeriodChange, emptyMessa
 
   return (
     <>
+      {kpis.length === 0 && <NoKpisCard onCreate={onCreateKpi} />}
       {kpis.length > 0 && (
         <Row wrap gap={spacing.cardGap} style={styles.grid}>
           {kpis.map((kpi) => (

@@ -2,17 +2,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, Sheet, SubmitButton } from '../../../components';
-import { useToday } from '../../../store/hooks';
+import { useToday } from '../../../store';
 import { useSetKpiValue } from '../hooks/goalQueries';
 import { GoalValueField } from './GoalValueField';
 
-export function KpiValueSheet({ kpi, onClose }) {
+/** Edits `point` of the history of `kpi`, or adds one if `point` is undefined. */
+export function KpiValueSheet({ kpi, point, onClose }) {
   const { t } = useTranslation('goals');
   const setKpiValue = useSetKpiValue();
-  const form = useForm({ defaultValues: { value: null, date: useToday() } });
+  const today = useToday();
+  const form = useForm({ defaultValues: point ?? { value: null, date: today } });
 
   async function saveValue(values) {
-    await setKpiValue.mutateAsync({ kpiId: kpi.id, ...values });
+    await setKpiValue.mutateAsync({ kpiId: kpi.id, previousDate: point?.date, ...values });
     onClose();
   }
 

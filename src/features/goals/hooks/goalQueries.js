@@ -49,6 +49,7 @@ export const useCreateObjective = () => useGoalMutation(api.createObjective);
 export const useUpdateObjective = () => useGoalMutation(api.updateObjective);
 export const useDeleteObjective = () => useGoalMutation(api.deleteObjective);
 export const useCreateCheckIn = () => useGoalMutation(api.createCheckIn);
+export const useUpdateCheckIn = () => useGoalMutation(api.updateCheckIn);
 export const useDeleteCheckIn = () => useGoalMutation(api.deleteCheckIn);
 export const useCreateKpi = () => useGoalMutation(api.createKpi);
 export const useUpdateKpi = () => useGoalMutation(api.updateKpi);

@@ -1,4 +1,4 @@
-import { useToday } from '../../../store/hooks';
+import { useToday } from '../../../store';
 import { listPeriods } from '../lib/periods';
 import { useObjectivePeriods } from './goalQueries';
 import { useGoalFormat } from './useGoalFormat';

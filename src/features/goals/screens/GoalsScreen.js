@@ -13,7 +13,7 @@ import {
   ScrollBody,
   Segments,
 } from '../../../components';
-import { useIsOnline, useMembership, useRole, useToday } from '../../../store/hooks';
+import { useIsOnline, useMembership, useRole, useToday } from '../../../store';
 import { useDirectory, useDirectoryRecord } from '../../../sync';
 import { Dashboard, DashboardSkeleton } from '../components/Dashboard';
 import { useDashboard } from '../hooks/goalQueries';
@@ -80,6 +80,7 @@ export function GoalsScreen({ navigation, route }) {
               onPeriodChange={(value) => navigation.setParams({ period: value })}
               emptyMessage={canCreate ? t('empty.editor') : readerMessage}
               onCreateObjective={canCreate ? openObjectiveForm : undefined}
+              onCreateKpi={canCreate ? openKpiForm : undefined}
             />
           )}
         </QueryView>

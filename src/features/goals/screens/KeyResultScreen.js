@@ -17,7 +17,7 @@ import {
   SectionHeader,
 } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { useIsOnline } from '../../../store/hooks';
+import { useIsOnline } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { TrendChart } from '../components/charts';
 import { CheckInSheet } from '../components/CheckInSheet';
@@ -25,7 +25,7 @@ import { getKeyResultColor, KeyResultProgress } from '../components/ObjectiveCar
 import { useCheckIns, useDeleteCheckIn, useObjective } from '../hooks/goalQueries';
 import { useGoalFormat } from '../hooks/useGoalFormat';
 
-function CheckInCard({ checkIn, unit, canDelete }) {
+function CheckInCard({ checkIn, unit, canEdit, onEdit }) {
   const { t } = useTranslation('goals');
   const { formatDate } = useFormat();
   const value = useGoalFormat().formatValue(checkIn.value, unit);
@@ -42,10 +42,11 @@ function CheckInCard({ checkIn, unit, canDelete }) {
           </AppText>
           <AppText variant="meta">{[author?.name, date].filter(Boolean).join(' · ')}</AppText>
         </Column>
-        {canDelete && (
+        {canEdit && (
           <RecordMenu
             name={`${value} · ${date}`}
             color="muted"
+            onEdit={onEdit}
             deleteMessage={t('deleteValueMessage')}
             onDelete={() => deleteCheckIn.mutateAsync(checkIn.id)}
           />
@@ -83,6 +84,7 @@ export function KeyResultScreen({ route }) {
   const objectiveQuery = useObjective(objectiveId);
   const checkInsQuery = useCheckIns(keyResultId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [editedCheckIn, setEditedCheckIn] = useState(null);
   const title = t('keyResult.singular');
 
   if (!objectiveQuery.data) {
@@ -115,12 +117,20 @@ export function KeyResultScreen({ route }) {
             header={<KeyResultSummary keyResult={keyResult} checkIns={checkIns} />}
             emptyState={<AppText color="muted">{t('checkIn.empty')}</AppText>}
             renderItem={({ item }) => (
-              <CheckInCard checkIn={item} unit={keyResult.unit} canDelete={canEdit} />
+              <CheckInCard
+                checkIn={item}
+                unit={keyResult.unit}
+                canEdit={canEdit}
+                onEdit={() => setEditedCheckIn(item)}
+              />
             )}
           />
         )}
       </QueryView>
       {isSheetOpen && <CheckInSheet keyResult={keyResult} onClose={() => setIsSheetOpen(false)} />}
+      {editedCheckIn && (
+        <CheckInSheet keyResult={keyResult} checkIn={editedCheckIn} onClose={() => setEditedCheckIn(null)} />
+      )}
     </Screen>
   );
 }

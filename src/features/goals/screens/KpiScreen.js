@@ -16,7 +16,7 @@ import {
   ScrollBody,
   SectionHeader,
 } from '../../../components';
-import { useIsOnline } from '../../../store/hooks';
+import { useIsOnline } from '../../../store';
 import { TrendChart } from '../components/charts';
 import { AttainmentPill, getKpiColor, KpiFigure } from '../components/KpiCard';
 import { KpiValueSheet } from '../components/KpiValueSheet';
@@ -52,7 +52,7 @@ function KpiSummary({ kpi }) {
   );
 }
 
-function KpiValueRow({ kpi, point }) {
+function KpiValueRow({ kpi, point, onEdit }) {
   const { t } = useTranslation('goals');
   const { formatValue, formatKpiDate, getKpiUnit } = useGoalFormat();
   const deleteKpiValue = useDeleteKpiValue();
@@ -62,6 +62,7 @@ function KpiValueRow({ kpi, point }) {
     <RecordMenu
       name={`${value} · ${date}`}
       color="muted"
+      onEdit={onEdit}
       deleteMessage={t('deleteValueMessage')}
       onDelete={() => deleteKpiValue.mutateAsync({ kpiId: kpi.id, date: point.date })}
     />
@@ -76,6 +77,7 @@ export function KpiScreen({ navigation, route }) {
   const query = useKpi(kpiId);
   const deleteKpi = useDeleteKpi();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [editedPoint, setEditedPoint] = useState(null);
 
   const menu = query.data?.canEdit && (
     <RecordMenu
@@ -101,7 +103,14 @@ export function KpiScreen({ navigation, route }) {
             ) : (
               <RowGroup>
                 {kpi.history
-                  .map((point) => <KpiValueRow key={point.date} kpi={kpi} point={point} />)
+                  .map((point) => (
+                    <KpiValueRow
+                      key={point.date}
+                      kpi={kpi}
+                      point={point}
+                      onEdit={() => setEditedPoint(point)}
+                    />
+                  ))
                   .reverse()}
               </RowGroup>
             )}
@@ -109,6 +118,9 @@ export function KpiScreen({ navigation, route }) {
         )}
       </QueryView>
       {isSheetOpen && <KpiValueSheet kpi={query.data} onClose={() => setIsSheetOpen(false)} />}
+      {editedPoint && (
+        <KpiValueSheet kpi={query.data} point={editedPoint} onClose={() => setEditedPoint(null)} />
+      )}
     </Screen>
   );
 }

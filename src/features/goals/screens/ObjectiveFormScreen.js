@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { buildRules, FormScreen, FormLoader, SelectField, TextField } from '../../../components';
-import { useToday } from '../../../store/hooks';
+import { useToday } from '../../../store';
 import { KeyResultFields, NEW_KEY_RESULT } from '../components/KeyResultFields';
 import { useCreateObjective, useObjective, useUpdateObjective } from '../hooks/goalQueries';
 import { useGoalFormat } from '../hooks/useGoalFormat';

@@ -19,7 +19,7 @@ import {
   ScrollBody,
   SectionHeader,
 } from '../../../components';
-import { useIsOnline } from '../../../store/hooks';
+import { useIsOnline } from '../../../store';
 import { CheckInSheet } from '../components/CheckInSheet';
 import { KeyResultProgress } from '../components/ObjectiveCard';
 import { useDeleteObjective, useObjective } from '../hooks/goalQueries';

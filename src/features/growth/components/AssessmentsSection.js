@@ -16,7 +16,7 @@ import {
   SectionHeader,
 } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { useIsOnline } from '../../../store/hooks';
+import { useIsOnline } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { createStyles, useTheme } from '../../../theme';
 import { useAssessments, useDeleteAssessment } from '../hooks/growthQueries';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { buildRules, DateField, Sheet, SubmitButton, TextField } from '../../../components';
 import { addDays } from '../../../domain/dates';
-import { useToday } from '../../../store/hooks';
+import { useToday } from '../../../store';
 import { useCreateDevelopmentItem, useUpdateDevelopmentItem } from '../hooks/growthQueries';
 
 const DEFAULT_DAYS_UNTIL_DUE = 30;

@@ -16,7 +16,7 @@ import {
   SectionHeader,
   showErrorToast,
 } from '../../../components';
-import { useIsOnline } from '../../../store/hooks';
+import { useIsOnline } from '../../../store';
 import {
   useDeleteDevelopmentItem,
   useDevelopmentPlan,

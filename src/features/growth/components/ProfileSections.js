@@ -1,5 +1,5 @@
 import { ErrorState } from '../../../components';
-import { useMembership, useRole } from '../../../store/hooks';
+import { useMembership, useRole } from '../../../store';
 import { useDevelopmentPlan } from '../hooks/growthQueries';
 import { AssessmentsSection } from './AssessmentsSection';
 import { DevelopmentPlanSection } from './DevelopmentPlanSection';

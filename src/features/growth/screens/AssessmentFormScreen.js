@@ -13,7 +13,7 @@ import {
   FormLoader,
   TextField,
 } from '../../../components';
-import { useToday } from '../../../store/hooks';
+import { useToday } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { ScoreField } from '../components/Score';
 import { useAssessment, useCreateAssessment, useUpdateAssessment } from '../hooks/growthQueries';
