@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../store/hooks';
 import { IconButton } from './Button';
 import { ActionSheet } from './sheets/ActionSheet';
-import { useConfirm } from './sheets/SheetProvider';
+import { useConfirm } from './sheets/useConfirm';
 import { showErrorToast } from './toast';
 
 /**

@@ -43,6 +43,7 @@ export * from './sheets/OptionSheet';
 export * from './sheets/Sheet';
 export * from './sheets/SheetProvider';
 export * from './sheets/TextPromptSheet';
+export * from './sheets/useConfirm';
 export * from './SlidingThumb';
 export * from './states/ConversationSkeleton';
 export * from './states/EmptyState';

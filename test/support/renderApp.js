@@ -12,7 +12,8 @@ export function renderApp(phone) {
 export async function renderSignedInApp(phone) {
   await stopRuntime(await startSignedInRuntime(phone));
   const view = renderApp(phone);
-  await screen.findByRole('heading', { name: 'My Day' });
+  // A sheet that opens at the start hides My Day from screen readers.
+  await screen.findAllByText('My Day', { includeHiddenElements: true });
   return view;
 }
 

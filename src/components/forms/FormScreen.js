@@ -7,7 +7,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useIsOnline } from '../../store/hooks';
 import { createStyles, spacing } from '../../theme';
 import { Screen } from '../screen/Screen';
-import { useConfirm } from '../sheets/SheetProvider';
+import { useConfirmDiscard } from '../sheets/useConfirm';
 import { SubmitButton } from './SubmitButton';
 
 // Keeps the focused field above the pinned submit button.
@@ -21,21 +21,13 @@ export function FormScreen({ form, onSubmit, submitLabel, worksOffline = false, 
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isOnline = useIsOnline();
   const { isDirty } = useFormState({ control: form.control });
   const isSavingRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const canLeave =
-      isSavingRef.current ||
-      (await confirm({
-        title: t('discardPrompt.title'),
-        message: t('discardPrompt.message'),
-        confirmLabel: t('discard'),
-        cancelLabel: t('discardPrompt.keepEditing'),
-      }));
-    if (canLeave) {
+    if (isSavingRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

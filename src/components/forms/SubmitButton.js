@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 
 import { ApiError } from '../../api/ApiError';
 import { Button } from '../Button';
+import { useGuardSheet } from '../sheets/SheetContext';
 import { FieldError } from './FieldFrame';
 import { showServerError } from './formRules';
 
@@ -19,10 +20,11 @@ export function createSubmitHandler(form, onSubmit) {
   });
 }
 
-/** Submits `form`, showing progress and any error that belongs to no field. */
+/** Submits `form`, showing progress and any error that belongs to no field. A sheet guards the form's input. */
 export function SubmitButton({ form, onSubmit, ...buttonProps }) {
-  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const submitForm = createSubmitHandler(form, onSubmit);
+  useGuardSheet(isDirty);
   return (
     <>
       <FieldError message={errors.root?.server?.message} />

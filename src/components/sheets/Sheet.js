@@ -1,11 +1,61 @@
 import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { StyleSheet, View } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import { use, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
-import { SheetHeader, SheetModal } from './SheetModal';
+import { AppText } from '../AppText';
+import { IconButton } from '../Button';
+import { Column, Row } from '../Row';
+import { SheetContext } from './SheetContext';
+import { SheetModal } from './SheetModal';
 
 const LIST_SNAP_POINTS = ['88%'];
+// A list sheet's header does not scroll, and must leave room for its rows.
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+function SheetDialog({ title, style, children }) {
+  const { isOnTop, requestClose } = use(SheetContext);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      aria-hidden={!isOnTop}
+      collapsable={false}
+      onAccessibilityEscape={requestClose}
+      style={style}
+    >
+      {children}
+    </View>
+  );
+}
+
+function SheetHeader({ title, subtitle }) {
+  const { t } = useTranslation();
+  const { requestClose } = use(SheetContext);
+  return (
+    <Row>
+      <Column fill gap={2}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        {Boolean(subtitle) && <AppText variant="meta">{subtitle}</AppText>}
+      </Column>
+      <IconButton icon={X} tone="grey" label={t('close')} onPress={requestClose} />
+    </Row>
+  );
+}
 
 /** A bottom sheet as tall as its content. Render it conditionally: `{isOpen && <Sheet onClose=... />}`. */
 export function Sheet({ title, subtitle, onClose, children, ...modalProps }) {
@@ -13,16 +63,10 @@ export function Sheet({ title, subtitle, onClose, children, ...modalProps }) {
   return (
     <SheetModal onClose={onClose} {...modalProps}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + 16 }]}
-        >
-          <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+        <SheetDialog title={title} style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
+          <SheetHeader title={title} subtitle={subtitle} />
           {children}
-        </View>
+        </SheetDialog>
       </BottomSheetScrollView>
     </SheetModal>
   );
@@ -38,15 +82,9 @@ export function ListSheet({ title, subtitle, onClose, header, footer, ...listPro
       enableDynamicSizing={false}
       keyboardBehavior="extend"
     >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[styles.listContainer, { paddingBottom: insets.bottom }]}
-      >
+      <SheetDialog title={title} style={[styles.listContainer, { paddingBottom: insets.bottom }]}>
         <View style={styles.content}>
-          <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+          <SheetHeader title={title} subtitle={subtitle} />
           {header}
         </View>
         <BottomSheetFlatList
@@ -56,7 +94,7 @@ export function ListSheet({ title, subtitle, onClose, header, footer, ...listPro
           {...listProps}
         />
         {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
-      </View>
+      </SheetDialog>
     </SheetModal>
   );
 }

@@ -1,59 +1,97 @@
-import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetHandle, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
-import { use, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
+import { use, useCallback, useEffect, useId, useRef, useState } from 'react';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '../../runtime/RuntimeContext';
 import { createStyles, radii } from '../../theme';
-import { AppText } from '../AppText';
-import { IconButton } from '../Button';
 import { TextInputComponentContext } from '../forms/Input';
-import { Column, Row } from '../Row';
+import { SheetContext, SheetStackContext } from './SheetContext';
+import { SheetInput } from './SheetInput';
+import { useConfirmDiscard } from './useConfirm';
 
 // Without this threshold, the sheet's drag takes the touches of horizontal lists on Android.
 const DRAG_ACTIVATION_OFFSETS = [-12, 12];
 
-function Backdrop(props) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
+// The library gives each of its parts a role and an English label. Screen readers use the Close button.
+const DECORATION_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+function Backdrop({ onPress, ...backdropProps }) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      {...DECORATION_PROPS}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
+  );
 }
 
-export function SheetHeader({ title, subtitle, onClose }) {
-  const { t } = useTranslation();
+function Background({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
   return (
-    <Row>
-      <Column fill gap={2}>
-        <AppText role="heading" variant="title" numberOfLines={3}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && <AppText variant="meta">{subtitle}</AppText>}
-      </Column>
-      <IconButton icon={X} tone="grey" label={t('close')} onPress={onClose} />
-    </Row>
+    <BottomSheetHandle {...DECORATION_PROPS} accessibilityHint={null} indicatorStyle={useStyles().handle} />
+  );
+}
+
+/** Renders inside the portal, so that a closing sheet also learns that it is no longer on top. */
+function SheetScope({ sheetId, navigation, route, requestClose, setHasUnsavedInput, children }) {
+  const isOnTop = use(SheetStackContext).topSheetId === sheetId;
+  return (
+    <NavigationContext value={navigation}>
+      <NavigationRouteContext value={route}>
+        <SheetContext value={{ isOnTop, requestClose, setHasUnsavedInput }}>
+          <TextInputComponentContext value={SheetInput}>{children}</TextInputComponentContext>
+        </SheetContext>
+      </NavigationRouteContext>
+    </NavigationContext>
   );
 }
 
 /** The base of `Sheet` and `ListSheet`. It is open while mounted; `onClose` must unmount it. */
 export function SheetModal({ onClose, children, ...modalProps }) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { SheetTextInput } = useServices();
+  const confirmDiscard = useConfirmDiscard();
+  const sheetId = useId();
+  const { addSheet } = use(SheetStackContext);
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
   const modalRef = useRef(null);
-  const onCloseRef = useRef(onClose);
+  const latestRef = useRef(null);
   // The content renders in a portal above the navigator, which would lose the screen's navigation.
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
 
   useEffect(() => {
-    onCloseRef.current = onClose;
+    latestRef.current = { onClose, hasUnsavedInput, confirmDiscard };
     // The library reports a dismissal after its closing animation, when another sheet may be open.
     return () => {
-      onCloseRef.current = null;
+      latestRef.current = null;
     };
   });
+
+  const close = useCallback(() => latestRef.current?.onClose(), []);
+  const requestClose = useCallback(async () => {
+    if (!latestRef.current?.hasUnsavedInput || (await latestRef.current.confirmDiscard())) {
+      close();
+    }
+  }, [close]);
+  const renderBackdrop = useCallback(
+    (props) => <Backdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -64,46 +102,53 @@ export function SheetModal({ onClose, children, ...modalProps }) {
     return () => modal.dismiss();
   }, []);
 
+  useEffect(() => addSheet(sheetId), [addSheet, sheetId]);
+
   // A notification or a link may open another screen, which the sheet would cover.
-  useEffect(() => navigation?.addListener('blur', () => onCloseRef.current?.()), [navigation]);
+  useEffect(() => navigation?.addListener('blur', close), [navigation, close]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onCloseRef.current?.();
+      requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [requestClose]);
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
+      {...DECORATION_PROPS}
       stackBehavior="push"
       activeOffsetY={DRAG_ACTIVATION_OFFSETS}
       topInset={insets.top + 12}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onDismiss={() => onCloseRef.current?.()}
+      enablePanDownToClose={!hasUnsavedInput}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={close}
       {...modalProps}
     >
-      <NavigationContext value={navigation}>
-        <NavigationRouteContext value={route}>
-          <TextInputComponentContext value={SheetTextInput}>{children}</TextInputComponentContext>
-        </NavigationRouteContext>
-      </NavigationContext>
+      <SheetScope
+        sheetId={sheetId}
+        navigation={navigation}
+        route={route}
+        requestClose={requestClose}
+        setHasUnsavedInput={setHasUnsavedInput}
+      >
+        {children}
+      </SheetScope>
     </BottomSheetModal>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+    pointerEvents: 'none',
   },
   handle: { width: 40, backgroundColor: colors.border },
 }));
