@@ -42,7 +42,7 @@ async def list_boards(session: AsyncSession, caller: Caller, page: PageRequest) 
         Board.__table__,
         count_board_tasks(is_open).label("open_count"),
         count_board_tasks(is_open, Task.deadline < get_today(caller.time_zone)).label("overdue_count"),
-    ).where(Board.workspace_id == caller.workspace_id)
+    ).where(Board.workspace_id == caller.workspace_id, Board.deleted_at.is_(None))
     sort_keys = [collate_for_locale(Board.name, caller.locale), Board.id]
     return await fetch_page(session, statement, BoardSummary, page=page, sort_keys=sort_keys)
 
@@ -52,7 +52,9 @@ async def read_board(session: AsyncSession, caller: Caller, board_id: UUID) -> B
 
 
 SELECT_OLDER_DONE_COUNT = select(count_board_tasks(Task.done_at < bindparam("cutoff"))).where(
-    Board.id == bindparam("board_id"), Board.workspace_id == bindparam("workspace_id")
+    Board.id == bindparam("board_id"),
+    Board.workspace_id == bindparam("workspace_id"),
+    Board.deleted_at.is_(None),
 )
 
 

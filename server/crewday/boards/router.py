@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import Request, Response
 
 from crewday.auth.dependencies import ManagerCaller, MemberCaller
-from crewday.boards import queries, service
+from crewday.boards import deletion, queries, service
 from crewday.boards.schemas import BoardCreate, BoardRead, BoardSummary, BoardUpdate
 from crewday.core.pagination import Page, PageParameters
 from crewday.core.responses import build_cacheable_response
@@ -37,8 +37,14 @@ async def update_board(
 
 @router.delete("/boards/{board_id}", status_code=204)
 async def archive_board(session: Session, caller: ManagerCaller, board_id: UUID) -> None:
-    """Archive the board. It is never erased, because reports and invoices refer to its tasks."""
+    """Archive the board. A PATCH with `isArchived: false` restores it."""
     await service.archive_board(session, caller, board_id)
+
+
+@router.delete("/boards/{board_id}/permanent", status_code=204)
+async def delete_board(session: Session, caller: ManagerCaller, board_id: UUID) -> None:
+    """Delete the board with its tasks, comments and files. Its time stays in reports and invoices."""
+    await deletion.delete_board(session, caller, board_id)
 
 
 @router.get("/boards/{board_id}/tasks", response_model=BoardTasksRead)

@@ -1,6 +1,7 @@
+from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import SQLColumnExpression, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
@@ -18,11 +19,13 @@ from crewday.projects.models import Project
 
 async def read_directory(session: AsyncSession, caller: Caller) -> dict[str, list[dict[str, Any]]]:
     async def list_rows(
-        model: type[Member | Department | Board | Client | Project], *columns: SQLColumnExpression[Any]
+        model: type[Member | Department | Board | Client | Project],
+        *columns: SQLColumnExpression[Any],
+        conditions: Sequence[ColumnElement[bool]] = (),
     ) -> list[dict[str, Any]]:
         statement = (
             select(model.id, model.name, *columns)
-            .where(model.workspace_id == caller.workspace_id)
+            .where(model.workspace_id == caller.workspace_id, *conditions)
             .order_by(collate_for_locale(model.name, caller.locale), model.id)
         )
         return dump_rows(await session.execute(statement))
@@ -39,7 +42,12 @@ async def read_directory(session: AsyncSession, caller: Caller) -> dict[str, lis
         ),
         "departments": await list_rows(Department),
         "boards": await list_rows(
-            Board, Board.department_id, Board.columns, Board.archived_at, Board.updated_at
+            Board,
+            Board.department_id,
+            Board.columns,
+            Board.archived_at,
+            Board.updated_at,
+            conditions=[Board.deleted_at.is_(None)],
         ),
         "clients": await list_rows(Client, Client.archived_at.is_not(None).label("is_archived")),
         "projects": await list_rows(Project, Project.client_id, Project.status),

@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewday.boards.models import Board
 from crewday.core.clock import get_now, get_today
 from crewday.core.jobs import register_job
 from crewday.members.models import Member
@@ -24,7 +25,8 @@ async def send_deadline_reminders(session: AsyncSession) -> None:
     rows = await session.execute(
         select(Task.id, Task.title, Task.deadline, Task.performer_id, Member.time_zone, key.label("key"))
         .join(Member, Member.id == Task.performer_id)
-        .where(Task.done_at.is_(None), Task.deleted_at.is_(None), Member.active)
+        .join(Board, Board.id == Task.board_id)
+        .where(Task.done_at.is_(None), Task.deleted_at.is_(None), Board.archived_at.is_(None), Member.active)
         .where(Task.deadline.between(utc_today - timedelta(days=1), utc_today + timedelta(days=1)))
         .where(~exists().where(Notification.key == key, Notification.member_id == Member.id))
     )

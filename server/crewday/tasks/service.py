@@ -13,7 +13,7 @@ from crewday.core.models import assign_attributes
 from crewday.core.records import insert_once
 from crewday.members.access import get_active_member
 from crewday.projects.access import get_project
-from crewday.tasks.access import lock_task, match_deletable_tasks, match_editable_tasks
+from crewday.tasks.access import get_task, lock_task, match_deletable_tasks, match_editable_tasks
 from crewday.tasks.events import emit_task_changed
 from crewday.tasks.models import Task
 from crewday.tasks.movement import (
@@ -25,7 +25,7 @@ from crewday.tasks.movement import (
 )
 from crewday.tasks.notifications import notify_task_assigned
 from crewday.tasks.ordering import get_end_position
-from crewday.tasks.queries import read_task
+from crewday.tasks.queries import STORED_COLUMNS, read_task
 from crewday.tasks.schemas import TaskCreate, TaskRead, TaskUpdate
 from crewday.time_entries.models import TimeEntry
 from crewday.time_entries.timer import stop_running_entries
@@ -56,10 +56,18 @@ async def create_task(session: AsyncSession, caller: Caller, body: TaskCreate) -
         "creator_id": caller.member_id,
         "done_at": get_now() if body.status == LAST_COLUMN_KEY else None,
     }
-    if task := await insert_once(session, Task, values):
-        emit_task_changed(session, task)
-        await notify_task_assigned(session, caller, task)
-    return await read_task(session, caller, body.id)
+    task = await insert_once(session, Task, values)
+    if task is None:
+        return await read_task(session, caller, body.id)
+    emit_task_changed(session, task)
+    await notify_task_assigned(session, caller, task)
+    return TaskRead(
+        **{column.name: getattr(task, column.name) for column in STORED_COLUMNS},
+        logged_minutes=0,
+        comment_count=0,
+        can_edit=True,
+        can_delete=True,
+    )
 
 
 async def update_task(session: AsyncSession, caller: Caller, task_id: UUID, body: TaskUpdate) -> TaskRead:
@@ -96,6 +104,9 @@ async def delete_task(session: AsyncSession, caller: Caller, task_id: UUID) -> N
 
 
 async def restore_task(session: AsyncSession, caller: Caller, task_id: UUID) -> TaskRead:
+    """Undo a deletion. Raise 404 if the task's board is deleted."""
+    board_id = (await get_task(session, caller, task_id, include_deleted=True)).board_id
+    await get_board_for_insert(session, caller, board_id)
     task = await lock_task(session, caller, task_id, permission=match_deletable_tasks, include_deleted=True)
     task.deleted_at = None
     emit_task_changed(session, task)

@@ -21,6 +21,10 @@ async def update_board(workspace):
 archive_board = get_board
 
 
+async def delete_board(workspace):
+    return RouteExample(f"/boards/{workspace.board_id}/permanent")
+
+
 async def get_board_tasks(workspace):
     return RouteExample(f"/boards/{workspace.board_id}/tasks")
 

@@ -206,6 +206,15 @@ async def test_later_export_adds_only_its_new_cards(workspace, trello_board):
     assert list_titles_by_column(board)[1] == ("Doing", ["Sesja zdjęciowa", "Retouch"])
 
 
+async def test_deleted_board_is_imported_again_in_full(workspace, trello_board):
+    deleted_board = await import_trello(workspace.manager, trello_board)
+    await workspace.manager.fetch_json("DELETE", f"/boards/{deleted_board['id']}/permanent")
+
+    board = await import_trello(workspace.manager, trello_board)
+
+    assert list_titles_by_column(board) == list_titles_by_column(deleted_board)
+
+
 async def test_two_workspaces_import_the_same_board(workspace, other_workspace, trello_board):
     await import_trello(other_workspace.manager, trello_board)
 

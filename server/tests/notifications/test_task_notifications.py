@@ -116,3 +116,12 @@ async def test_done_task_has_no_deadline_reminder(workspace):
     await run_reminders_at(2030, 7, 3, 9, 0)
 
     assert await list_kinds(workspace.member) == []
+
+
+async def test_task_of_an_archived_board_has_no_deadline_reminder(workspace):
+    await create_task(workspace.member, performerId=workspace.member.id, deadline="2030-08-03")
+    await workspace.manager.fetch_json("DELETE", f"/boards/{workspace.board_id}")
+
+    await run_reminders_at(2030, 8, 3, 9, 0)
+
+    assert await list_kinds(workspace.member) == []

@@ -128,3 +128,25 @@ async def test_performer_cannot_restore_a_task(workspace):
     await workspace.manager.fetch_json("DELETE", f"/tasks/{task['id']}")
 
     assert (await workspace.member.post(f"/tasks/{task['id']}/restore")).status_code == 403
+
+
+async def test_creation_returns_what_a_read_does(workspace):
+    task = await create_task(
+        workspace.member, status="done", deadline="2027-05-07", checklist=[{"title": "Form"}]
+    )
+
+    assert await workspace.member.fetch_json("GET", f"/tasks/{task['id']}") == task
+
+
+async def test_manager_deletes_a_members_task(workspace):
+    task = await create_task(workspace.member)
+
+    await workspace.manager.fetch_json("DELETE", f"/tasks/{task['id']}")
+
+    assert (await workspace.member.get(f"/tasks/{task['id']}")).status_code == 404
+
+
+async def test_performer_edits_a_colleagues_task(workspace):
+    task = await create_task(workspace.colleague, performerId=workspace.member.id)
+
+    assert (await patch_task(workspace.member, task, title="New title")).json()["title"] == "New title"

@@ -28,9 +28,9 @@ class Destination:
     time_zone: str
 
 
-def build_record_id(workspace_id: UUID, kind: str, trello_id: str) -> UUID:
+def build_record_id(namespace: UUID, kind: str, trello_id: str) -> UUID:
     """Derive an id from Trello's, so that a repeated import finds the records of the first one."""
-    return uuid5(workspace_id, f"trello:{kind}:{trello_id}")
+    return uuid5(namespace, f"trello:{kind}:{trello_id}")
 
 
 class CardConverter:

@@ -49,6 +49,16 @@ async def resolve_department_id(session: AsyncSession, caller: Caller, requested
     return department_id
 
 
+async def find_id_namespace(session: AsyncSession, workspace_id: UUID, trello_board_id: str) -> UUID:
+    """A deleted board and its tasks keep their ids, so the next import derives its ids from that board's."""
+    namespace = workspace_id
+    while True:
+        board_id = build_record_id(namespace, "board", trello_board_id)
+        if not await session.scalar(select(Board.deleted_at).filter_by(id=board_id)):
+            return namespace
+        namespace = board_id
+
+
 async def find_imported_board(session: AsyncSession, board_id: UUID) -> Board | None:
     """Load the board of an earlier import, under a shared lock that blocks column edits."""
     board = await session.get(Board, board_id, with_for_update={"read": True})
@@ -64,10 +74,10 @@ def list_open_cards(document: TrelloBoard, lists: list[TrelloList]) -> list[Trel
 
 
 async def filter_new_cards(
-    session: AsyncSession, caller: Caller, cards: list[TrelloCard]
+    session: AsyncSession, namespace: UUID, cards: list[TrelloCard]
 ) -> dict[UUID, TrelloCard]:
     """Return the cards that have no task yet, by task id. A deleted or moved task still counts."""
-    cards_by_task_id = {build_record_id(caller.workspace_id, "card", card.id): card for card in cards}
+    cards_by_task_id = {build_record_id(namespace, "card", card.id): card for card in cards}
     task_ids = literal(list(cards_by_task_id), ARRAY(Uuid))
     for task_id in await session.scalars(select(Task.id).where(Task.id == any_(task_ids))):
         del cards_by_task_id[task_id]
@@ -79,10 +89,12 @@ async def build_plan(
 ) -> BoardPlan:
     lists = sorted((item for item in document.lists if not item.closed), key=attrgetter("pos"))
     done_list = resolve_done_list(lists, parameters.done_list_id)
-    board_id = build_record_id(caller.workspace_id, "board", document.id)
+    namespace = await find_id_namespace(session, caller.workspace_id, document.id)
+    board_id = build_record_id(namespace, "board", document.id)
     if existing_board := await find_imported_board(session, board_id):
         mapping = map_to_existing_columns(lists, done_list, existing_board)
-        name, department_id = existing_board.name, existing_board.department_id
+        name = existing_board.name
+        department_id = await resolve_department_id(session, caller, existing_board.department_id)
     else:
         mapping = map_to_new_columns(lists, done_list, caller.locale)
         name = shorten_text(document.name, MAX_NAME_LENGTH) or "Trello"
@@ -98,7 +110,7 @@ async def build_plan(
         time_zone=await get_workspace_time_zone(session, caller.workspace_id),
     )
     converter = CardConverter(document, people, destination)
-    await asyncio.to_thread(converter.add_cards, await filter_new_cards(session, caller, cards))
+    await asyncio.to_thread(converter.add_cards, await filter_new_cards(session, namespace, cards))
     converter.omissions.archived_lists = len(document.lists) - len(lists)
     converter.omissions.archived_cards = len(document.cards) - len(cards)
     converter.omissions.merged_lists = mapping.merged_list_count
