@@ -6,7 +6,7 @@ import { selectToday } from '../store/deviceSlice';
 import { selectMembership } from '../store/sessionSlice';
 import { fetchSettled } from './queueSlice';
 import { getFetchKey, selectSnapshot } from './selectors';
-import { storeDayPlan, storeRecord } from './snapshot';
+import { storeDayPlan, storeDirectory } from './snapshot';
 import { snapshotReplaced } from './snapshotsSlice';
 
 export const updateSnapshot = (workspaceId, changeDraft) => (dispatch, getState) => {
@@ -76,5 +76,5 @@ export const fetchDirectory = () =>
   fetchIntoSnapshot(
     'directory',
     ({ id }) => sendRequest({ url: '/directory', workspaceId: id }),
-    (snapshot, directory) => storeRecord(snapshot, directory, 'directory'),
+    storeDirectory,
   );

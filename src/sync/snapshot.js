@@ -53,6 +53,16 @@ export function replaceRecords(recordsById, records, isInScope) {
   }
 }
 
+/** Stores `directory`, and drops the cached tasks of the boards that it no longer lists. */
+export function storeDirectory(snapshot, directory) {
+  const boardIds = new Set(directory.boards.map(({ id }) => id));
+  storeRecord(snapshot, directory, 'directory');
+  replaceRecords(snapshot.tasks, [], (task) => !boardIds.has(task.boardId));
+  for (const boardId of Object.keys(snapshot.loadedBoards).filter((id) => !boardIds.has(id))) {
+    delete snapshot.loadedBoards[boardId];
+  }
+}
+
 export function storePlanItem(snapshot, { taskId, planDate, plannedMin, carriedFrom }) {
   const item = { taskId, planDate, plannedMin, carriedFrom, isRemoved: false };
   storeRecord(snapshot.planItems, item, getPlanItemKey(planDate, taskId));

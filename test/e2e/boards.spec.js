@@ -1,5 +1,5 @@
 const { clickButton, createPlannedTask, createTask, signIn } = require('./support/actions');
-const { findCard, liftCard, openBoard, pressButton } = require('./support/boardActions');
+const { chooseBoardAction, findCard, liftCard, openBoard, pressButton } = require('./support/boardActions');
 const { expect, test } = require('./support/fixtures');
 
 const getTask = (member, task) => member.fetchJson('GET', `/tasks/${task.id}`);
@@ -133,7 +133,7 @@ test('a Manager removes a column and chooses where its tasks go', async ({ page,
   await signIn(page, workspace.manager);
   await openBoard(page);
 
-  await page.getByRole('button', { name: 'Edit board' }).click();
+  await chooseBoardAction(page, 'Edit board');
   await page.getByRole('button', { name: 'Remove column 3' }).click();
   await page.getByRole('radio', { name: 'In progress' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
@@ -177,7 +177,7 @@ test('a Manager adds a column and moves it earlier', async ({ page, workspace })
   await signIn(page, workspace.manager);
   await openBoard(page);
 
-  await clickButton(page, 'Edit board');
+  await chooseBoardAction(page, 'Edit board');
   await clickButton(page, 'Add column');
   await page.getByRole('textbox', { name: 'Column 4' }).fill('Blocked');
   await clickButton(page, 'Move column 4 earlier');
@@ -207,3 +207,57 @@ for (const [label, option] of [
     await expect(page.getByRole('button', { name: 'Website' })).toBeHidden();
   });
 }
+
+test('a Manager deletes a board after a confirmation that names it', async ({ page, workspace }) => {
+  await signIn(page, workspace.manager);
+  await openBoard(page);
+
+  await chooseBoardAction(page, 'Delete board');
+  await page
+    .getByRole('dialog', { name: 'Delete “Website”?' })
+    .getByRole('button', { name: 'Delete board' })
+    .click();
+
+  await expect(page.getByText('No boards yet')).toBeVisible();
+  expect((await workspace.manager.fetchJson('GET', '/boards')).items).toEqual([]);
+});
+
+test('the tasks of a board that a colleague deletes leave My Day', async ({ page, workspace }) => {
+  await createPlannedTask(workspace, workspace.member, { title: 'Basket' });
+  await signIn(page, workspace.member);
+  await expect(page.getByRole('checkbox', { name: 'Basket' })).toBeVisible();
+
+  await workspace.manager.fetchJson('DELETE', `/boards/${workspace.boardId}/permanent`);
+
+  await expect(page.getByRole('checkbox', { name: 'Basket' })).toHaveCount(0);
+});
+
+test('a task made offline for a deleted board is saved to another with its time', async ({
+  page,
+  context,
+  workspace,
+}) => {
+  const { manager, member, departmentId } = workspace;
+  const otherBoard = await manager.fetchJson('POST', '/boards', { departmentId, name: 'Campaigns' });
+  await signIn(page, member);
+  await openBoard(page);
+  await page.getByText('No tasks on this board').waitFor();
+  await context.setOffline(true);
+  await pressButton(page, 'New task');
+  await page.getByLabel('Title').fill('Brief');
+  await pressButton(page, 'Create task');
+  await findCard(page, 'Brief').click();
+  await page.getByRole('tab', { name: 'Time' }).click();
+  await pressButton(page, 'Add time');
+  await pressButton(page, 'Save');
+  await manager.fetchJson('DELETE', `/boards/${workspace.boardId}/permanent`);
+  await context.setOffline(false);
+
+  await pressButton(page, '2 changes not saved · Review');
+  await pressButton(page, /^Edit$/);
+  await pressButton(page, 'Create task');
+
+  await expect
+    .poll(async () => (await member.fetchJson('GET', '/tasks')).items)
+    .toMatchObject([{ title: 'Brief', boardId: otherBoard.id, loggedMinutes: 60 }]);
+});

@@ -1,6 +1,6 @@
 const logins = require('../../dev/logins.json');
 const { clickButton, createTask, signIn } = require('./support/actions');
-const { openBoard, pressButton } = require('./support/boardActions');
+const { chooseBoardAction, openBoard, pressButton } = require('./support/boardActions');
 const { expect, test } = require('./support/fixtures');
 
 const listItems = async (member, path) => (await member.fetchJson('GET', path)).items;
@@ -51,6 +51,23 @@ test('the author edits a comment', async ({ page, workspace }) => {
   await expect.poll(() => listItems(member, `/tasks/${task.id}/comments`)).toMatchObject([{ text: 'Ready' }]);
 });
 
+test('closing an edited comment offers to save it', async ({ page, workspace }) => {
+  const { member } = workspace;
+  const task = await createTask(workspace, member, { title: 'Basket' });
+  await member.fetchJson('POST', `/tasks/${task.id}/comments`, { text: 'Redy' });
+  await openTask(page, member, task, 'comments');
+  await pressButton(page, 'Comment actions');
+  await page.getByLabel('Text', { exact: true }).fill('Ready');
+
+  await pressButton(page, 'Close');
+  await page
+    .getByRole('dialog', { name: 'Save your edit of the comment?' })
+    .getByRole('button', { name: 'Save' })
+    .click();
+
+  await expect.poll(() => listItems(member, `/tasks/${task.id}/comments`)).toMatchObject([{ text: 'Ready' }]);
+});
+
 test("a member can time a colleague's task but not edit it", async ({ page, workspace }) => {
   const task = await createTask(workspace, workspace.colleague, { title: 'Basket' });
 
@@ -92,8 +109,7 @@ test('an archived board takes no new tasks', async ({ page, workspace }) => {
   await signIn(page, workspace.manager);
   await openBoard(page);
 
-  await pressButton(page, 'Edit board');
-  await pressButton(page, 'Archive board');
+  await chooseBoardAction(page, 'Archive board');
 
   await expect(page.getByText('Archived: takes no new tasks').first()).toBeVisible();
   await expect

@@ -10,6 +10,11 @@ async function openBoard(page, name = 'Website') {
 const pressButton = (page, name) =>
   page.getByRole('button', { name }).filter({ visible: true }).last().click();
 
+async function chooseBoardAction(page, name) {
+  await pressButton(page, 'More actions');
+  await pressButton(page, name);
+}
+
 const findCard = (page, title) => page.getByRole('region').getByRole('button').filter({ hasText: title });
 
 /** Presses the card until it lifts, and keeps the mouse button down. */
@@ -19,4 +24,4 @@ async function liftCard(page, title) {
   await expect(page.getByTestId('dropSlot')).toBeVisible();
 }
 
-module.exports = { findCard, liftCard, openBoard, pressButton };
+module.exports = { chooseBoardAction, findCard, liftCard, openBoard, pressButton };

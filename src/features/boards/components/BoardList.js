@@ -35,7 +35,7 @@ function useLiveBoardCounts() {
   return useSelector(selectBoardCounts);
 }
 
-function BoardRow({ board, tone, counts }) {
+function BoardRow({ board, tone, counts, subtitle }) {
   const { t } = useTranslation('boards');
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -44,7 +44,7 @@ function BoardRow({ board, tone, counts }) {
       icon={SquareKanban}
       tone={tone}
       title={board.name}
-      subtitle={counts && t('openCount', { count: counts.openCount })}
+      subtitle={counts ? t('openCount', { count: counts.openCount }) : subtitle}
       trailing={
         <>
           {counts?.overdueCount > 0 && (
@@ -59,7 +59,7 @@ function BoardRow({ board, tone, counts }) {
   );
 }
 
-function LibraryRows({ archivedBoards }) {
+function LibraryRows({ archivedBoards, departments }) {
   const { t } = useTranslation('boards');
   const navigation = useNavigation();
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
@@ -79,7 +79,15 @@ function LibraryRows({ archivedBoards }) {
           onPress={() => setIsArchiveOpen(!isArchiveOpen)}
         />
       )}
-      {isArchiveOpen && archivedBoards.map((board) => <BoardRow key={board.id} board={board} tone="grey" />)}
+      {isArchiveOpen &&
+        archivedBoards.map((board) => (
+          <BoardRow
+            key={board.id}
+            board={board}
+            tone="grey"
+            subtitle={departments.find(({ id }) => id === board.departmentId)?.name}
+          />
+        ))}
     </RowGroup>
   );
 }
@@ -134,7 +142,7 @@ export function BoardList() {
         </Fragment>
       ))}
       {groups.length === 0 && (activeBoards.length === 0 ? <NoBoardsState /> : <NoFilterMatchState />)}
-      <LibraryRows archivedBoards={boards.filter((board) => board.archivedAt)} />
+      <LibraryRows archivedBoards={boards.filter((board) => board.archivedAt)} departments={departments} />
     </ScrollBody>
   );
 }

@@ -82,7 +82,7 @@ export function useCardDrag({ columns, pager, onHold }) {
   const { gesture, pointer } = useDragGesture({ onStart: liftCard, onEnd: dropCard });
 
   /** Moves the slot and scrolls. `edge` holds when the pointer reached a side edge, between frames. */
-  const trackPointer = useEffectEvent((edge) => {
+  const trackPointer = useEffectEvent((edge, frameMs) => {
     const point = pointer.get();
     if (!drag || (!drag.hasMoved && isNearPoint(point, drag.startPoint))) {
       return;
@@ -91,7 +91,7 @@ export function useCardDrag({ columns, pager, onHold }) {
     if (!drag.hasMoved || !isSameSlot(slot, drag.slot)) {
       setDrag((current) => current && { ...current, slot, hasMoved: true });
     }
-    columnHandles.get(slot.status).scrollNearEdge(point.y);
+    columnHandles.get(slot.status).scrollNearEdge(point.y, frameMs);
 
     const direction = getEdgeDirection(point.x, pager.boardWidth);
     if (direction === 0) {
@@ -109,8 +109,10 @@ export function useCardDrag({ columns, pager, onHold }) {
       return undefined;
     }
     const edge = { reachedAt: Date.now() };
-    let frameId = requestAnimationFrame(function runFrame() {
-      trackPointer(edge);
+    let previousFrameTime;
+    let frameId = requestAnimationFrame(function runFrame(frameTime) {
+      trackPointer(edge, frameTime - (previousFrameTime ?? frameTime));
+      previousFrameTime = frameTime;
       frameId = requestAnimationFrame(runFrame);
     });
     return () => cancelAnimationFrame(frameId);

@@ -20,9 +20,9 @@ export function useColumnHandle(columnHandles, columnKey) {
       // The list also knows the frames of the cards that it has not rendered.
       listCardFrames: () =>
         listRef.current.props.data.map((task, index) => ({ task, ...listRef.current.getLayout(index) })),
-      scrollNearEdge(y) {
+      scrollNearEdge(y, frameMs) {
         const { height } = viewportRef.current;
-        const step = calculateScrollStep(convertToViewportY(y), height);
+        const step = calculateScrollStep(convertToViewportY(y), height, frameMs);
         const maxOffset = listRef.current.getChildContainerDimensions().height - height;
         if (step !== 0 && maxOffset > 0) {
           const offset = clampValue(getScrollOffset() + step, 0, maxOffset);

@@ -1,14 +1,10 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { sendRequest } from '../../../api';
 import { showErrorToast } from '../../../components';
 import { useMembership } from '../../../store';
 import { storeRecord, updateSnapshot } from '../../../sync';
-
-/** @returns {Promise<import('../../../api/schema').components['schemas']['Page_TaskRead_']>} */
-const listOlderDoneTasks = (boardId, cursor) =>
-  sendRequest({ url: `/boards/${boardId}/older-done-tasks`, params: { cursor } });
+import { listOlderDoneTasks } from '../api/boardsApi';
 
 const NOTHING_LOADED = { taskIds: new Set(), nextCursor: undefined };
 

@@ -9,7 +9,10 @@ const MAX_COLUMN_WIDTH = 340;
 const COLUMN_MARGIN = 64;
 const EDGE_WIDTH = 44;
 const EDGE_HEIGHT = 72;
-const MAX_SCROLL_STEP = 16;
+/** In points per millisecond. */
+const MAX_SCROLL_SPEED = 1;
+/** Keeps a column from jumping after the JavaScript thread was busy. */
+const MAX_FRAME_MS = 50;
 
 export function calculateBoardLayout(boardWidth) {
   const columnWidth = Math.min(boardWidth - COLUMN_MARGIN, MAX_COLUMN_WIDTH);
@@ -37,10 +40,10 @@ export function getEdgeDirection(x, boardWidth) {
   return Number(x > boardWidth - EDGE_WIDTH) - Number(x < EDGE_WIDTH);
 }
 
-/** Returns how far a column scrolls in one frame: the nearer `y` is to an edge, the further. */
-export function calculateScrollStep(y, listHeight) {
+/** Returns how far a column scrolls in a frame of `frameMs`: the nearer `y` is to an edge, the further. */
+export function calculateScrollStep(y, listHeight, frameMs) {
   const depth = Math.max(0, y - (listHeight - EDGE_HEIGHT)) - Math.max(0, EDGE_HEIGHT - y);
-  return clampValue(depth / EDGE_HEIGHT, -1, 1) * MAX_SCROLL_STEP;
+  return clampValue(depth / EDGE_HEIGHT, -1, 1) * MAX_SCROLL_SPEED * Math.min(frameMs, MAX_FRAME_MS);
 }
 
 /** Returns `columns` with `task` at `slot`. Columns that this does not change keep their identity. */

@@ -38,7 +38,11 @@ test('only the side edges scroll the board', () => {
 });
 
 test('only the top and bottom edges scroll a column', () => {
-  expect([0, 300, 600].map((y) => Math.sign(calculateScrollStep(y, 600)))).toEqual([-1, 0, 1]);
+  expect([0, 300, 600].map((y) => Math.sign(calculateScrollStep(y, 600, 16)))).toEqual([-1, 0, 1]);
+});
+
+test('a column scrolls as fast at 120 Hz as at 60 Hz', () => {
+  expect(2 * calculateScrollStep(600, 600, 8)).toBe(calculateScrollStep(600, 600, 16));
 });
 
 test('a slot in another column takes the card out of its own', () => {

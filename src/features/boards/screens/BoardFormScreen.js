@@ -1,58 +1,27 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import {
-  buildRules,
-  Button,
-  FormScreen,
-  REQUIRED,
-  SelectField,
-  showToast,
-  TextField,
-} from '../../../components';
+import { buildRules, FormScreen, REQUIRED, SelectField, TextField } from '../../../components';
 import { FIRST_COLUMN_KEY, LAST_COLUMN_KEY } from '../../../domain/columns';
 import { useMembership } from '../../../store';
-import { createBoard, updateBoard, useDirectory, useDirectoryRecord } from '../../../sync';
+import { createBoard, updateBoard, useDirectory } from '../../../sync';
+import { BoardLoader } from '../components/BoardLoader';
 import { ColumnsField } from '../components/ColumnsField';
 import { selectBoardTasks, selectLoadedBoard } from '../lib/selectors';
 
 const DEFAULT_COLUMN_KEYS = [FIRST_COLUMN_KEY, 'in_progress', 'review', LAST_COLUMN_KEY];
 
-function ArchiveButton({ board, onDone }) {
+function BoardForm({ currentBoard }) {
   const { t } = useTranslation('boards');
   const dispatch = useDispatch();
-  const isArchived = Boolean(board.archivedAt);
-  const setArchived = (value) => dispatch(updateBoard(board, { isArchived: value }));
-
-  function toggleArchived() {
-    setArchived(!isArchived);
-    showToast(isArchived ? t('restored') : t('archived'), {
-      action: { label: t('undo'), onPress: () => setArchived(isArchived) },
-    });
-    onDone();
-  }
-
-  return (
-    <Button
-      variant="neutral"
-      icon={isArchived ? ArchiveRestore : Archive}
-      label={isArchived ? t('restore') : t('archive')}
-      onPress={toggleArchived}
-    />
-  );
-}
-
-/** Params: the `boardId` to edit, if any. */
-export function BoardFormScreen({ navigation, route }) {
-  const { t } = useTranslation('boards');
-  const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { departmentId } = useMembership();
   const { departments } = useDirectory();
-  const [board] = useState(useDirectoryRecord('boards', route.params?.boardId));
+  // The version that the form was opened with, so that a colleague's edit meanwhile conflicts.
+  const [board] = useState(currentBoard);
   const tasks = useSelector((state) => selectBoardTasks(state, board?.id));
   const isLoaded = useSelector((state) => !board || selectLoadedBoard(state, board.id) !== undefined);
   const form = useForm({
@@ -99,7 +68,19 @@ export function BoardFormScreen({ navigation, route }) {
         options={departments.map(({ id, name }) => ({ value: id, label: name }))}
       />
       <ColumnsField form={form} hasTasks={(key) => !isLoaded || tasks.some((task) => task.status === key)} />
-      {board && <ArchiveButton board={board} onDone={() => navigation.goBack()} />}
     </FormScreen>
+  );
+}
+
+/** Params: the `boardId` to edit, if any. */
+export function BoardFormScreen({ route }) {
+  const { t } = useTranslation('boards');
+  const boardId = route.params?.boardId;
+  return boardId ? (
+    <BoardLoader boardId={boardId} title={t('editBoard')}>
+      {(board) => <BoardForm currentBoard={board} />}
+    </BoardLoader>
+  ) : (
+    <BoardForm />
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import Settings from 'lucide-react-native/icons/settings';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState } from 'react';
@@ -20,11 +19,11 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../../components';
-import { useRuntime } from '../../../runtime';
 import { useRole } from '../../../store';
-import { useDirectory, useDirectoryRecord } from '../../../sync';
 import { radii } from '../../../theme';
 import { BoardColumns } from '../components/BoardColumns';
+import { BoardLoader } from '../components/BoardLoader';
+import { BoardMenu } from '../components/BoardMenu';
 import { ColumnChips } from '../components/ColumnChips';
 import { ActiveFilters, FilterButton } from '../components/FilterControls';
 import { useBoardColumns } from '../hooks/useBoardColumns';
@@ -101,14 +100,8 @@ function LoadedBoard({ board }) {
         onPress={() => setSearchText(isSearching ? null : '')}
       />
       <FilterButton names={FILTER_NAMES} />
-      {isManager && (
-        <IconButton
-          icon={Settings}
-          label={t('editBoard')}
-          onPress={() => navigation.navigate('BoardForm', { boardId: board.id })}
-        />
-      )}
       {addTask && <IconButton icon={Plus} label={t('tasks:newTask')} onPress={() => addTask()} />}
+      {isManager && <BoardMenu board={board} />}
     </>
   );
   const headerContent = (
@@ -153,15 +146,9 @@ function LoadedBoard({ board }) {
 /** Params: `boardId`. */
 export function BoardScreen({ route }) {
   const { t } = useTranslation('tasks');
-  const { catchUp } = useRuntime();
-  const board = useDirectoryRecord('boards', route.params.boardId);
-  const isDirectoryLoaded = useDirectory().members.length > 0;
-
-  return board ? (
-    <LoadedBoard key={board.id} board={board} />
-  ) : (
-    <Screen title={t('board')}>
-      {isDirectoryLoaded ? <ErrorState error={{ code: 'not_found' }} onRetry={catchUp} /> : <BoardSkeleton />}
-    </Screen>
+  return (
+    <BoardLoader boardId={route.params.boardId} title={t('board')}>
+      {(board) => <LoadedBoard key={board.id} board={board} />}
+    </BoardLoader>
   );
 }

@@ -74,6 +74,23 @@ test('a task event updates the open board', async () => {
   expect(await within(screen.getByLabelText('Review')).findByText('Basket')).toBeOnTheScreen();
 });
 
+test('a screen reader moves a card down its column', async () => {
+  for (const title of ['First', 'Second', 'Third']) {
+    await server.createTask({ title });
+  }
+  await renderSignedInApp(phone);
+  await openBoard();
+
+  fireEvent(await screen.findByText('First'), 'accessibilityAction');
+  await pressButton('One card down');
+
+  expect(await screen.findByText('Now card 2 of 3')).toBeOnTheScreen();
+  await waitFor(async () => {
+    const { items } = await server.fetchJson('GET', `/boards/${server.directory.boards[0].id}/tasks`);
+    expect(items.map(({ title }) => title)).toEqual(['Second', 'First', 'Third']);
+  });
+});
+
 test('a board of 500 tasks renders only the cards near the screen', async () => {
   await scriptLargeBoard();
   await renderSignedInApp(phone);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -8,6 +9,7 @@ import { MUTATION_DEFINITIONS, reapplyRejection, rejectionRemoved, selectRejecti
 function NotSavedNotice({ rejection }) {
   const { t } = useTranslation('offline');
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { id, type, payload, errorCode } = rejection;
   const typedTexts = MUTATION_DEFINITIONS[type].listTypedTexts?.(payload) ?? [];
   const cause = errorCode === 'conflict' ? t('changedByColleague') : translateError({ code: errorCode });
@@ -18,8 +20,12 @@ function NotSavedNotice({ rejection }) {
       message={`${t(`changes.${type}`, { title: payload.taskTitle ?? payload.boardName })} ${cause}`}
       actions={[
         { label: t('applyAgain'), onPress: () => dispatch(reapplyRejection(rejection)) },
+        type === 'createTask' && {
+          label: t('edit'),
+          onPress: () => navigation.navigate('TaskForm', { rejectedTaskId: payload.taskId }),
+        },
         { label: t('discard'), onPress: () => dispatch(rejectionRemoved(id)) },
-      ]}
+      ].filter(Boolean)}
     >
       {typedTexts.map((text, index) => (
         <AppText key={index} selectable color="title">

@@ -9,7 +9,14 @@ import { MIN_TOUCH_SIZE } from '../../../theme';
 function ChecklistRow({ item, onToggle }) {
   const Container = onToggle ? Touchable : View;
   return (
-    <Container accessible role="checkbox" aria-checked={item.done} onPress={onToggle} style={styles.row}>
+    <Container
+      accessible
+      role="checkbox"
+      aria-checked={item.done}
+      aria-disabled={!onToggle}
+      onPress={onToggle}
+      style={styles.row}
+    >
       <CheckMark isChecked={item.done} />
       <AppText
         variant="message"

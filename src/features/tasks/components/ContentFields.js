@@ -8,13 +8,14 @@ import fieldLimits from '../../../api/fieldLimits.json';
 import { buildRules, Button, DurationField, FieldFrame, IconButton, TextField } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 
-export function TitleAndDescriptionFields({ control }) {
+export function TitleAndDescriptionFields({ control, autoFocus }) {
   const { t } = useTranslation('tasks');
   return (
     <>
       <TextField
         control={control}
         name="title"
+        autoFocus={autoFocus}
         rules={buildRules('TaskCreate', 'title')}
         label={t('form.title')}
         placeholder={t('form.titlePlaceholder')}
@@ -43,6 +44,11 @@ export function ChecklistField({ control }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'checklist' });
   const canAppend = fields.length < fieldLimits.TaskCreate.checklist.maxItems;
   const appendItem = () => canAppend && append({ title: '', done: false });
+  const appendOnReturnProps = {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: appendItem,
+  };
 
   return (
     <FieldFrame label={t('checklist.title')}>
@@ -54,8 +60,7 @@ export function ChecklistField({ control }) {
           rules={buildRules('ChecklistItem', 'title', { isRequired: false })}
           aria-label={t('checklist.item', { number: index + 1 })}
           placeholder={t('checklist.item', { number: index + 1 })}
-          returnKeyType="next"
-          onSubmitEditing={index === fields.length - 1 ? appendItem : undefined}
+          {...(index === fields.length - 1 && appendOnReturnProps)}
           trailing={
             <IconButton
               icon={X}

@@ -5,32 +5,32 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { ActionSheet, Divider, ListRow, showToast } from '../../../components';
 import { listColumnTasks } from '../../../domain/columns';
-import { selectTasksById, useDirectoryRecord } from '../../../sync';
+import { useDirectoryRecord } from '../../../sync';
 import { useTheme } from '../../../theme';
 import { useMoveTask } from '../hooks/useMoveTask';
 import { getColumnAppearance } from '../lib/getColumnAppearance';
 
-/** Does what dragging does. `visibleTasks` are the cards that a filter leaves; by default, all. */
-export function MoveTaskSheet({ task, visibleTasks, onClose }) {
+/** Does what dragging does. It offers to reorder only if it is given the board's `visibleTasks`. */
+export function MoveTaskSheet({ task, visibleTasks = [], onClose }) {
   const { t } = useTranslation('tasks');
   const { colors } = useTheme();
   const moveTask = useMoveTask();
   const board = useDirectoryRecord('boards', task.boardId);
-  const tasksById = useSelector(selectTasksById);
-  const columnTasks = listColumnTasks(visibleTasks ?? Object.values(tasksById), task.boardId, task.status);
+  const columnTasks = listColumnTasks(visibleTasks, task.boardId, task.status);
   const index = columnTasks.findIndex(({ id }) => id === task.id);
   const hasPrevious = index > 0;
   const hasNext = index < columnTasks.length - 1;
 
-  const buildAction = (icon, label, previousTask) => ({
-    icon,
-    label,
-    onPress: () => moveTask(task, { previousTaskId: previousTask?.id ?? null }),
-  });
+  function moveToIndex(newIndex) {
+    const previousTask = columnTasks.filter(({ id }) => id !== task.id)[newIndex - 1];
+    moveTask(task, { previousTaskId: previousTask?.id ?? null });
+    showToast(t('move.reordered', { number: newIndex + 1, total: columnTasks.length }));
+  }
+
+  const buildAction = (icon, label, newIndex) => ({ icon, label, onPress: () => moveToIndex(newIndex) });
 
   function moveToColumn({ key, title }) {
     onClose();
@@ -46,10 +46,10 @@ export function MoveTaskSheet({ task, visibleTasks, onClose }) {
       subtitle={task.title}
       onClose={onClose}
       actions={[
-        hasPrevious && buildAction(ArrowUpToLine, t('move.top'), null),
-        hasPrevious && buildAction(ArrowUp, t('move.up'), columnTasks[index - 2]),
-        hasNext && buildAction(ArrowDown, t('move.down'), columnTasks[index + 1]),
-        hasNext && buildAction(ArrowDownToLine, t('move.bottom'), columnTasks.at(-1)),
+        hasPrevious && buildAction(ArrowUpToLine, t('move.top'), 0),
+        hasPrevious && buildAction(ArrowUp, t('move.up'), index - 1),
+        hasNext && buildAction(ArrowDown, t('move.down'), index + 1),
+        hasNext && buildAction(ArrowDownToLine, t('move.bottom'), columnTasks.length - 1),
       ]}
     >
       <View>

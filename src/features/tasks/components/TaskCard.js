@@ -36,16 +36,36 @@ function LoggedTime({ task }) {
   );
 }
 
+/** A screen reader cannot see the icon that says what `text` counts, so it reads `label`. */
+function CountPill({ icon, text, label }) {
+  return (
+    <View role="img" aria-label={label}>
+      <Pill icon={icon} label={text} />
+    </View>
+  );
+}
+
 function TaskPills({ task, showsBoard }) {
+  const { t } = useTranslation('tasks');
   const doneItemCount = task.checklist.filter((item) => item.done).length;
   return (
     <Row wrap gap={6}>
       {showsBoard && <StatusPill task={task} />}
       <DeadlinePill deadline={task.deadline} isDone={Boolean(task.doneAt)} />
       {task.checklist.length > 0 && (
-        <Pill icon={ListChecks} label={`${doneItemCount}/${task.checklist.length}`} />
+        <CountPill
+          icon={ListChecks}
+          text={`${doneItemCount}/${task.checklist.length}`}
+          label={t('checklist.progress', { part: doneItemCount, total: task.checklist.length })}
+        />
       )}
-      {task.commentCount > 0 && <Pill icon={MessageCircle} label={String(task.commentCount)} />}
+      {task.commentCount > 0 && (
+        <CountPill
+          icon={MessageCircle}
+          text={String(task.commentCount)}
+          label={t('comments.count', { count: task.commentCount })}
+        />
+      )}
       <WaitingPill taskId={task.id} />
     </Row>
   );

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import Flag from 'lucide-react-native/icons/flag';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
-import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, Divider, FeatureSlot, ListRow, MemberAvatar } from '../../../components';
+import { AppText, Card, Divider, FeatureSlot, ListRow } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useDirectoryRecord } from '../../../sync';
+import { DeadlineRow, PerformerRow } from './AssignmentRows';
 import { ChecklistCard } from './ChecklistCard';
 
 export function TaskDetails({ task }) {
   const { t } = useTranslation('tasks');
-  const { formatDate, formatWeekdayDate } = useFormat();
+  const { formatDate } = useFormat();
   const navigation = useNavigation();
-  const performer = useDirectoryRecord('members', task.performerId);
   const creator = useDirectoryRecord('members', task.creatorId);
   const board = useDirectoryRecord('boards', task.boardId);
   const history = [
@@ -24,18 +22,9 @@ export function TaskDetails({ task }) {
   return (
     <>
       <Card style={{ gap: 0, paddingVertical: 2 }}>
-        <ListRow
-          icon={User}
-          title={t('performer')}
-          value={performer?.name ?? t('unassigned')}
-          trailing={performer ? <MemberAvatar memberId={performer.id} size={26} /> : null}
-        />
+        <PerformerRow task={task} />
         <Divider />
-        <ListRow
-          icon={Flag}
-          title={t('deadline')}
-          value={task.deadline ? formatWeekdayDate(task.deadline) : t('noDeadline')}
-        />
+        <DeadlineRow task={task} />
         <Divider />
         <ListRow
           icon={SquareKanban}

@@ -67,7 +67,7 @@ export function TaskForm({ form, task, children, ...screenProps }) {
   return (
     <FormScreen form={form} worksOffline {...screenProps}>
       {children}
-      <TitleAndDescriptionFields control={control} />
+      <TitleAndDescriptionFields control={control} autoFocus={form.formState.defaultValues.title === ''} />
       <BoardAndColumnFields form={form} currentBoardId={task?.boardId} />
       <SelectField
         control={control}

@@ -38,6 +38,8 @@ export function TaskLiveUpdates() {
   useSocketEvent('board:changed', ({ boardId }) => {
     if (selectWorkspaceData(store.getState()).loadedBoards[boardId]) {
       dispatch(fetchBoardTasks(boardId));
+    } else {
+      checkAssignments();
     }
   });
 

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipBar, FieldFrame, useConfirm } from '../../../components';
+import { pickChangedFields } from '../../../lib/pickChangedFields';
 import { useTemplates } from '../hooks/useTemplates';
-import { convertTemplateToValues } from '../lib/taskValues';
+import { convertTemplateToValues, EMPTY_TEMPLATE } from '../lib/taskValues';
 
 /** Fills the task form from a template. Renders nothing if the workspace has none. */
 export function TemplateChips({ form }) {
@@ -12,9 +13,9 @@ export function TemplateChips({ form }) {
   const { data: templates = [] } = useTemplates();
   const [appliedTemplate, setAppliedTemplate] = useState(null);
 
-  function hasOwnText() {
-    const { title, description } = form.getValues();
-    return title !== (appliedTemplate?.title ?? '') || description !== (appliedTemplate?.description ?? '');
+  function hasOwnValues() {
+    const untouchedValues = convertTemplateToValues(appliedTemplate ?? EMPTY_TEMPLATE);
+    return Object.keys(pickChangedFields(untouchedValues, form.getValues())).length > 0;
   }
 
   async function applyTemplate(templateId) {
@@ -24,7 +25,7 @@ export function TemplateChips({ form }) {
       confirmLabel: t('templates.use'),
       isDestructive: false,
     };
-    if (!hasOwnText() || (await confirm(prompt))) {
+    if (!hasOwnValues() || (await confirm(prompt))) {
       form.reset({ ...form.getValues(), ...convertTemplateToValues(template) }, { keepDefaultValues: true });
       setAppliedTemplate(template);
     }

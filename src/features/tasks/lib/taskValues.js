@@ -13,6 +13,8 @@ const EMPTY_TASK = {
   checklist: [],
 };
 
+export const EMPTY_TEMPLATE = { title: '', description: '', estimateMin: 0, checklist: [] };
+
 /** Returns the task form's values for a task, or for any part of one. No estimate is an empty field. */
 export function convertToFormValues(task) {
   const entries = Object.entries(EMPTY_TASK).map(([name, emptyValue]) => [name, task[name] ?? emptyValue]);

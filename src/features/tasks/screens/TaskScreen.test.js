@@ -104,3 +104,48 @@ test('a template fills a new task', async () => {
     { title: 'Release', estimateMin: 90, checklist: [{ title: 'Deploy', done: false }] },
   ]);
 });
+
+test('a template asks before it replaces a typed checklist', async () => {
+  const template = { id: 'release', title: 'Release', description: '', estimateMin: 0, checklist: [] };
+  await server.scriptResponse('GET /task-templates', { body: { items: [template], nextCursor: null } });
+  await renderSignedInApp(phone);
+  await pressByRole('tab', 'Boards');
+  await pressButton('New task');
+  await pressButton('Add item');
+  fireEvent.changeText(await screen.findByLabelText('Item 1'), 'Call the client');
+
+  await pressByRole('tab', 'Release');
+
+  expect(await screen.findByText('Replace what you typed?')).toBeOnTheScreen();
+});
+
+test('the Performer row reassigns the task', async () => {
+  await openTask();
+
+  await pressButton(/^Performer/);
+  await pressByRole('radio', 'Unassigned');
+
+  await waitForServerTasks([{ performerId: null }]);
+});
+
+test('Undo returns a task that was marked as done to its column', async () => {
+  await openTask({ status: 'review' });
+  await pressButton('Mark as done');
+  await waitForServerTasks([{ status: 'done' }]);
+
+  await pressButton('Undo');
+
+  await waitForServerTasks([{ status: 'review', doneAt: null }]);
+});
+
+test('a bulk change on a board that is not loaded refreshes My tasks', async () => {
+  await renderSignedInApp(phone);
+  await pressByRole('tab', 'Boards');
+  await pressByRole('tab', 'My tasks');
+  await screen.findByText('No open tasks');
+  const task = await server.createTask({ title: 'Basket', performerId: server.memberId });
+
+  act(() => void phone.socket.receiveEvent('board:changed', { boardId: crypto.randomUUID() }));
+
+  expect(await screen.findByText(task.title)).toBeOnTheScreen();
+});

@@ -1,24 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, IconButton, showErrorToast, useConfirm } from '../../../components';
+import { FormLoader, FormScreen, IconButton, showErrorToast, useConfirm } from '../../../components';
 import { useIsOnline } from '../../../store';
 import { ChecklistField, EstimateField, TitleAndDescriptionFields } from '../components/ContentFields';
 import { useCreateTemplate, useDeleteTemplate, useTemplates, useUpdateTemplate } from '../hooks/useTemplates';
-import { convertTemplateToValues, normalizeFormValues } from '../lib/taskValues';
+import { convertTemplateToValues, EMPTY_TEMPLATE, normalizeFormValues } from '../lib/taskValues';
 
-const EMPTY_TEMPLATE = { title: '', description: '', estimateMin: 0, checklist: [] };
-
-/** Params: the `templateId` to edit, if any, from the list that the Templates screen has loaded. */
-export function TemplateFormScreen({ navigation, route }) {
+function TemplateForm({ currentTemplate }) {
   const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
-  const { data: templates } = useTemplates();
-  const [template] = useState(() => templates?.find(({ id }) => id === route.params?.templateId));
+  // The version that the form was opened with, so that a colleague's edit meanwhile conflicts.
+  const [template] = useState(currentTemplate);
   const [newId] = useState(randomUUID);
   const form = useForm({ defaultValues: convertTemplateToValues(template ?? EMPTY_TEMPLATE) });
   const creation = useCreateTemplate();
@@ -61,5 +60,19 @@ export function TemplateFormScreen({ navigation, route }) {
       <EstimateField control={form.control} />
       <ChecklistField control={form.control} />
     </FormScreen>
+  );
+}
+
+/** Params: the `templateId` to edit, if any. */
+export function TemplateFormScreen({ route }) {
+  const { t } = useTranslation('tasks');
+  const query = useTemplates();
+  const templateId = route.params?.templateId;
+  return templateId ? (
+    <FormLoader title={t('templates.edit')} query={query}>
+      {(templates) => <TemplateForm currentTemplate={templates.find(({ id }) => id === templateId)} />}
+    </FormLoader>
+  ) : (
+    <TemplateForm />
   );
 }

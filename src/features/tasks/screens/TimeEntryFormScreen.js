@@ -6,7 +6,16 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 
-import { AppText, DateTimeField, FormScreen, IconButton, SwitchField, useConfirm } from '../../../components';
+import {
+  AppText,
+  DateTimeField,
+  ErrorState,
+  FormScreen,
+  IconButton,
+  Screen,
+  SwitchField,
+  useConfirm,
+} from '../../../components';
 import { calculateMinutes } from '../../../domain/minutes';
 import { useFormat } from '../../../i18n/useFormat';
 import { pickChangedFields } from '../../../lib/pickChangedFields';
@@ -24,14 +33,14 @@ function buildDefaultValues(entry) {
   return { startedAt, stoppedAt, billable };
 }
 
-function TimeEntryForm({ task, entryId }) {
+/** Edits `entry`, or adds time to `task`. */
+function TimeEntryForm({ task, entry }) {
   const { t } = useTranslation('tasks');
   const { formatDuration } = useFormat();
   const dispatch = useDispatch();
-  const store = useStore();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const [entry] = useState(() => selectWorkspaceData(store.getState()).timeEntries[entryId]);
+  const taskTitle = entry?.taskTitle ?? task.title;
   const form = useForm({ defaultValues: buildDefaultValues(entry) });
   const { control } = form;
   const [startedAt, stoppedAt] = useWatch({ control, name: ['startedAt', 'stoppedAt'] });
@@ -49,7 +58,7 @@ function TimeEntryForm({ task, entryId }) {
   }
 
   async function confirmDeletion() {
-    const message = t('time.deleteMessage', { duration: formatDuration(entry.minutes), title: task.title });
+    const message = t('time.deleteMessage', { duration: formatDuration(entry.minutes), title: taskTitle });
     if (await confirm({ title: t('time.deletePrompt'), message, confirmLabel: t('delete') })) {
       dispatch(deleteEntry(entry));
       navigation.goBack();
@@ -66,7 +75,7 @@ function TimeEntryForm({ task, entryId }) {
       }
       onSubmit={saveEntry}
     >
-      <AppText variant="title">{task.title}</AppText>
+      <AppText variant="title">{taskTitle}</AppText>
       <DateTimeField
         control={control}
         name="startedAt"
@@ -93,10 +102,24 @@ function TimeEntryForm({ task, entryId }) {
 /** Params: `taskId`, and the `entryId` to edit, if any. */
 export function TimeEntryFormScreen({ route }) {
   const { t } = useTranslation('tasks');
+  const store = useStore();
   const { taskId, entryId } = route.params;
+  // An entry needs no task, so that time on a deleted one can be corrected too.
+  const [entry] = useState(() => selectWorkspaceData(store.getState()).timeEntries[entryId]);
+
+  if (entry) {
+    return <TimeEntryForm entry={entry} />;
+  }
+  if (entryId) {
+    return (
+      <Screen title={t('time.edit')}>
+        <ErrorState error={{ code: 'not_found' }} />
+      </Screen>
+    );
+  }
   return (
     <TaskLoader taskId={taskId} title={t('time.title')}>
-      {(task) => <TimeEntryForm task={task} entryId={entryId} />}
+      {(task) => <TimeEntryForm task={task} />}
     </TaskLoader>
   );
 }
