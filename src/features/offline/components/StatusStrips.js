@@ -49,7 +49,7 @@ function NotSavedStrip({ count }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Touchable onPress={() => setIsOpen(true)}>
+      <Touchable aria-label={t('changesNotSaved', { count })} onPress={() => setIsOpen(true)}>
         <Strip isWarning icon={TriangleAlert} text={t('changesNotSaved', { count })} />
       </Touchable>
       {isOpen && (
