@@ -132,6 +132,17 @@ async def test_long_invoice_repeats_its_header_on_each_page(workspace):
     assert list_missing_texts([*titles, "€1,333.20"], " ".join(pages)) == []
 
 
+async def test_task_that_spans_pages_states_its_amount_once(workspace, task):
+    for day in range(1, 32):
+        for member in [workspace.member, workspace.colleague]:
+            await log_minutes(member, task, 30, f"2027-05-{day:02}T09:00:00Z")
+    draft = await create_draft(workspace.admin, task)
+
+    pages = await extract_pages(workspace.admin, draft, kind="specification")
+
+    assert [page.count("31:00 × €40.00 = €1,240.00") for page in pages[:2]] == [0, 1]
+
+
 @pytest.mark.parametrize("kind", KINDS)
 async def test_issued_document_is_the_same_file_after_a_task_is_renamed(workspace, task, draft, kind):
     await run_action(workspace.admin, draft, "issue")
@@ -142,7 +153,11 @@ async def test_issued_document_is_the_same_file_after_a_task_is_renamed(workspac
     assert (await download_pdf(workspace.admin, draft, kind=kind)).content == original.content
 
 
-async def test_void_invoice_is_marked(workspace):
-    invoice = await run_action(workspace.admin, await create_issued_invoice(workspace.admin), "void")
+async def test_void_invoice_is_marked_on_each_page(workspace):
+    draft = await create_draft_with_titles(workspace.admin, ["Basket"] * 40)
+    await run_action(workspace.admin, draft, "issue")
+    invoice = await run_action(workspace.admin, draft, "void")
 
-    assert f"{invoice['number']} · Void" in (await extract_pages(workspace.admin, invoice))[0]
+    pages = await extract_pages(workspace.admin, invoice)
+
+    assert [f"{invoice['number']} · Void" in page for page in pages] == [True, True]

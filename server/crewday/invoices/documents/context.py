@@ -8,6 +8,7 @@ from babel.numbers import format_currency, format_decimal
 
 from crewday.core.schemas import Locale
 from crewday.invoices.documents.labels import LABELS_BY_LOCALE, DocumentLabels
+from crewday.invoices.models import InvoiceStatus
 from crewday.invoices.schemas import InvoiceRead
 from crewday.projects.money import MINUTES_PER_HOUR
 
@@ -35,6 +36,11 @@ class DocumentContext:
     @property
     def number(self) -> str:
         return self.invoice.number or self.labels.draft
+
+    @property
+    def marked_number(self) -> str:
+        is_void = self.invoice.status is InvoiceStatus.VOID
+        return f"{self.number} · {self.labels.void}" if is_void else self.number
 
     def format_date(self, day: date) -> str:
         return format_date(day, DATE_PATTERNS_BY_LOCALE[self.locale], locale=self.locale)

@@ -18,7 +18,7 @@ FIGURE_WIDTHS = (66, 84, 94)
 def build_lines(context: DocumentContext) -> Flowable:
     labels = context.labels
     header = [
-        build_paragraph("#", MUTED),
+        build_paragraph(labels.line_number, MUTED),
         build_paragraph(labels.task, MUTED),
         *(
             build_paragraph(label, MUTED, align_right=True)

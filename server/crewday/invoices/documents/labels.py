@@ -16,6 +16,7 @@ class DocumentLabels:
     seller: str
     buyer: str
     tax_id: str
+    line_number: str
     task: str
     person: str
     date: str
@@ -48,6 +49,7 @@ LABELS_BY_LOCALE = {
         seller="Seller",
         buyer="Buyer",
         tax_id="Tax ID",
+        line_number="#",
         task="Task",
         person="Person",
         date="Date",
@@ -78,8 +80,9 @@ LABELS_BY_LOCALE = {
         seller="Виконавець",
         buyer="Замовник",
         tax_id="Податковий номер",
+        line_number="№",
         task="Завдання",
-        person="Працівник",
+        person="Ім’я",
         date="Дата",
         time="Час, год:хв",
         rate="Ставка за год",
@@ -108,6 +111,7 @@ LABELS_BY_LOCALE = {
         seller="Sprzedawca",
         buyer="Nabywca",
         tax_id="NIP",
+        line_number="Lp.",
         task="Zadanie",
         person="Osoba",
         date="Data",

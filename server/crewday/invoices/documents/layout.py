@@ -83,7 +83,7 @@ def build_paginated_table(
 
 
 def build_pdf(context: DocumentContext, title: str, flowables: list[Flowable]) -> bytes:
-    footer_text = f"{title} {context.number}"
+    footer_text = f"{title} {context.marked_number}"
 
     def draw_page_frame(canvas: Canvas, document: BaseDocTemplate) -> None:
         canvas.setFillColor(BRAND_COLOR)

@@ -16,7 +16,6 @@ from crewday.invoices.documents.layout import (
     build_paragraph,
     build_table,
 )
-from crewday.invoices.models import InvoiceStatus
 from crewday.invoices.schemas import InvoiceParty
 
 HALF_WIDTH = CONTENT_WIDTH / 2
@@ -31,13 +30,14 @@ def build_facts(facts: list[tuple[str, str]], width: float) -> Flowable:
     )
 
 
-def build_party(context: DocumentContext, role: str, party: InvoiceParty | None) -> list[Flowable]:
-    flowables: list[Flowable] = [build_paragraph(role, MUTED)]
-    if party is None:
-        return flowables
+def build_party(context: DocumentContext, role: str, party: InvoiceParty) -> list[Flowable]:
     # Table cells cannot split across pages, so the address has a bounded number of lines.
     address_lines = party.address.split("\n", MAX_ADDRESS_LINE_COUNT - 1)
-    flowables += [build_paragraph(party.legal_name, SUBTITLE), *map(build_paragraph, address_lines)]
+    flowables: list[Flowable] = [
+        build_paragraph(role, MUTED),
+        build_paragraph(party.legal_name, SUBTITLE),
+        *map(build_paragraph, address_lines),
+    ]
     if party.tax_id:
         flowables.append(build_paragraph(f"{context.labels.tax_id}: {party.tax_id}"))
     return flowables
@@ -45,7 +45,6 @@ def build_party(context: DocumentContext, role: str, party: InvoiceParty | None)
 
 def build_heading(context: DocumentContext, title: str, *, has_due_date: bool) -> list[Flowable]:
     invoice, labels = context.invoice, context.labels
-    number = f"{context.number} · {labels.void}" if invoice.status is InvoiceStatus.VOID else context.number
     facts = []
     if invoice.issue_date:
         facts.append((labels.issue_date, context.format_date(invoice.issue_date)))
@@ -55,12 +54,12 @@ def build_heading(context: DocumentContext, title: str, *, has_due_date: bool) -
     facts += [(labels.period, period), (labels.project, invoice.project_name)]
 
     title_row = [
-        [build_paragraph(title, TITLE), build_paragraph(number, SUBTITLE)],
+        [build_paragraph(title, TITLE), build_paragraph(context.marked_number, SUBTITLE)],
         build_facts(facts, HALF_WIDTH),
     ]
     party_row = [
         build_party(context, labels.seller, invoice.seller),
-        build_party(context, labels.buyer, invoice.buyer),
+        build_party(context, labels.buyer, invoice.buyer) if invoice.buyer else "",
     ]
     return [
         build_table([title_row], [HALF_WIDTH] * 2, FLUSH_LEFT),

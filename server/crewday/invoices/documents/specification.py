@@ -19,7 +19,7 @@ from crewday.invoices.documents.sections import build_heading, build_totals
 from crewday.invoices.schemas import InvoiceLine
 
 DATE_WIDTH = 90
-TIME_WIDTH = 170
+TIME_WIDTH = 90
 PERSON_WIDTH = CONTENT_WIDTH - DATE_WIDTH - TIME_WIDTH
 SIGNATURE_GAP = 50
 SIGNATURE_HEIGHT = 44
@@ -33,11 +33,9 @@ def build_task_table(
         f"{format_duration(line.minutes)} × {context.format_money(line.rate)}"
         f" = {context.format_money(line.amount)}"
     )
-    title_row = [
-        build_paragraph(f"{number}. {line.task_title}", STRONG),
-        "",
-        build_paragraph(calculation, STRONG, align_right=True),
-    ]
+    title_row = [build_paragraph(f"{number}. {line.task_title}", STRONG), "", ""]
+    # The title row repeats on each page of a long task; an amount there would read as a second charge.
+    amount_row = [build_paragraph(calculation, STRONG, align_right=True), "", ""]
     header = [
         build_paragraph(labels.date, MUTED),
         build_paragraph(labels.person, MUTED),
@@ -52,9 +50,11 @@ def build_task_table(
         for row in work
     ]
     return build_paginated_table(
-        [title_row, header, *rows],
+        [title_row, header, *rows, amount_row],
         [DATE_WIDTH, PERSON_WIDTH, TIME_WIDTH],
-        ("SPAN", (0, 0), (1, 0)),
+        ("SPAN", (0, 0), (-1, 0)),
+        ("SPAN", (0, -1), (-1, -1)),
+        ("NOSPLIT", (0, -2), (-1, -1)),
         ("ALIGN", (2, 0), (2, -1), "RIGHT"),
         ("TOPPADDING", (0, 0), (-1, 0), 6),
         ("BOTTOMPADDING", (0, 0), (-1, 0), 6),
