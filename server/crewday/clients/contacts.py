@@ -29,7 +29,7 @@ async def list_contacts(
 async def create_contact(
     session: AsyncSession, caller: Caller, client_id: UUID, body: ContactCreate
 ) -> ContactRead:
-    await get_client(session, caller, client_id)
+    await get_client(session, caller, client_id, for_update=True)
     await insert_once(
         session, ClientContact, dict(body, workspace_id=caller.workspace_id, client_id=client_id)
     )

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +15,7 @@ from crewday.core.errors import build_conflict_error
 from crewday.core.models import assign_attributes
 from crewday.core.records import insert_once
 from crewday.directory.events import emit_directory_changed
+from crewday.tasks.models import Task
 
 
 async def create_client(session: AsyncSession, caller: Caller, body: ClientCreate) -> ClientRead:
@@ -37,8 +39,12 @@ async def update_client(
 
 
 async def delete_client(session: AsyncSession, caller: Caller, client_id: UUID) -> None:
-    """Delete a client with its contacts. Foreign keys protect one that has any history."""
-    await session.delete(await get_client(session, caller, client_id))
+    """Delete a client with its contacts. Foreign keys protect one that has projects, tasks or invoices."""
+    client = await get_client(session, caller, client_id, for_update=True)
+    await session.execute(
+        update(Task).where(Task.client_id == client_id, Task.deleted_at.is_not(None)).values(client_id=None)
+    )
+    await session.delete(client)
     try:
         await session.flush()
     except IntegrityError as error:

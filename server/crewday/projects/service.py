@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import exists, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,17 +12,19 @@ from crewday.core.models import assign_attributes
 from crewday.core.records import insert_once
 from crewday.directory.events import emit_directory_changed
 from crewday.projects.access import get_project
+from crewday.projects.entries import HAS_MINUTES
 from crewday.projects.errors import ProjectInUseError
 from crewday.projects.models import Project
 from crewday.projects.queries import read_project
 from crewday.projects.schemas import ProjectCreate, ProjectRead, ProjectUpdate
 from crewday.tasks.events import emit_task_changed
 from crewday.tasks.models import Task
+from crewday.time_entries.models import TimeEntry
 
 
 async def create_project(session: AsyncSession, caller: Caller, body: ProjectCreate) -> ProjectRead:
     if body.client_id:
-        await get_client(session, caller, body.client_id, field="clientId")
+        await get_client(session, caller, body.client_id, field="clientId", for_update=True)
     if await insert_once(session, Project, dict(body, workspace_id=caller.workspace_id)):
         emit_directory_changed(session, caller.workspace_id)
     return await read_project(session, caller, body.id)
@@ -45,16 +47,28 @@ async def update_project(
     client_id = changes.get("client_id", project.client_id)
     if client_id != project.client_id:
         if client_id:
-            await get_client(session, caller, client_id, field="clientId")
+            await get_client(session, caller, client_id, field="clientId", for_update=True)
         await assign_client_to_tasks(session, project_id, client_id)
     assign_attributes(project, changes | {"updated_at": get_now()})
     emit_directory_changed(session, caller.workspace_id)
     return await read_project(session, caller, project_id)
 
 
+async def unlink_deleted_tasks(session: AsyncSession, project_id: UUID) -> None:
+    """A deleted task stays linked only if its time still counts for the project."""
+    has_unbilled_time = exists().where(TimeEntry.task_id == Task.id, HAS_MINUTES, ~TimeEntry.billed)
+    await session.execute(
+        update(Task)
+        .where(Task.project_id == project_id, Task.deleted_at.is_not(None), ~has_unbilled_time)
+        .values(project_id=None)
+    )
+
+
 async def delete_project(session: AsyncSession, caller: Caller, project_id: UUID) -> None:
-    """Foreign keys protect a project that has tasks or invoices."""
-    await session.delete(await get_project(session, caller, project_id))
+    """Foreign keys protect a project that has tasks, logged time or invoices."""
+    project = await get_project(session, caller, project_id, for_update=True)
+    await unlink_deleted_tasks(session, project_id)
+    await session.delete(project)
     try:
         await session.flush()
     except IntegrityError as error:

@@ -1,10 +1,14 @@
+import asyncio
+
 import pytest
 
 from crewday.core.schemas import Locale
 from tests.clients.factories import create_client, create_contact, patch_client
-from tests.projects.factories import create_project
+from tests.projects.factories import PROJECT_BODY, create_project
 from tests.support.queries import capture_queries
 from tests.tasks.factories import create_task
+
+RACE_COUNT = 8
 
 
 async def list_names(member, **params):
@@ -76,6 +80,28 @@ async def test_client_with_a_project_cannot_be_deleted(workspace):
     response = await workspace.admin.delete(f"/clients/{client['id']}")
 
     assert (response.status_code, response.json()["code"]) == (409, "client_in_use")
+
+
+async def test_client_whose_only_task_was_deleted_can_be_deleted(workspace):
+    client = await create_client(workspace.admin)
+    task = await create_task(workspace.admin, clientId=client["id"])
+    await workspace.admin.fetch_json("DELETE", f"/tasks/{task['id']}")
+
+    response = await workspace.admin.delete(f"/clients/{client['id']}")
+
+    assert response.status_code == 204
+
+
+async def test_either_a_deletion_or_a_simultaneous_new_project_succeeds(workspace):
+    for _ in range(RACE_COUNT):
+        client = await create_client(workspace.admin)
+
+        responses = await asyncio.gather(
+            workspace.admin.delete(f"/clients/{client['id']}"),
+            workspace.admin.post("/projects", json=PROJECT_BODY | {"clientId": client["id"]}),
+        )
+
+        assert [response.status_code for response in responses] in ([204, 404], [409, 201])
 
 
 async def test_list_needs_no_query_per_client(workspace):

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.clients.factories import create_client, create_contact, get_contact_path
@@ -59,3 +61,13 @@ async def test_contact_is_not_reachable_through_another_client(workspace, client
     response = await workspace.member.delete(get_contact_path(contact | {"clientId": other_client["id"]}))
 
     assert response.status_code == 404
+
+
+async def test_contact_added_while_its_client_is_deleted_is_no_server_error(workspace, client):
+    path = f"/clients/{client['id']}"
+
+    _, response = await asyncio.gather(
+        workspace.admin.delete(path), workspace.member.post(f"{path}/contacts", json={"name": "Alicja"})
+    )
+
+    assert response.status_code in (201, 404)

@@ -116,3 +116,31 @@ async def test_project_with_a_task_cannot_be_deleted(workspace):
     response = await workspace.admin.delete(f"/projects/{task['projectId']}")
 
     assert (response.status_code, response.json()["code"]) == (409, "project_in_use")
+
+
+async def test_project_whose_only_task_was_deleted_can_be_deleted(workspace):
+    task = await create_project_task(workspace.admin)
+    await workspace.admin.fetch_json("DELETE", f"/tasks/{task['id']}")
+
+    response = await workspace.admin.delete(f"/projects/{task['projectId']}")
+
+    assert response.status_code == 204
+
+
+async def test_project_with_time_on_a_deleted_task_cannot_be_deleted(workspace):
+    task = await create_project_task(workspace.admin)
+    await log_minutes(workspace.member, task, 30)
+    await workspace.admin.fetch_json("DELETE", f"/tasks/{task['id']}")
+
+    response = await workspace.admin.delete(f"/projects/{task['projectId']}")
+
+    assert (response.status_code, response.json()["code"]) == (409, "project_in_use")
+
+
+async def test_stale_edit_gets_the_server_version(workspace):
+    project = await create_project(workspace.admin)
+    await patch_project(workspace.admin, project, hourlyRate="45")
+
+    response = await patch_project(workspace.admin, project, hourlyRate="50")
+
+    assert (response.status_code, response.json()["serverRecord"]["hourlyRate"]) == (409, "45.00")
