@@ -1,4 +1,4 @@
-const { signIn } = require('./support/actions');
+const { createTask, signIn } = require('./support/actions');
 const { createLoggedProject, createProject } = require('./support/billing');
 const { expect, test } = require('./support/fixtures');
 
@@ -76,8 +76,35 @@ test('an Admin deletes a project that has no tasks', async ({ page, workspace })
   await page.goto('/projects');
   await page.getByRole('button', { name: /Online shop/ }).click();
 
+  await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: 'Delete project' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await expect(page.getByText('No projects yet')).toBeVisible();
+});
+
+test('an Admin closes a project from its menu', async ({ page, workspace }) => {
+  const project = await createProject(workspace);
+  await signIn(page, workspace.admin);
+  await page.goto(`/project?projectId=${project.id}`);
+
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Close project' }).click();
+
+  await expect(page.getByText('Closed', { exact: true })).toBeVisible();
+});
+
+test('a task that reaches the server after the return to its project is listed', async ({
+  page,
+  workspace,
+}) => {
+  const project = await createProject(workspace);
+  await signIn(page, workspace.member);
+  await page.goto(`/project?projectId=${project.id}`);
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await page.getByText('No open tasks').waitFor();
+
+  await createTask(workspace, workspace.member, { title: 'Basket', projectId: project.id });
+
+  await expect(page.getByText('Basket')).toBeVisible();
 });

@@ -95,3 +95,19 @@ test('a tax rate set from the preview is added once the preview is refreshed', a
 
   await expect(page.getByText('€64.50').first()).toBeVisible();
 });
+
+test('an invoice that was marked paid by mistake is voided', async ({ page, workspace }) => {
+  const { project } = await createLoggedProject(workspace, [30]);
+  await signIn(page, workspace.admin);
+  await openInvoicePreview(page, project);
+  await pressButton(page, 'Issue invoice');
+  await pressButton(page, 'Mark paid');
+
+  await pressButton(page, 'Mark unpaid');
+  await page.getByRole('button', { name: 'Mark paid' }).waitFor();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Void');
+  await pressButton(page, 'Void invoice');
+
+  await expect.poll(() => listInvoices(workspace)).toMatchObject([{ status: 'void', paidAt: null }]);
+});

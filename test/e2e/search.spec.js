@@ -1,4 +1,5 @@
 const { clickButton, createTask, openSection, signIn } = require('./support/actions');
+const { createProject } = require('./support/billing');
 const { expect, test } = require('./support/fixtures');
 
 async function searchFor(page, member, text) {
@@ -32,4 +33,13 @@ test('a search that led to a record is offered again', async ({ page, workspace 
   await clickButton(page, 'lucja');
 
   await expect(page.getByRole('button', { name: 'Łucja’s contract' })).toBeVisible();
+});
+
+test('a project hit opens the project', async ({ page, workspace }) => {
+  await createProject(workspace, { name: 'Spring campaign' });
+  await searchFor(page, workspace.member, 'spring');
+
+  await page.getByRole('button', { name: /Spring campaign/ }).click();
+
+  await expect(page.getByText('Total logged')).toBeVisible();
 });

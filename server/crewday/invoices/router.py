@@ -100,6 +100,11 @@ async def pay_invoice(session: Session, caller: AdminCaller, invoice_id: UUID) -
     return await service.pay_invoice(session, caller, invoice_id)
 
 
+@router.post("/invoices/{invoice_id}/reopen")
+async def reopen_invoice(session: Session, caller: AdminCaller, invoice_id: UUID) -> InvoiceRead:
+    return await service.reopen_invoice(session, caller, invoice_id)
+
+
 @router.post("/invoices/{invoice_id}/void")
 async def void_invoice(session: Session, caller: AdminCaller, invoice_id: UUID) -> InvoiceRead:
     return await service.void_invoice(session, caller, invoice_id)

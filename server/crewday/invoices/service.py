@@ -1,4 +1,4 @@
-"""The transitions draft -> issued -> paid or void.
+"""The transitions draft -> issued -> paid or void, and paid -> issued.
 
 Locks are always taken in one order: the billing settings, the invoice, its time entries.
 """
@@ -83,6 +83,15 @@ async def pay_invoice(session: AsyncSession, caller: Caller, invoice_id: UUID) -
     invoice = await lock_invoice(session, caller, invoice_id, expected_status=InvoiceStatus.ISSUED)
     invoice.status = InvoiceStatus.PAID
     invoice.paid_at = invoice.updated_at = get_now()
+    return await read_invoice(session, caller, invoice_id)
+
+
+async def reopen_invoice(session: AsyncSession, caller: Caller, invoice_id: UUID) -> InvoiceRead:
+    """Revert `pay_invoice`. The number, the dates and the billed entries do not change."""
+    invoice = await lock_invoice(session, caller, invoice_id, expected_status=InvoiceStatus.PAID)
+    invoice.status = InvoiceStatus.ISSUED
+    invoice.paid_at = None
+    invoice.updated_at = get_now()
     return await read_invoice(session, caller, invoice_id)
 
 

@@ -109,8 +109,14 @@ async def download_activity_report(
 
 
 @router.get("/reports/unbilled")
-async def get_unbilled_report(session: Session, caller: AdminCaller) -> UnbilledReport:
-    return await read_unbilled_report(session, caller)
+async def get_unbilled_report(
+    session: Session,
+    caller: AdminCaller,
+    project_id: Annotated[
+        UUID | None, Query(alias="projectId", description="Defaults to all projects.")
+    ] = None,
+) -> UnbilledReport:
+    return await read_unbilled_report(session, caller, project_id)
 
 
 @router.get("/reports/unbilled/xlsx", **XLSX_DOWNLOAD)

@@ -1,4 +1,5 @@
 from decimal import Decimal
+from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,6 +8,7 @@ from crewday.auth.caller import Caller
 from crewday.clients.models import Client
 from crewday.core.periods import convert_to_local_date
 from crewday.core.text_search import collate_for_locale
+from crewday.projects.access import get_project
 from crewday.projects.entries import AWAITS_INVOICE
 from crewday.projects.models import Project
 from crewday.projects.money import calculate_amount
@@ -16,7 +18,13 @@ from crewday.time_entries.models import TimeEntry
 from crewday.workspaces.time_zone import get_workspace_time_zone
 
 
-async def read_unbilled_report(session: AsyncSession, caller: Caller) -> UnbilledReport:
+async def read_unbilled_report(
+    session: AsyncSession, caller: Caller, project_id: UUID | None = None
+) -> UnbilledReport:
+    is_reported = Task.workspace_id == caller.workspace_id
+    if project_id:
+        await get_project(session, caller, project_id, field="projectId")
+        is_reported &= Task.project_id == project_id
     time_zone = await get_workspace_time_zone(session, caller.workspace_id)
     tasks = (
         select(
@@ -29,7 +37,7 @@ async def read_unbilled_report(session: AsyncSession, caller: Caller) -> Unbille
             func.max(TimeEntry.started_at).label("last_start"),
         )
         .join_from(TimeEntry, Task)
-        .where(Task.workspace_id == caller.workspace_id, AWAITS_INVOICE)
+        .where(is_reported, AWAITS_INVOICE)
         .group_by(Task.id)
         .subquery()
     )

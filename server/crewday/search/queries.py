@@ -14,6 +14,7 @@ from crewday.core.text_search import build_excerpt, collate_for_locale, match_fo
 from crewday.members.models import Member
 from crewday.messages.file_holders import match_visible_messages
 from crewday.messages.models import Message
+from crewday.projects.models import Project, ProjectStatus
 from crewday.search.hits import HitStatement, select_target
 from crewday.tasks.models import Task
 from crewday.wiki.access import match_visible_pages
@@ -94,6 +95,22 @@ def select_contacts(caller: Caller, query: str) -> HitStatement:
         )
     )
     return HitStatement(statement, [collate_for_locale(ClientContact.name, caller.locale), ClientContact.id])
+
+
+def select_projects(caller: Caller, query: str) -> HitStatement:
+    is_closed = Project.status == ProjectStatus.CLOSED
+    statement = (
+        select(
+            Project.id,
+            Project.name.label("title"),
+            Client.name.label("context"),
+            is_closed.label("is_closed"),
+            select_target("Project", projectId=Project.id),
+        )
+        .outerjoin_from(Project, Client)
+        .where(Project.workspace_id == caller.workspace_id, match_query(query, Project.name))
+    )
+    return HitStatement(statement, [is_closed, collate_for_locale(Project.name, caller.locale), Project.id])
 
 
 def select_chat_title(caller: Caller) -> ScalarSelect[str]:

@@ -16,6 +16,7 @@ class SearchKind(StrEnum):
     TASKS = "tasks"
     CLIENTS = "clients"
     CONTACTS = "contacts"
+    PROJECTS = "projects"
     MESSAGES = "messages"
     WIKI_PAGES = "wikiPages"
     FILES = "files"
@@ -27,7 +28,7 @@ class SearchHit(Schema):
     context: str | None = Field(None, description="Its board, client, chat, task, directory or position.")
     excerpt: str = Field("", description="Its text around the first word of the query.")
     target: NotificationTarget = Field(description="The screen that shows the record.")
-    is_closed: bool = Field(False, description="True for a done task and an archived client.")
+    is_closed: bool = Field(False, description="True for a done task, archived client or closed project.")
     sender_id: UUID | None = None
     created_at: datetime | None = Field(None, description="Set for messages and files.")
     file: FileRead | None = Field(None, description="Set for files, except directories.")

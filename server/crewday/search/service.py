@@ -15,15 +15,17 @@ STATEMENT_BUILDERS: dict[SearchKind, Callable[[Caller, str], HitStatement]] = {
     SearchKind.TASKS: queries.select_tasks,
     SearchKind.CLIENTS: queries.select_clients,
     SearchKind.CONTACTS: queries.select_contacts,
+    SearchKind.PROJECTS: queries.select_projects,
     SearchKind.MESSAGES: queries.select_messages,
     SearchKind.WIKI_PAGES: queries.select_wiki_pages,
     SearchKind.FILES: file_queries.select_files,
 }
 
 
-async def fetch_hits(
+async def list_hits(
     session: AsyncSession, caller: Caller, kind: SearchKind, query: str, page: PageRequest
 ) -> Page[SearchHit]:
+    """Page through the hits of one kind. A blank query has none."""
     if not query.strip():
         return Page(items=[], next_cursor=None)
     hits = STATEMENT_BUILDERS[kind](caller, query)
@@ -32,18 +34,11 @@ async def fetch_hits(
     )
 
 
-async def list_hits(
-    session: AsyncSession, caller: Caller, kind: SearchKind, query: str, page: PageRequest
-) -> Page[SearchHit]:
-    """Page through all hits of one kind."""
-    return await fetch_hits(session, caller, kind, query, page)
-
-
 async def search_workspace(session: AsyncSession, caller: Caller, query: str) -> SearchResults:
-    """Return the first `GROUP_SIZE` hits of each kind. A blank query has none."""
+    """Return the first `GROUP_SIZE` hits of each kind."""
     groups = []
     for kind in SearchKind:
-        hits = await fetch_hits(session, caller, kind, query, PageRequest(limit=GROUP_SIZE))
+        hits = await list_hits(session, caller, kind, query, PageRequest(limit=GROUP_SIZE))
         if hits.items:
             groups.append(SearchGroup(kind=kind, items=hits.items, has_more=hits.next_cursor is not None))
     return SearchResults(groups=groups)

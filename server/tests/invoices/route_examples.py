@@ -1,4 +1,4 @@
-from tests.invoices.factories import MAY, create_draft_of_new_project, create_issued_invoice
+from tests.invoices.factories import MAY, create_draft_of_new_project, create_issued_invoice, run_action
 from tests.support.route_example import RouteExample
 
 
@@ -49,6 +49,11 @@ async def download_invoice_pdf(workspace):
 async def pay_invoice(workspace):
     invoice = await create_issued_invoice(workspace.admin)
     return RouteExample(f"/invoices/{invoice['id']}/pay")
+
+
+async def reopen_invoice(workspace):
+    invoice = await run_action(workspace.admin, await create_issued_invoice(workspace.admin), "pay")
+    return RouteExample(f"/invoices/{invoice['id']}/reopen")
 
 
 async def void_invoice(workspace):

@@ -62,6 +62,22 @@ async def test_voiding_releases_the_entries(workspace, task, draft):
     assert (await create_draft(workspace.admin, task))["lines"] == draft["lines"]
 
 
+async def test_reopening_a_paid_invoice_restores_the_issued_one(workspace, draft):
+    issued = await run_action(workspace.admin, draft, "issue")
+    await run_action(workspace.admin, draft, "pay")
+
+    reopened = await run_action(workspace.admin, draft, "reopen")
+
+    assert reopened == issued | {"updatedAt": reopened["updatedAt"]}
+
+
+async def test_reopened_invoice_keeps_its_entries_billed(workspace, task, draft):
+    for action in ["issue", "pay", "reopen"]:
+        await run_action(workspace.admin, draft, action)
+
+    assert (await post_draft(workspace.admin, task)).json()["code"] == "nothing_to_bill"
+
+
 async def test_voided_number_is_not_reused(workspace):
     invoices = [await create_issued_invoice(workspace.admin) for _ in range(3)]
     await run_action(workspace.admin, invoices[1], "void")
@@ -216,6 +232,9 @@ async def test_issued_invoice_ignores_later_edits(workspace):
         (["issue"], "DELETE", ""),
         (["issue", "pay"], "POST", "/void"),
         (["issue", "void"], "POST", "/pay"),
+        ([], "POST", "/reopen"),
+        (["issue"], "POST", "/reopen"),
+        (["issue", "void"], "POST", "/reopen"),
     ],
 )
 async def test_action_in_the_wrong_status_is_refused(workspace, draft, actions, method, suffix):

@@ -22,7 +22,7 @@ async def test_every_route_with_money_is_forbidden(workspace, invoice, role):
     path = f"/invoices/{invoice['id']}"
     requests = [
         *[("GET", path + suffix) for suffix in ["", "/entries", "/pdf"]],
-        *[("POST", path + suffix) for suffix in ["/refresh", "/issue", "/pay", "/void"]],
+        *[("POST", path + suffix) for suffix in ["/refresh", "/issue", "/pay", "/reopen", "/void"]],
         *[("PATCH", target) for target in [path, f"{path}/entries", "/billing-settings"]],
         *[
             ("GET", target)
@@ -44,6 +44,7 @@ async def test_no_response_has_a_rate_or_an_amount(workspace, invoice, role):
         "/clients",
         f"/clients/{invoice['clientId']}",
         "/projects",
+        "/search?query=shop",
         f"/projects/{invoice['projectId']}",
         f"/projects/{invoice['projectId']}/report",
         f"/time-entries?taskId={invoice['lines'][0]['taskId']}",

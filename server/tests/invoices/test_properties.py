@@ -17,7 +17,7 @@ ENTRIES = st.lists(
 )
 # action, first and last day of a new draft, index of the invoice to act on
 STEPS = st.lists(
-    st.tuples(st.sampled_from(["issue", "issue", "void", "pay"]), DAYS, DAYS, st.integers(0, 2)),
+    st.tuples(st.sampled_from(["issue", "issue", "void", "pay", "reopen"]), DAYS, DAYS, st.integers(0, 2)),
     min_size=4,
     max_size=8,
 )

@@ -1,5 +1,8 @@
 import pytest
+from sqlalchemy import update
 
+from crewday.core.database import begin_transaction
+from crewday.members.models import Member
 from tests.invoices.factories import create_draft, run_action
 from tests.projects.factories import create_project_task, log_minutes
 from tests.reports.factories import download_sheets
@@ -88,3 +91,28 @@ async def test_unbilled_report_lists_time_on_tasks_with_no_project(workspace):
     sheets = await download_sheets(workspace.admin, "/reports/unbilled")
 
     assert sheets["No project"][1] == ("Brief", 45, 0.75)
+
+
+async def test_unbilled_report_of_a_project_has_only_its_time(workspace, task):
+    await log_minutes(workspace.member, task, 30, "2027-05-03T09:00:00Z")
+    await log_minutes(workspace.member, task, 30, "2027-06-07T09:00:00Z")
+    await log_minutes(workspace.member, await create_project_task(workspace.admin), 15)
+    await log_minutes(workspace.member, await create_task(workspace.member), 15)
+
+    report = await workspace.admin.fetch_json(
+        "GET", "/reports/unbilled", params={"projectId": task["projectId"]}
+    )
+
+    rows = [(row["minutes"], row["firstDate"], row["lastDate"]) for row in report["projects"]]
+    assert (rows, report["tasksWithoutProject"]) == ([(60, "2027-05-03", "2027-06-07")], [])
+
+
+async def test_deactivated_member_is_listed_only_with_time_in_the_period(workspace, task):
+    await log_minutes(workspace.colleague, task, 30)
+    async with begin_transaction() as session:
+        member_ids = [workspace.colleague.id, workspace.member.id]
+        await session.execute(update(Member).where(Member.id.in_(member_ids)).values(active=False))
+
+    report = await workspace.manager.fetch_json("GET", "/reports/department")
+
+    assert [row["name"] for row in report["byMember"]] == ["Tomasz Baran", "Piotr Nowak"]

@@ -3,6 +3,7 @@ from tests.clients.factories import create_client, create_contact
 from tests.drives.factories import create_file_item
 from tests.files.factories import upload_file
 from tests.messages.factories import send_message
+from tests.projects.factories import create_project
 from tests.tasks.factories import create_task
 from tests.wiki.factories import create_page
 
@@ -35,6 +36,7 @@ async def create_record_of_each_kind(workspace, word):
     task = await create_task(admin, title=word)
     client = await create_client(admin, name=word)
     await create_contact(admin, client, name=word)
+    await create_project(admin, name=word)
     chat = await create_team_chat(admin, member)
     await send_message(admin, chat, word)
     await create_page(admin, title=word)

@@ -9,10 +9,11 @@ from crewday.messages.models import Message
 from tests.chats.factories import create_personal_chat, create_team_chat
 from tests.drives.factories import create_directory, create_file_item
 from tests.messages.factories import edit_message, send_message
+from tests.projects.factories import create_project
 from tests.search.factories import create_record_of_each_kind, list_groups, list_hits, list_titles
 from tests.tasks.factories import create_task
 
-ALL_KINDS = ["people", "tasks", "clients", "contacts", "messages", "wikiPages", "files"]
+ALL_KINDS = ["people", "tasks", "clients", "contacts", "projects", "messages", "wikiPages", "files"]
 
 
 async def send_old_message(workspace, text):
@@ -66,6 +67,15 @@ async def test_open_tasks_precede_done_tasks(workspace):
     hits = await list_hits(workspace.member, "tasks", "logo")
 
     assert [hit["isClosed"] for hit in hits] == [False, True]
+
+
+async def test_active_projects_precede_closed_projects(workspace):
+    await create_project(workspace.admin, name="Audit 2026", status="closed")
+    await create_project(workspace.admin, name="Audit 2027")
+
+    hits = await list_hits(workspace.member, "projects", "audit")
+
+    assert [(hit["title"], hit["isClosed"]) for hit in hits] == [("Audit 2027", False), ("Audit 2026", True)]
 
 
 async def test_group_holds_five_hits_and_reports_more(workspace):

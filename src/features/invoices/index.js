@@ -6,10 +6,9 @@ import { InvoiceEntriesScreen } from './screens/InvoiceEntriesScreen';
 import { InvoiceScreen } from './screens/InvoiceScreen';
 import { InvoicesScreen } from './screens/InvoicesScreen';
 
-export { GenerateInvoiceSheet } from './components/GenerateInvoiceSheet';
+export { GenerateInvoiceButton } from './components/GenerateInvoiceButton';
 export { InvoiceList } from './components/InvoiceList';
 export { PartyFields } from './components/PartyFields';
-export { useUnbilledReport } from './hooks/useInvoices';
 
 export const invoicesFeature = {
   order: 46,

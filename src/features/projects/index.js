@@ -7,10 +7,12 @@ import { ProjectFormScreen } from './screens/ProjectFormScreen';
 import { ProjectScreen } from './screens/ProjectScreen';
 import { ProjectsScreen } from './screens/ProjectsScreen';
 
+export { projectKeys } from './api/queryKeys';
 export { LinkedTaskList } from './components/LinkedTaskList';
 export { ProjectCard } from './components/ProjectCard';
 export { ProjectList } from './components/ProjectList';
 export { useProjects } from './hooks/useProjects';
+export { useRefetchOnTaskChange } from './hooks/useRefetchOnTaskChange';
 
 export const projectsFeature = {
   order: 45,

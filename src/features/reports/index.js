@@ -2,6 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 
 import { ReportsScreen } from './screens/ReportsScreen';
 
+export { reportKeys } from './api/queryKeys';
 export { ExportButton } from './components/ExportButton';
 export { PeriodCard } from './components/PeriodCard';
 export { PeriodSheet } from './components/PeriodSheet';

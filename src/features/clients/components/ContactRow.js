@@ -72,16 +72,11 @@ export function ContactRow({ contact }) {
           <AppText variant="cardTitle" numberOfLines={2}>
             {name}
           </AppText>
-          {Boolean(position) && (
-            <AppText variant="meta" numberOfLines={1}>
-              {position}
+          {[position, phone, email].filter(Boolean).map((detail, index) => (
+            <AppText key={index} variant="meta" numberOfLines={1}>
+              {detail}
             </AppText>
-          )}
-          {Boolean(phone || email) && (
-            <AppText variant="meta" numberOfLines={1}>
-              {phone || email}
-            </AppText>
-          )}
+          ))}
         </Column>
       </Touchable>
       {Boolean(phone) && (

@@ -1,5 +1,5 @@
 // A client's counts change with its projects and tasks, so it is refetched whenever it is shown.
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useApiMutation, usePagedQuery } from '../../../api';
 import {
@@ -20,7 +20,9 @@ export function useClients(filter) {
     queryKey: clientKeys.list(filter),
     fetchPage: (cursor) => fetchClients({ ...filter, cursor }),
     staleTime: 0,
-    placeholderData: keepPreviousData,
+    // The previous list stays while a search is typed, but not when the archive replaces it.
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey.at(-1).isArchived === filter.isArchived ? previousData : undefined,
     meta: { isPersisted: !filter.query },
   });
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildRules, FormScreen, QueryView, Screen, SectionHeader, TextField } from '../../../components';
+import { buildRules, FormLoader, FormScreen, SectionHeader, TextField } from '../../../components';
 import { PartyFields } from '../../invoices';
 import { useClient, useSaveClient } from '../hooks/useClients';
 
@@ -61,11 +61,11 @@ export function ClientFormScreen({ route }) {
   const clientId = route.params?.clientId;
   const { t } = useTranslation('clients');
   const query = useClient(clientId);
-  return !clientId || query.data ? (
-    <ClientForm client={query.data} />
+  return clientId ? (
+    <FormLoader title={t('editClient')} query={query}>
+      {(client) => <ClientForm client={client} />}
+    </FormLoader>
   ) : (
-    <Screen title={t('editClient')}>
-      <QueryView query={query} />
-    </Screen>
+    <ClientForm />
   );
 }

@@ -7,16 +7,22 @@ import { useRole } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { spacing } from '../../../theme';
 import { InvoiceList } from '../../invoices';
-import { LinkedTaskList, ProjectList } from '../../projects';
+import { LinkedTaskList, projectKeys, ProjectList, useRefetchOnTaskChange } from '../../projects';
+import { clientKeys } from '../api/queryKeys';
 import { ClientHeader } from '../components/ClientHeader';
 import { ClientOverview } from '../components/ClientOverview';
 import { useClient } from '../hooks/useClients';
 
-export function ClientScreen({ route }) {
+export function ClientScreen({ navigation, route }) {
   const { clientId } = route.params;
   const { t } = useTranslation('clients');
   const { isAdmin } = useRole();
   const query = useClient(clientId);
+  useRefetchOnTaskChange([
+    clientKeys.detail(clientId),
+    projectKeys.list({ clientId }),
+    projectKeys.taskLists,
+  ]);
   const cachedName = useDirectoryRecord('clients', clientId)?.name;
   const [tab, setTab] = useState('overview');
   const tabs = ['overview', 'projects', 'tasks', ...(isAdmin ? ['invoices'] : [])];
@@ -38,7 +44,12 @@ export function ClientScreen({ route }) {
             {tab === 'overview' && <ClientOverview client={client} onRefresh={query.refetch} />}
             {tab === 'projects' && <ProjectList clientId={clientId} />}
             {tab === 'tasks' && <LinkedTaskList link={{ clientId }} />}
-            {tab === 'invoices' && <InvoiceList filter={{ clientId }} onCreate={() => setTab('projects')} />}
+            {tab === 'invoices' && (
+              <InvoiceList
+                filter={{ clientId }}
+                onCreate={() => navigation.navigate('Invoices', { tab: 'unbilled' })}
+              />
+            )}
           </>
         )}
       </QueryView>

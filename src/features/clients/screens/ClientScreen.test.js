@@ -32,6 +32,11 @@ beforeEach(async () => {
   await screen.findByText(CONTACT.name);
 });
 
+test('a contact shows both its phone and its email', () => {
+  expect(screen.getByText(CONTACT.phone)).toBeOnTheScreen();
+  expect(screen.getByText(CONTACT.email)).toBeOnTheScreen();
+});
+
 test.each([
   ['Call Alicja Sikora', 'tel:+48600000001'],
   ['Email Alicja Sikora', 'mailto:alicja@example.com'],

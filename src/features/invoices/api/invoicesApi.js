@@ -33,6 +33,9 @@ export const issueInvoice = ({ id, updatedAt }) =>
 export const payInvoice = ({ id }) => sendRequest({ method: 'POST', url: `/invoices/${id}/pay` });
 
 /** @type {(invoice: Schemas['InvoiceRead']) => Promise<Schemas['InvoiceRead']>} */
+export const reopenInvoice = ({ id }) => sendRequest({ method: 'POST', url: `/invoices/${id}/reopen` });
+
+/** @type {(invoice: Schemas['InvoiceRead']) => Promise<Schemas['InvoiceRead']>} */
 export const voidInvoice = ({ id }) => sendRequest({ method: 'POST', url: `/invoices/${id}/void` });
 
 /** @returns {Promise<Schemas['Page_InvoiceEntryRead_']>} */
@@ -44,7 +47,7 @@ export const updateInvoiceEntries = (invoiceId, data) =>
   sendRequest({ method: 'PATCH', url: `/invoices/${invoiceId}/entries`, data });
 
 /** @returns {Promise<Schemas['UnbilledReport']>} */
-export const fetchUnbilledReport = () => sendRequest({ url: UNBILLED_REPORT_URL });
+export const fetchUnbilledReport = (params) => sendRequest({ url: UNBILLED_REPORT_URL, params });
 
 /** @returns {Promise<Schemas['BillingSettingsRead']>} */
 export const fetchBillingSettings = () => sendRequest({ url: '/billing-settings' });

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row, showErrorToast, showToast, useConfirm } from '../../../components';
-import { useFormat } from '../../../i18n/useFormat';
-import { playSuccessHaptic } from '../../../lib/haptics';
+import { Button, Row, showErrorToast } from '../../../components';
 import { useIsOnline } from '../../../store';
-import { issueInvoice, payInvoice, refreshDraft, voidInvoice } from '../api/invoicesApi';
-import { useDeleteDraft, useInvoiceMutation } from '../hooks/useInvoices';
+import { issueInvoice, payInvoice, refreshDraft, reopenInvoice } from '../api/invoicesApi';
+import { useInvoiceAction } from '../hooks/useInvoiceAction';
+import { useDeleteDraft } from '../hooks/useInvoices';
 
 /** Each action is `{label, isLoading, onPress}`. Both are disabled offline and while one is running. */
 function ActionPair({ secondary, primary }) {
@@ -18,19 +17,6 @@ function ActionPair({ secondary, primary }) {
       <Button disabled={disabled} style={styles.primary} {...primary} />
     </Row>
   );
-}
-
-/** Returns the `isLoading` and `onPress` of a button that sends `invoice` to `requestFunction`. */
-function useInvoiceAction(invoice, requestFunction, successKey) {
-  const { t } = useTranslation('invoices');
-  const { mutateAsync, isPending } = useInvoiceMutation(requestFunction);
-
-  function announceSuccess({ number }) {
-    playSuccessHaptic();
-    showToast(t(successKey, { number }));
-  }
-
-  return { isLoading: isPending, onPress: () => mutateAsync(invoice).then(announceSuccess, showErrorToast) };
 }
 
 export function DraftActions({ invoice }) {
@@ -54,31 +40,21 @@ export function DraftActions({ invoice }) {
   );
 }
 
-export function IssuedActions({ invoice }) {
+export function IssuedActions({ invoice, onShare }) {
   const { t } = useTranslation('invoices');
-  const confirm = useConfirm();
-  const { formatMoney } = useFormat();
-  const voidAction = useInvoiceAction(invoice, voidInvoice, 'void.done');
-  const payAction = useInvoiceAction(invoice, payInvoice, 'pay.done');
-
-  const addConfirmation = (name, action) => ({
-    label: t(`${name}.action`),
-    isLoading: action.isLoading,
-    async onPress() {
-      const isConfirmed = await confirm({
-        title: t(`${name}.title`, { number: invoice.number }),
-        message: t(`${name}.message`, { amount: formatMoney(invoice.grossTotal, invoice.currency) }),
-        confirmLabel: t(`${name}.confirm`),
-        isDestructive: name === 'void',
-      });
-      if (isConfirmed) {
-        action.onPress();
-      }
-    },
+  const reopenAction = useInvoiceAction(invoice, reopenInvoice, 'reopen.done');
+  const payAction = useInvoiceAction(invoice, payInvoice, 'pay.done', {
+    action: { label: t('undo'), onPress: reopenAction.onPress },
   });
-
   return (
-    <ActionPair secondary={addConfirmation('void', voidAction)} primary={addConfirmation('pay', payAction)} />
+    <ActionPair
+      secondary={
+        invoice.status === 'paid'
+          ? { label: t('reopen.action'), ...reopenAction }
+          : { label: t('pay.action'), ...payAction }
+      }
+      primary={{ label: t('documents.share'), onPress: onShare }}
+    />
   );
 }
 

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Card, CardList, EmptyState, QueryView, Row } from '../../../components';
+import { AppText, Card, CardList, EmptyState, FloatingButton, QueryView, Row } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useInvoices } from '../hooks/useInvoices';
 import { InvoiceStatusPill } from './InvoiceStatusPill';
@@ -43,7 +44,7 @@ function InvoiceCard({ invoice }) {
   );
 }
 
-/** `filter` holds the query parameters of GET /invoices. `onCreate` gives the empty state its button. */
+/** `filter` holds the query parameters of GET /invoices. `onCreate` adds a create button. */
 export function InvoiceList({ filter, onCreate }) {
   const { t } = useTranslation('invoices');
   const query = useInvoices(filter);
@@ -60,12 +61,17 @@ export function InvoiceList({ filter, onCreate }) {
   return (
     <QueryView query={query}>
       {(invoices) => (
-        <CardList
-          data={invoices}
-          query={query}
-          renderItem={({ item }) => <InvoiceCard invoice={item} />}
-          emptyState={emptyState}
-        />
+        <>
+          <CardList
+            data={invoices}
+            query={query}
+            renderItem={({ item }) => <InvoiceCard invoice={item} />}
+            emptyState={emptyState}
+          />
+          {onCreate && invoices.length > 0 && (
+            <FloatingButton icon={Plus} label={t('newInvoice')} onPress={onCreate} />
+          )}
+        </>
       )}
     </QueryView>
   );

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   AppText,
@@ -16,37 +17,43 @@ import {
   Row,
   RowGroup,
   SectionHeader,
+  Touchable,
 } from '../../../components';
 import { formatHoursAndMinutes, useFormat } from '../../../i18n/useFormat';
 import { useIsOnline } from '../../../store';
 import { useDirectory } from '../../../sync';
+import { MIN_TOUCH_SIZE } from '../../../theme';
 import { useUnbilledReport } from '../hooks/useInvoices';
 import { GenerateInvoiceSheet } from './GenerateInvoiceSheet';
 
 function UnbilledProjectCard({ project, onGenerate }) {
   const { t } = useTranslation('invoices');
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { formatDateRange, formatDuration, formatMoney } = useFormat();
   return (
-    <Card style={{ gap: 0, paddingBottom: 2 }}>
-      <Row>
-        <Column fill gap={1}>
-          <AppText variant="cardTitle" numberOfLines={2}>
+    <Card style={styles.card}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate('Project', { projectId: project.projectId })}
+      >
+        <Row wrap justify="space-between" style={styles.line}>
+          <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>
             {project.name}
           </AppText>
-          {Boolean(project.clientName) && <AppText numberOfLines={1}>{project.clientName}</AppText>}
-        </Column>
-        <Column gap={1}>
-          <AppText variant="cardTitle" align="right" isTabular>
+          <AppText variant="cardTitle" isTabular>
             {formatMoney(project.amount, project.currency)}
           </AppText>
-          <AppText align="right" isTabular>
-            {formatDuration(project.minutes)}
+        </Row>
+        <Row wrap justify="space-between" style={styles.line}>
+          <AppText numberOfLines={1} style={styles.name}>
+            {project.clientName ?? t('projects:noClient')}
           </AppText>
-        </Column>
-      </Row>
-      <Row>
-        <AppText variant="meta" style={{ flex: 1 }}>
+          <AppText isTabular>{formatDuration(project.minutes)}</AppText>
+        </Row>
+      </Touchable>
+      <Row wrap justify="space-between" style={styles.line}>
+        <AppText variant="meta" style={styles.name}>
           {formatDateRange(project.firstDate, project.lastDate)}
         </AppText>
         <Button
@@ -139,3 +146,10 @@ export function UnbilledList() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: 2 },
+  summary: { minHeight: MIN_TOUCH_SIZE, gap: 1 },
+  line: { rowGap: 0 },
+  name: { flexShrink: 1 },
+});

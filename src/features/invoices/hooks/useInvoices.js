@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApiMutation, usePagedQuery } from '../../../api';
-import { useRole } from '../../../store';
 import {
   deleteDraft,
   fetchBillingSettings,
@@ -38,15 +37,8 @@ export function useInvoiceEntries(invoiceId) {
   });
 }
 
-/** Sends no request for a role that may not see amounts. */
 export function useUnbilledReport() {
-  const { isAdmin } = useRole();
-  return useQuery({
-    queryKey: invoiceKeys.unbilled,
-    queryFn: fetchUnbilledReport,
-    staleTime: 0,
-    enabled: isAdmin,
-  });
+  return useQuery({ queryKey: invoiceKeys.unbilled, queryFn: () => fetchUnbilledReport(), staleTime: 0 });
 }
 
 /** A write that returns the invoice. Amounts are never guessed: the screen changes when the server answers. */

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import {
   buildRules,
+  FormLoader,
   FormScreen,
   NumberField,
-  QueryView,
-  Screen,
   SectionHeader,
   showToast,
   TextField,
@@ -68,11 +67,9 @@ function BillingSettingsForm({ settings }) {
 export function BillingSettingsScreen() {
   const { t } = useTranslation('invoices');
   const query = useBillingSettings();
-  return query.data ? (
-    <BillingSettingsForm settings={query.data} />
-  ) : (
-    <Screen title={t('settings.title')}>
-      <QueryView query={query} />
-    </Screen>
+  return (
+    <FormLoader title={t('settings.title')} query={query}>
+      {(settings) => <BillingSettingsForm settings={settings} />}
+    </FormLoader>
   );
 }

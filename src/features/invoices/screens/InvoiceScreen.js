@@ -27,11 +27,12 @@ import { changeDraftPeriod } from '../api/invoicesApi';
 import { DraftActions, IssuedActions } from '../components/InvoiceActions';
 import { InvoiceDetails } from '../components/InvoiceDetails';
 import { InvoiceLines } from '../components/InvoiceLines';
+import { InvoiceMenu } from '../components/InvoiceMenu';
 import { InvoiceStatusPill } from '../components/InvoiceStatusPill';
 import { ShareDocumentSheet } from '../components/ShareDocumentSheet';
 import { useInvoice, useInvoiceMutation } from '../hooks/useInvoices';
 
-const ACTIONS_BY_STATUS = { draft: DraftActions, issued: IssuedActions };
+const ACTIONS_BY_STATUS = { draft: DraftActions, issued: IssuedActions, paid: IssuedActions };
 
 function InvoiceHero({ invoice }) {
   const { t } = useTranslation('invoices');
@@ -100,6 +101,11 @@ export function InvoiceScreen({ route }) {
   const [isSharing, setIsSharing] = useState(false);
   const invoice = query.data;
   const Actions = ACTIONS_BY_STATUS[invoice?.status];
+  const isIssued = ['issued', 'paid'].includes(invoice?.status);
+  const openShareSheet = () => setIsSharing(true);
+  const shareButton = (
+    <IconButton icon={Share2} label={t('documents.share')} disabled={!isOnline} onPress={openShareSheet} />
+  );
   const skeleton = (
     <SkeletonList rowCount={4}>
       <Skeleton height={124} radius={radii.hero} />
@@ -109,17 +115,8 @@ export function InvoiceScreen({ route }) {
   return (
     <Screen
       title={invoice?.status === 'draft' ? t('preview') : (invoice?.number ?? t('documents.invoice'))}
-      actions={
-        invoice && (
-          <IconButton
-            icon={Share2}
-            label={t('documents.share')}
-            disabled={!isOnline}
-            onPress={() => setIsSharing(true)}
-          />
-        )
-      }
-      footer={Actions && <Actions invoice={invoice} />}
+      actions={invoice && (isIssued ? <InvoiceMenu invoice={invoice} /> : shareButton)}
+      footer={Actions && <Actions invoice={invoice} onShare={openShareSheet} />}
     >
       <QueryView query={query} skeleton={skeleton}>
         {() => <InvoiceContent invoice={invoice} onRefresh={query.refetch} />}

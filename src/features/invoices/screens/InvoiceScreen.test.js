@@ -46,16 +46,38 @@ test('a draft cannot be issued offline', async () => {
   await waitFor(() => expect(screen.getByRole('button', { name: 'Issue invoice' })).toBeDisabled());
 });
 
-test.each([
-  ['Void', 'Void invoice', 'void'],
-  ['Mark paid', 'Yes, it is paid', 'pay'],
-])('%s is sent once it is confirmed', async (label, confirmLabel, action) => {
+test('voiding is sent once it is confirmed', async () => {
   await openInvoice(buildInvoice(ISSUED_FIELDS));
 
-  await pressButton(label);
-  await pressButton(confirmLabel);
+  await pressButton('More actions');
+  await pressButton('Void');
+  await pressButton('Void invoice');
 
   await waitFor(async () =>
-    expect(await listActions()).toMatchObject([{ line: `POST /invoices/invoice-1/${action}` }]),
+    expect(await listActions()).toMatchObject([{ line: 'POST /invoices/invoice-1/void' }]),
+  );
+});
+
+test('marking an invoice paid can be undone', async () => {
+  await openInvoice(buildInvoice(ISSUED_FIELDS));
+
+  await pressButton('Mark paid');
+  await pressButton('Undo');
+
+  await waitFor(async () =>
+    expect(await listActions()).toMatchObject([
+      { line: 'POST /invoices/invoice-1/pay' },
+      { line: 'POST /invoices/invoice-1/reopen' },
+    ]),
+  );
+});
+
+test('a paid invoice can be marked unpaid', async () => {
+  await openInvoice(buildInvoice({ ...ISSUED_FIELDS, status: 'paid' }));
+
+  await pressButton('Mark unpaid');
+
+  await waitFor(async () =>
+    expect(await listActions()).toMatchObject([{ line: 'POST /invoices/invoice-1/reopen' }]),
   );
 });

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar, FloatingButton, IconButton, Screen, Segments } from '../../../components';
+import { ChipBar, IconButton, Screen, Segments } from '../../../components';
 import { ExportButton } from '../../reports';
 import { UNBILLED_REPORT_URL } from '../api/invoicesApi';
 import { InvoiceList } from '../components/InvoiceList';
@@ -19,10 +17,10 @@ const FILTERS_BY_NAME = {
   void: { status: 'void' },
 };
 
-export function InvoicesScreen() {
+/** Params: `tab`, which is "unbilled" for the unbilled time. */
+export function InvoicesScreen({ navigation, route }) {
   const { t } = useTranslation('invoices');
-  const navigation = useNavigation();
-  const [isUnbilledShown, setIsUnbilledShown] = useState(false);
+  const [isUnbilledShown, setIsUnbilledShown] = useState(route.params?.tab === 'unbilled');
   const [filterName, setFilterName] = useState('all');
 
   const tabOptions = [
@@ -55,16 +53,15 @@ export function InvoicesScreen() {
           )}
         </>
       }
-      floatingButton={
-        !isUnbilledShown && (
-          <FloatingButton icon={Plus} label={t('newInvoice')} onPress={() => setIsUnbilledShown(true)} />
-        )
-      }
     >
       {isUnbilledShown ? (
         <UnbilledList />
       ) : (
-        <InvoiceList key={filterName} filter={FILTERS_BY_NAME[filterName]} />
+        <InvoiceList
+          key={filterName}
+          filter={FILTERS_BY_NAME[filterName]}
+          onCreate={() => setIsUnbilledShown(true)}
+        />
       )}
     </Screen>
   );

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardList, EmptyState, QueryView, Segments } from '../../../components';
+import { CardList, EmptyState, FloatingButton, QueryView, Segments } from '../../../components';
 import { useTask } from '../../../sync';
 import { spacing } from '../../../theme';
 import { TaskCard } from '../../tasks';
@@ -21,6 +22,7 @@ export function LinkedTaskList({ link }) {
   const navigation = useNavigation();
   const [isDone, setIsDone] = useState(false);
   const query = useLinkedTasks({ ...link, isDone });
+  const openForm = () => navigation.navigate('TaskForm', { initialValues: link });
   const options = [
     { value: false, label: t('tasks.open') },
     { value: true, label: t('tasks.done') },
@@ -31,7 +33,7 @@ export function LinkedTaskList({ link }) {
       title={isDone ? t('tasks.noDone') : t('tasks.noOpen')}
       message={t('tasks.emptyMessage')}
       actionLabel={t('tasks.create')}
-      onAction={() => navigation.navigate('TaskForm', { initialValues: link })}
+      onAction={openForm}
     />
   );
 
@@ -50,6 +52,7 @@ export function LinkedTaskList({ link }) {
           />
         )}
       </QueryView>
+      {query.data?.length > 0 && <FloatingButton icon={Plus} label={t('tasks.create')} onPress={openForm} />}
     </>
   );
 }

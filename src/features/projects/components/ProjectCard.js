@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Column, IconTile, Pill, ProgressBar, Row } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
@@ -27,7 +28,13 @@ export function ProjectCard({ project, hasClientName = false }) {
             {project.name}
           </AppText>
           {hasClientName && <AppText numberOfLines={1}>{project.clientName ?? t('noClient')}</AppText>}
-          <AppText variant="meta">{totals.filter(Boolean).join(' · ')}</AppText>
+          <Row wrap style={styles.totals}>
+            {totals.filter(Boolean).map((text) => (
+              <AppText key={text} variant="meta">
+                {text}
+              </AppText>
+            ))}
+          </Row>
         </Column>
         {isClosed ? <Pill label={t('status.closed')} /> : <ChevronRight size={18} color={colors.control} />}
       </Row>
@@ -45,3 +52,5 @@ export function ProjectCard({ project, hasClientName = false }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ totals: { columnGap: 12, rowGap: 0 } });

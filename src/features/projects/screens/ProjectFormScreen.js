@@ -6,13 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   buildRules,
+  FormLoader,
   FormScreen,
   NumberField,
-  QueryView,
   REQUIRED,
-  Screen,
   SelectField,
-  SwitchField,
   TextField,
 } from '../../../components';
 import { useMemberValue } from '../../../store';
@@ -43,20 +41,15 @@ function ProjectForm({ project, clientId = null }) {
         clientId: project.clientId,
         hourlyRate: Number(project.hourlyRate),
         currency: project.currency,
-        isClosed: project.status === 'closed',
       }
-    : { id: newId, name: '', clientId, hourlyRate: null, currency: lastCurrency, isClosed: false };
+    : { id: newId, name: '', clientId, hourlyRate: null, currency: lastCurrency };
   const form = useForm({ defaultValues });
   const { control } = form;
   const clientOptions = useClientOptions(defaultValues.clientId);
   const currencyOptions = useCurrencyOptions(defaultValues.currency);
 
-  async function submitProject({ isClosed, hourlyRate, ...values }) {
-    await saveProject({
-      ...values,
-      hourlyRate: hourlyRate.toFixed(2),
-      status: isClosed ? 'closed' : 'active',
-    });
+  async function submitProject({ hourlyRate, ...values }) {
+    await saveProject({ ...values, hourlyRate: hourlyRate.toFixed(2) });
     setLastCurrency(values.currency);
     navigation.goBack();
   }
@@ -92,14 +85,6 @@ function ProjectForm({ project, clientId = null }) {
         rules={REQUIRED}
         options={currencyOptions}
       />
-      {project && (
-        <SwitchField
-          control={control}
-          name="isClosed"
-          label={t('form.isClosed')}
-          hint={t('form.isClosedHint')}
-        />
-      )}
     </FormScreen>
   );
 }
@@ -109,11 +94,11 @@ export function ProjectFormScreen({ route }) {
   const { projectId, clientId } = route.params ?? {};
   const { t } = useTranslation('projects');
   const query = useProject(projectId);
-  return !projectId || query.data ? (
-    <ProjectForm project={query.data} clientId={clientId} />
+  return projectId ? (
+    <FormLoader title={t('editProject')} query={query}>
+      {(project) => <ProjectForm project={project} />}
+    </FormLoader>
   ) : (
-    <Screen title={t('editProject')}>
-      <QueryView query={query} />
-    </Screen>
+    <ProjectForm clientId={clientId} />
   );
 }

@@ -1,50 +1,28 @@
-import FilePlus from 'lucide-react-native/icons/file-plus';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChipBar, IconButton, QueryView, Screen, Skeleton, SkeletonList } from '../../../components';
-import { useIsOnline } from '../../../store';
+import { ChipBar, IconButton, QueryView, Screen, Skeleton, SkeletonList } from '../../../components';
 import { useDirectoryRecord } from '../../../sync';
 import { radii } from '../../../theme';
-import { GenerateInvoiceSheet, InvoiceList, useUnbilledReport } from '../../invoices';
-import { ProjectReport } from '../../reports';
-import { DeleteProjectButton } from '../components/DeleteProjectButton';
+import { GenerateInvoiceButton, InvoiceList } from '../../invoices';
+import { ProjectReport, reportKeys } from '../../reports';
+import { projectKeys } from '../api/queryKeys';
 import { LinkedTaskList } from '../components/LinkedTaskList';
+import { ProjectActionSheet } from '../components/ProjectActionSheet';
 import { ProjectHero } from '../components/ProjectHero';
 import { useProject } from '../hooks/useProjects';
-
-function GenerateInvoiceButton({ project }) {
-  const { t } = useTranslation('projects');
-  const isOnline = useIsOnline();
-  const [isGenerating, setIsGenerating] = useState(false);
-  const unbilled = useUnbilledReport().data?.projects.find(({ projectId }) => projectId === project.id);
-  return (
-    <>
-      <Button
-        icon={FilePlus}
-        label={t('generateInvoice')}
-        disabled={!isOnline}
-        onPress={() => setIsGenerating(true)}
-      />
-      {isGenerating && (
-        <GenerateInvoiceSheet
-          projectId={project.id}
-          projectName={project.name}
-          unbilled={unbilled}
-          onClose={() => setIsGenerating(false)}
-        />
-      )}
-    </>
-  );
-}
+import { useRefetchOnTaskChange } from '../hooks/useRefetchOnTaskChange';
 
 export function ProjectScreen({ navigation, route }) {
   const { projectId } = route.params;
   const { t } = useTranslation('projects');
   const query = useProject(projectId);
+  useRefetchOnTaskChange([projectKeys.detail(projectId), projectKeys.taskLists, reportKeys.projects]);
   const cachedName = useDirectoryRecord('projects', projectId)?.name;
   const [tab, setTab] = useState('report');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const canEdit = query.data?.canEdit;
   const tabs = ['report', 'tasks', ...(canEdit ? ['invoices'] : [])];
   const skeleton = (
@@ -59,12 +37,12 @@ export function ProjectScreen({ navigation, route }) {
       actions={
         canEdit && (
           <>
-            {query.data.taskCount === 0 && <DeleteProjectButton project={query.data} />}
             <IconButton
               icon={Pencil}
               label={t('editProject')}
               onPress={() => navigation.navigate('ProjectForm', { projectId })}
             />
+            <IconButton icon={Ellipsis} label={t('moreActions')} onPress={() => setIsSheetOpen(true)} />
           </>
         )
       }
@@ -94,6 +72,7 @@ export function ProjectScreen({ navigation, route }) {
           </>
         )}
       </QueryView>
+      {isSheetOpen && <ProjectActionSheet project={query.data} onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ async function openProject(role) {
   await server.scriptResponse('GET /projects', { body: buildPage(project) });
   await server.scriptResponse('GET /projects/project-1', { body: project });
   await server.scriptResponse('GET /projects/project-1/report', { body: EMPTY_REPORT });
+  await server.scriptResponse('GET /reports/unbilled', { body: { projects: [] } });
   await renderSignedInApp(createPhone(server));
   await openSection('Projects');
   await pressButton(/Online shop/);
@@ -38,6 +39,21 @@ test('generating an invoice opens its preview', async () => {
 
   expect(await screen.findByText('1:30 × €40.00')).toBeOnTheScreen();
   expect(screen.getAllByText('€60.00')).toHaveLength(3);
+});
+
+test('the proposed period includes time logged after the project was opened', async () => {
+  const server = await openProject('admin');
+  const unbilled = { projectId: 'project-1', firstDate: '2027-03-30', lastDate: '2027-05-12' };
+  await server.clearScripts();
+  await server.scriptResponse('GET /reports/unbilled', { body: { projects: [unbilled] } });
+  await server.scriptResponse('POST /invoices', { status: 422, body: { code: 'nothing_to_bill' } });
+
+  await pressButton(GENERATE_LABEL);
+  await pressButton('Preview');
+  await screen.findByText(/^Nothing to bill/);
+
+  const request = (await server.listRequests()).find(({ line }) => line === 'POST /invoices');
+  expect(request.body).toMatchObject({ periodFrom: '2027-03-30', periodTo: '2027-05-12' });
 });
 
 test('a period with no unbilled time says that there is nothing to bill', async () => {

@@ -1,4 +1,5 @@
 export const reportKeys = {
+  projects: ['reports', 'project'],
   project: (projectId, params) => ['reports', 'project', projectId, params],
   week: (params) => ['reports', 'week', params],
   department: (params) => ['reports', 'department', params],

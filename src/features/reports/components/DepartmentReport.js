@@ -35,7 +35,7 @@ function DepartmentHours({ report }) {
         <AppText variant="label" color="onFill">
           {t('team.logged')}
         </AppText>
-        <AppText variant="hero" color="onFill" isTabular>
+        <AppText variant="hero" color="onFill" isTabular numberOfLines={1} adjustsFontSizeToFit>
           {formatDuration(report.totalMinutes)}
         </AppText>
         <AppText color="onFill">{t('team.people', { count: report.byMember.length })}</AppText>

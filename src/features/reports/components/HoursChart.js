@@ -61,6 +61,7 @@ export function HoursChart({ groups, label }) {
             yAxisThickness={0}
             roundToDigits={0}
             yAxisLabelWidth={AXIS_WIDTH}
+            allowFontScaling={false}
             yAxisTextStyle={styles.axisText}
             disableScroll
             disablePress

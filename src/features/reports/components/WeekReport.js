@@ -39,7 +39,7 @@ function WeekStepper({ date, onChange }) {
         label={t('week.previous')}
         onPress={() => onChange(addDays(date, -DAYS_PER_WEEK))}
       />
-      <AppText variant="cardTitle" align="center" style={{ flex: 1 }}>
+      <AppText variant="cardTitle" align="center" maxFontSizeMultiplier={1.4} style={{ flex: 1 }}>
         {formatDateRange(periodFrom, periodTo)}
       </AppText>
       <IconButton
@@ -78,7 +78,7 @@ function WeekSummary({ report }) {
             />
           )}
         </Row>
-        <AppText variant="hero" color="onFill" isTabular>
+        <AppText variant="hero" color="onFill" isTabular numberOfLines={1} adjustsFontSizeToFit>
           {formatDuration(report.loggedMinutes)}
         </AppText>
         <AppText color="onFill">

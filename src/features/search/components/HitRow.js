@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Contact from 'lucide-react-native/icons/contact';
 import Folder from 'lucide-react-native/icons/folder';
+import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -18,6 +19,7 @@ const TILES = {
   tasks: { icon: SquareCheck, tone: 'brand' },
   clients: { icon: Briefcase, tone: 'blue' },
   contacts: { icon: Contact, tone: 'green' },
+  projects: { icon: FolderKanban, tone: 'sky' },
   wikiPages: { icon: BookOpen, tone: 'amber' },
   files: { icon: Folder, tone: 'amber' },
 };

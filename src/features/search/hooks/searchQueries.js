@@ -4,7 +4,13 @@ import { usePagedQuery } from '../../../api';
 import { searchKeys } from '../api/queryKeys';
 import { fetchHitPage, searchWorkspace } from '../api/searchApi';
 
-const SEARCH_OPTIONS = { placeholderData: keepPreviousData, gcTime: 60_000, meta: { isPersisted: false } };
+// A hit may be edited or deleted once it is opened, so the results are refetched on return.
+const SEARCH_OPTIONS = {
+  staleTime: 0,
+  placeholderData: keepPreviousData,
+  gcTime: 60_000,
+  meta: { isPersisted: false },
+};
 
 export function useSearchGroups(searchText) {
   return useQuery({

@@ -7,7 +7,7 @@ import { GroupedResults } from '../components/GroupedResults';
 import { KindResults } from '../components/KindResults';
 import { RecentSearches } from '../components/RecentSearches';
 
-const KINDS = ['people', 'tasks', 'clients', 'contacts', 'messages', 'wikiPages', 'files'];
+const KINDS = ['people', 'tasks', 'clients', 'contacts', 'projects', 'messages', 'wikiPages', 'files'];
 
 /** Params: `query`, the optional text to start with. */
 export function SearchScreen({ route }) {
