@@ -16,13 +16,10 @@ ENTRY_COLUMNS = (
     TimeEntry.started_at,
     TimeEntry.minutes,
     TimeEntry.billable,
-    TimeEntry.billed,
 )
 
 # Unbilled time follows its task from project to project; billed time stays with its invoice's project.
 PROJECT_ENTRIES = union_all(
-    select(Task.project_id, *ENTRY_COLUMNS)
-    .join_from(TimeEntry, Task)
-    .where(HAS_MINUTES, TimeEntry.invoice_id.is_(None)),
+    select(Task.project_id, *ENTRY_COLUMNS).join_from(TimeEntry, Task).where(HAS_MINUTES, ~TimeEntry.billed),
     select(Invoice.project_id, *ENTRY_COLUMNS).join_from(TimeEntry, Invoice),
 ).subquery("project_entries")

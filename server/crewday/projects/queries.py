@@ -10,7 +10,7 @@ from crewday.clients.models import Client
 from crewday.core.pagination import Page, PageRequest, fetch_page
 from crewday.core.records import build_not_found_error
 from crewday.core.text_search import collate_for_locale, match_query
-from crewday.projects.entries import AWAITS_INVOICE, PROJECT_ENTRIES
+from crewday.invoices.models import Invoice, InvoiceStatus
 from crewday.projects.models import Project, ProjectStatus
 from crewday.projects.money import load_currency_codes
 from crewday.projects.schemas import CurrencyRead, ProjectRead
@@ -18,14 +18,17 @@ from crewday.tasks.models import Task
 from crewday.time_entries.models import TimeEntry
 
 SELECT_TASK_COUNT = select(func.count()).where(Task.project_id == Project.id, Task.deleted_at.is_(None))
-SELECT_LOGGED_MINUTES = select(func.coalesce(func.sum(PROJECT_ENTRIES.c.minutes), 0)).where(
-    PROJECT_ENTRIES.c.project_id == Project.id
-)
-SELECT_UNBILLED_MINUTES = (
+SELECT_UNINVOICED_MINUTES = (
     select(func.coalesce(func.sum(TimeEntry.minutes), 0))
     .join_from(TimeEntry, Task)
-    .where(Task.project_id == Project.id, AWAITS_INVOICE)
+    .where(Task.project_id == Project.id, ~TimeEntry.billed)
 )
+# Billed entries are read-only, so an invoice's own sum stands for them.
+SELECT_INVOICED_MINUTES = select(func.coalesce(func.sum(Invoice.minutes), 0)).where(
+    Invoice.project_id == Project.id, Invoice.status.in_([InvoiceStatus.ISSUED, InvoiceStatus.PAID])
+)
+LOGGED_MINUTES = SELECT_UNINVOICED_MINUTES.scalar_subquery() + SELECT_INVOICED_MINUTES.scalar_subquery()
+SELECT_UNBILLED_MINUTES = SELECT_UNINVOICED_MINUTES.where(TimeEntry.billable)
 ADMIN_COLUMNS = (Project.hourly_rate, Project.currency, SELECT_UNBILLED_MINUTES.label("unbilled_minutes"))
 
 
@@ -40,7 +43,7 @@ def select_projects(caller: Caller) -> Select[*tuple[Any, ...]]:
             Project.status,
             SELECT_TASK_COUNT.label("task_count"),
             SELECT_TASK_COUNT.where(Task.done_at.is_not(None)).label("done_task_count"),
-            SELECT_LOGGED_MINUTES.label("logged_minutes"),
+            LOGGED_MINUTES.label("logged_minutes"),
             Project.created_at,
             Project.updated_at,
             literal(caller.is_admin).label("can_edit"),

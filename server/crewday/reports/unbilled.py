@@ -1,4 +1,3 @@
-from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -11,7 +10,7 @@ from crewday.core.text_search import collate_for_locale
 from crewday.projects.access import get_project
 from crewday.projects.entries import AWAITS_INVOICE
 from crewday.projects.models import Project
-from crewday.projects.money import calculate_amount
+from crewday.projects.money import MINUTES_PER_HOUR
 from crewday.reports.schemas import TaskMinutes, UnbilledProject, UnbilledReport
 from crewday.tasks.models import Task
 from crewday.time_entries.models import TimeEntry
@@ -41,14 +40,16 @@ async def read_unbilled_report(
         .group_by(Task.id)
         .subquery()
     )
+    # The SQL form of `calculate_amount`: rounded task by task, as the invoice's lines will be.
+    line_amount = func.round(tasks.c.minutes * Project.hourly_rate / MINUTES_PER_HOUR, 2)
     project_rows = await session.execute(
         select(
             Project.id.label("project_id"),
             Project.name,
             Client.name.label("client_name"),
             Project.currency,
-            Project.hourly_rate,
-            func.array_agg(tasks.c.minutes).label("task_minutes"),
+            func.sum(tasks.c.minutes).label("minutes"),
+            func.sum(line_amount).label("amount"),
             convert_to_local_date(func.min(tasks.c.first_start), time_zone).label("first_date"),
             convert_to_local_date(func.max(tasks.c.last_start), time_zone).label("last_date"),
         )
@@ -57,20 +58,10 @@ async def read_unbilled_report(
         .group_by(Project.id, Client.id)
         .order_by(collate_for_locale(Project.name, caller.locale), Project.id)
     )
-    projects = [
-        UnbilledProject(
-            **row._mapping,
-            minutes=sum(row.task_minutes),
-            # Rounded task by task, as the invoice's lines will be.
-            amount=sum(
-                (calculate_amount(minutes, row.hourly_rate) for minutes in row.task_minutes), Decimal(0)
-            ),
-        )
-        for row in project_rows
-    ]
     task_rows = await session.execute(
         select(tasks).where(tasks.c.project_id.is_(None)).order_by(tasks.c.minutes.desc(), tasks.c.task_id)
     )
     return UnbilledReport(
-        projects=projects, tasks_without_project=[TaskMinutes.model_validate(row) for row in task_rows]
+        projects=[UnbilledProject.model_validate(row) for row in project_rows],
+        tasks_without_project=[TaskMinutes.model_validate(row) for row in task_rows],
     )

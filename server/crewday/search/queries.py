@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ScalarSelect, func, select
+from sqlalchemy import ScalarSelect, desc, func, select
 
 from crewday.auth.caller import Caller
 from crewday.boards.models import Board
@@ -42,25 +42,35 @@ def select_people(caller: Caller, query: str) -> HitStatement:
 
 
 def select_tasks(caller: Caller, query: str) -> HitStatement:
-    statement = (
-        select(
-            Task.id,
-            Task.title,
-            Board.name.label("context"),
-            build_excerpt(query, Task.description, Task.folded_description).label("excerpt"),
-            Task.done_at.is_not(None).label("is_closed"),
-            select_target("Task", taskId=Task.id),
-        )
-        .join_from(Task, Board)
+    ranks = [
+        match_folded_query(query, Task.folded_title).label("is_title_match"),
+        Task.done_at.is_(None).label("is_open"),
+        Task.created_at,
+        Task.id,
+    ]
+    # Sorted in a subquery, so that PostgreSQL builds the excerpt and target only for the rows of the page.
+    tasks = (
+        select(*ranks, Task.title, Task.description, Task.folded_description, Task.board_id)
         .where(
             Task.workspace_id == caller.workspace_id,
             Task.deleted_at.is_(None),
             match_folded_query(query, Task.folded_title, Task.folded_description),
         )
+        .order_by(*map(desc, ranks))
+        .subquery()
+        .c
     )
-    is_title_match = match_folded_query(query, Task.folded_title)
-    sort_keys = [is_title_match, Task.done_at.is_(None), Task.created_at, Task.id]
-    return HitStatement(statement, sort_keys, descending=True)
+    statement = select(
+        tasks.id,
+        tasks.title,
+        select(Board.name).where(Board.id == tasks.board_id).label("context"),
+        build_excerpt(query, tasks.description, tasks.folded_description).label("excerpt"),
+        (~tasks.is_open).label("is_closed"),
+        select_target("Task", taskId=tasks.id),
+    )
+    return HitStatement(
+        statement, [tasks.is_title_match, tasks.is_open, tasks.created_at, tasks.id], descending=True
+    )
 
 
 def select_clients(caller: Caller, query: str) -> HitStatement:

@@ -16,6 +16,12 @@ class TimeEntry(Model):
         Index(None, "member_id", "stopped_at"),
         Index(None, "member_id", "started_at", "id"),
         Index(None, "task_id", postgresql_include=["minutes"]),
+        Index(
+            "ix_time_entries_unbilled",
+            "task_id",
+            postgresql_include=["minutes", "billable", "started_at"],
+            postgresql_where=text("NOT billed"),
+        ),
         CheckConstraint("stopped_at >= started_at", name="stop_not_before_start"),
     )
 

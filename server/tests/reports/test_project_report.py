@@ -86,6 +86,18 @@ async def test_moving_a_task_moves_only_its_unbilled_time(workspace, task):
     assert (await read_report(workspace.member, new_project["id"]))["totalMinutes"] == 15
 
 
+async def test_project_total_equals_its_report_after_a_billed_task_moved(workspace, task):
+    await log_minutes(workspace.member, task, 60)
+    await run_action(workspace.admin, await create_draft(workspace.admin, task), "issue")
+    await patch_task(workspace.admin, task, projectId=(await create_project(workspace.admin))["id"])
+
+    project = await workspace.member.fetch_json("GET", f"/projects/{task['projectId']}")
+
+    assert (
+        project["loggedMinutes"] == (await read_report(workspace.member, project["id"]))["totalMinutes"] == 60
+    )
+
+
 async def test_deleted_task_stays_in_the_report(workspace, task):
     await log_minutes(workspace.member, task, 30)
     await workspace.admin.fetch_json("DELETE", f"/tasks/{task['id']}")

@@ -77,6 +77,20 @@ async def test_unbilled_amount_equals_the_invoice_total(workspace, task):
     assert project["amount"] == (await create_draft(workspace.admin, task))["total"] == "13.76"
 
 
+@pytest.mark.parametrize(
+    ("minutes", "hourly_rate", "expected"),
+    [(30, "32.25", "16.13"), (2, "0.15", "0.01"), (50, "100", "83.33")],
+)
+async def test_unbilled_amount_rounds_half_up(workspace, minutes, hourly_rate, expected):
+    await log_minutes(
+        workspace.member, await create_project_task(workspace.admin, hourlyRate=hourly_rate), minutes
+    )
+
+    [project] = (await workspace.admin.fetch_json("GET", "/reports/unbilled"))["projects"]
+
+    assert project["amount"] == expected
+
+
 async def test_billed_and_non_billable_time_is_not_unbilled(workspace, task):
     await log_minutes(workspace.member, task, 30)
     await log_minutes(workspace.member, task, 30, billable=False)
