@@ -18,23 +18,22 @@ SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
 @pytest.fixture(scope="module")
-def directory(tmp_path_factory):
+def output_directory(tmp_path_factory):
     return tmp_path_factory.mktemp("wheel")
 
 
 @pytest.fixture(scope="module")
-def wheel_path(directory):
-    command = ["poetry", "build", "--quiet", "--format=wheel", f"--output={directory}"]
+def wheel_path(output_directory):
+    command = ["poetry", "build", "--quiet", "--format=wheel", f"--output={output_directory}"]
     subprocess.run(command, cwd=SERVER_DIRECTORY, check=True)
-    [path] = directory.glob("crewday-*.whl")
+    [path] = output_directory.glob("crewday-*.whl")
     return path
 
 
 @pytest.fixture(scope="module")
-def crewday(wheel_path, directory):
-    """Return the path of the installed command."""
-    subprocess.run([sys.executable, "-m", "venv", directory / "venv"], check=True)
-    programs = directory / "venv" / "bin"
+def command_path(wheel_path, output_directory):
+    subprocess.run([sys.executable, "-m", "venv", output_directory / "venv"], check=True)
+    programs = output_directory / "venv" / "bin"
     subprocess.run([programs / "pip", "install", "--quiet", "--no-compile", wheel_path], check=True)
     return programs / "crewday"
 
@@ -47,8 +46,8 @@ def without_the_checkout():
 
 
 @pytest.fixture(scope="module")
-async def api(crewday, directory):
-    process = ApiProcess(directory, command=[crewday])
+async def api(command_path, output_directory):
+    process = ApiProcess(output_directory, command=[command_path])
     try:
         await process.start()
         yield process
@@ -56,8 +55,8 @@ async def api(crewday, directory):
         process.kill()
 
 
-def run_command(crewday, settings, *arguments):
-    subprocess.run([crewday, *arguments], cwd=crewday.parent, env=os.environ | settings, check=True)
+def run_command(command_path, settings, *arguments):
+    subprocess.run([command_path, *arguments], cwd=command_path.parent, env=os.environ | settings, check=True)
 
 
 def test_wheel_holds_every_file_of_the_package(wheel_path):
@@ -72,16 +71,21 @@ def test_wheel_holds_every_file_of_the_package(wheel_path):
 
 
 async def test_command_sets_up_an_empty_database_for_a_first_sign_in(
-    crewday, postgres, start_process, tmp_path
+    command_path, postgres, start_process, tmp_path
 ):
     settings = {"DATABASE_URL": postgres.create_database(), "ADMIN_PASSWORD": PASSWORD}
     email = generate_email()
 
-    run_command(crewday, settings, "migrate")
+    run_command(command_path, settings, "migrate")
     run_command(
-        crewday, settings, "create-workspace", "--name=Studio", "--admin-name=Olena", f"--admin-email={email}"
+        command_path,
+        settings,
+        "create-workspace",
+        "--name=Studio",
+        "--admin-name=Olena",
+        f"--admin-email={email}",
     )
-    api = await start_process(ApiProcess(tmp_path, settings, command=[crewday]))
+    api = await start_process(ApiProcess(tmp_path, settings, command=[command_path]))
 
     response = await api.send_request(None, "POST", "/auth/login", {"email": email, "password": PASSWORD})
     assert response.status_code == 200
@@ -102,8 +106,8 @@ async def test_installed_server_embeds_its_font_in_an_invoice(api, workspace):
     assert b"Roboto" in response.content
 
 
-async def test_installed_worker_sends_mail(crewday, api, workspace, mailbox, start_process, tmp_path):
-    await start_process(Process([crewday, "worker", "--concurrency=1"], tmp_path / "worker.log"))
+async def test_installed_worker_sends_mail(command_path, api, workspace, mailbox, start_process, tmp_path):
+    await start_process(Process([command_path, "worker", "--concurrency=1"], tmp_path / "worker.log"))
     email = generate_email()
     body = {"email": email, "departmentId": workspace.department_id}
 
