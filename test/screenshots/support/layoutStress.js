@@ -6,7 +6,9 @@ function lengthenNames(page, serverUrl) {
   const appendSuffix = (key, value) =>
     typeof value === 'string' && value !== '' && LENGTHENED_FIELDS.test(key) ? value + LONG_SUFFIX : value;
   return page.route(`${serverUrl}/**`, async (route) => {
-    if (route.request().method() !== 'GET' || route.request().url().includes('/files/')) {
+    const url = route.request().url();
+    const isRead = route.request().method() === 'GET' || url.endsWith('/carry-over');
+    if (!isRead || url.includes('/files/')) {
       return route.fallback();
     }
     const response = await route.fetch();
@@ -54,9 +56,10 @@ function listControlFaults(page) {
   return page.evaluate(() => {
     const MIN_TARGET_SIZE = 43.5;
     // A chart is one image, and WCAG exempts a link inside a sentence and a small target that repeats a large
-    // one: a message's time opens the same actions as a long press on its bubble.
+    // one: a message's time opens the same actions as a long press on its bubble. An empty presentation
+    // element is the focus trap of React Native Web's modal.
     const EXEMPT_SELECTOR =
-      '[aria-hidden=true], [role=img], [dir=auto] [role=link], [data-testid=messageTime]';
+      '[aria-hidden=true], [role=img], [dir=auto] [role=link], [data-testid=messageTime], [role=presentation]:empty';
     const controls = [...document.querySelectorAll('button, input, textarea, [tabindex="0"]')].filter(
       (element) => element.checkVisibility() && !element.closest(EXEMPT_SELECTOR),
     );
