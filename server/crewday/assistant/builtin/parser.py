@@ -14,35 +14,35 @@ from crewday.assistant.dialog import CURRENT_MEMBER, Question, ToolCall
 from crewday.assistant.tools.registry import PROPOSAL_TOOLS, READ_TOOLS
 from crewday.core.schemas import Locale
 
-ArgumentReader = Callable[[Utterance, ParserContext], RawArguments]
+ArgumentParser = Callable[[Utterance, ParserContext], RawArguments]
 
 # The first tool whose intent matches wins. Those with free text come first: it may hold any other keyword.
-ARGUMENT_READERS: dict[str, ArgumentReader] = {
-    "send_message": proposals.read_message,
-    "create_task": proposals.read_new_task,
-    "plan_day": reads.read_no_arguments,
-    "start_timer": proposals.read_task,
-    "reschedule_task": proposals.read_rescheduling,
-    "assign_task": proposals.read_assignment,
-    "complete_task": proposals.read_task,
-    "request_absence": proposals.read_absence,
-    "schedule_meeting": proposals.read_meeting,
-    "find_free_slot": reads.read_free_slot,
-    "search_workspace": reads.read_search_query,
-    "get_digest": reads.read_no_arguments,
-    "list_unread_chats": reads.read_no_arguments,
-    "get_logged_time": reads.read_logged_time_filter,
-    "list_absences": reads.read_person_and_period,
-    "list_meetings": reads.read_meeting_filter,
-    "get_day_plan": reads.read_day,
-    "list_tasks": reads.read_task_filter,
+ARGUMENT_PARSERS: dict[str, ArgumentParser] = {
+    "send_message": proposals.parse_message_arguments,
+    "create_task": proposals.parse_new_task_arguments,
+    "plan_day": reads.parse_no_arguments,
+    "start_timer": proposals.parse_task_arguments,
+    "reschedule_task": proposals.parse_rescheduling_arguments,
+    "assign_task": proposals.parse_assignment_arguments,
+    "complete_task": proposals.parse_task_arguments,
+    "request_absence": proposals.parse_absence_arguments,
+    "schedule_meeting": proposals.parse_meeting_arguments,
+    "find_free_slot": reads.parse_free_slot_arguments,
+    "search_workspace": reads.parse_search_arguments,
+    "get_digest": reads.parse_no_arguments,
+    "list_unread_chats": reads.parse_no_arguments,
+    "get_logged_time": reads.parse_logged_time_arguments,
+    "list_absences": reads.parse_person_period_arguments,
+    "list_meetings": reads.parse_meeting_list_arguments,
+    "get_day_plan": reads.parse_day_arguments,
+    "list_tasks": reads.parse_task_list_arguments,
 }
-# How to read the answer to a question, by the name of the argument that it asked for.
-ANSWER_READERS: dict[str, ArgumentReader] = {
-    "start_time": proposals.read_meeting_time,
-    "deadline": proposals.read_deadline,
-    "first_day": proposals.read_absence_dates,
-    "task": proposals.read_task,
+# How to parse the answer to a question, by the name of the argument that it asked for.
+ANSWER_PARSERS: dict[str, ArgumentParser] = {
+    "start_time": proposals.parse_meeting_time_arguments,
+    "deadline": proposals.parse_deadline_arguments,
+    "first_day": proposals.parse_absence_date_arguments,
+    "task": proposals.parse_task_arguments,
 }
 FREE_TEXT_ARGUMENTS = {"text", "title", "query"}
 FREE_TEXT_TOOLS = {"send_message", "create_task"}
@@ -70,7 +70,7 @@ def parse_utterance(utterance: Utterance, context: ParserContext) -> ToolCall | 
         return None
     is_question = utterance.find_phrase("question") is not None
     is_negated = utterance.find_phrase("negation") is not None
-    for tool_name, read_arguments in ARGUMENT_READERS.items():
+    for tool_name, parse_arguments in ARGUMENT_PARSERS.items():
         is_doubtful = is_question or (is_negated and tool_name not in FREE_TEXT_TOOLS)
         if tool_name in PROPOSAL_TOOLS and is_doubtful:
             continue
@@ -81,7 +81,7 @@ def parse_utterance(utterance: Utterance, context: ParserContext) -> ToolCall | 
                 if tool_name != "send_message":
                     utterance.take_phrase("polite_suffix")
                 return ToolCall(
-                    name=tool_name, arguments=remove_empty_values(read_arguments(utterance, context))
+                    name=tool_name, arguments=remove_empty_values(parse_arguments(utterance, context))
                 )
     return None
 
@@ -98,8 +98,8 @@ def parse_answer(text: str, locale: Locale, context: ParserContext, question: Qu
     if question.argument_name == "start_time" and re.fullmatch(CLOCK, text):
         return question.complete_call({"start_time": parse_clock(text, None)})
     utterance = build_utterance(text, rank_lexicons(text, locale)[0])
-    if read_arguments := ANSWER_READERS.get(question.argument_name):
-        arguments = remove_empty_values(read_arguments(utterance, context))
+    if parse_arguments := ANSWER_PARSERS.get(question.argument_name):
+        arguments = remove_empty_values(parse_arguments(utterance, context))
         return question.complete_call(arguments) if arguments else None
     if question.argument_name == "people" and (people := take_people(utterance, context.member_names)):
         return question.complete_call({"people": question.call.arguments.get("people", []) + people})

@@ -1,4 +1,4 @@
-"""Reads the arguments of each proposal tool from the tokens that its intent left."""
+"""Parses the arguments of each proposal tool from the tokens that its intent left."""
 
 from datetime import timedelta
 
@@ -34,11 +34,11 @@ def take_task_reference(utterance: Utterance) -> str | None:
     return CURRENT_TASK if has_pronoun else utterance.join_original_text(utterance.tokens)
 
 
-def read_task(utterance: Utterance, _context: ParserContext) -> RawArguments:
+def parse_task_arguments(utterance: Utterance, _context: ParserContext) -> RawArguments:
     return {"task": take_task_reference(utterance)}
 
 
-def read_new_task(utterance: Utterance, context: ParserContext) -> RawArguments:
+def parse_new_task_arguments(utterance: Utterance, context: ParserContext) -> RawArguments:
     quotation = utterance.take_quotation()
     performer = take_marked_person(utterance, context.member_names, "performer_marker")
     estimate = take_duration(utterance, is_in_title=True)
@@ -68,23 +68,23 @@ def take_new_performer(utterance: Utterance, context: ParserContext) -> str | No
     return None
 
 
-def read_assignment(utterance: Utterance, context: ParserContext) -> RawArguments:
+def parse_assignment_arguments(utterance: Utterance, context: ParserContext) -> RawArguments:
     performer = take_new_performer(utterance, context)
     return {"performer": performer, "task": take_task_reference(utterance)}
 
 
-def read_deadline(utterance: Utterance, context: ParserContext) -> RawArguments:
+def parse_deadline_arguments(utterance: Utterance, context: ParserContext) -> RawArguments:
     return {"deadline": take_day(utterance, context.today), "delay_days": take_day_shift(utterance)}
 
 
-def read_rescheduling(utterance: Utterance, context: ParserContext) -> RawArguments:
-    deadline = read_deadline(utterance, context)
+def parse_rescheduling_arguments(utterance: Utterance, context: ParserContext) -> RawArguments:
+    deadline = parse_deadline_arguments(utterance, context)
     # "Next week" names no day. It is removed from the title, and the tool asks for the day.
     take_date_range(utterance, context.today)
     return deadline | {"task": take_task_reference(utterance)}
 
 
-def read_meeting_time(utterance: Utterance, context: ParserContext) -> RawArguments:
+def parse_meeting_time_arguments(utterance: Utterance, context: ParserContext) -> RawArguments:
     if delay := take_delay(utterance):
         start = (context.now + delay).replace(second=0, microsecond=0)
         return {"day": start.date(), "start_time": start.time(), "duration_minutes": take_duration(utterance)}
@@ -109,13 +109,13 @@ def take_topic(utterance: Utterance) -> str | None:
     return capitalize_text(utterance.join_original_text(tokens))
 
 
-def read_meeting(utterance: Utterance, context: ParserContext) -> RawArguments:
-    arguments = read_meeting_time(utterance, context)
+def parse_meeting_arguments(utterance: Utterance, context: ParserContext) -> RawArguments:
+    arguments = parse_meeting_time_arguments(utterance, context)
     title = utterance.take_quotation() or take_topic(utterance)
     return arguments | {"title": title, "people": take_people(utterance, context.member_names)}
 
 
-def read_absence_dates(utterance: Utterance, context: ParserContext) -> RawArguments:
+def parse_absence_date_arguments(utterance: Utterance, context: ParserContext) -> RawArguments:
     day_count = take_day_count(utterance)
     date_range = take_date_range(utterance, context.today)
     if date_range is None:
@@ -128,12 +128,12 @@ def read_absence_dates(utterance: Utterance, context: ParserContext) -> RawArgum
     return build_period_arguments((max(first_day, min(context.today, last_day)), last_day))
 
 
-def read_absence(utterance: Utterance, context: ParserContext) -> RawArguments:
+def parse_absence_arguments(utterance: Utterance, context: ParserContext) -> RawArguments:
     absence_types = utterance.lexicon.absence_types
     absence_type = next(
         (name for name, pattern in absence_types.items() if utterance.find_all(pattern)), None
     )
-    return {"absence_type": absence_type} | read_absence_dates(utterance, context)
+    return {"absence_type": absence_type} | parse_absence_date_arguments(utterance, context)
 
 
 def take_recipient(utterance: Utterance, context: ParserContext) -> tuple[str | None, list[Token]]:
@@ -147,7 +147,7 @@ def take_recipient(utterance: Utterance, context: ParserContext) -> tuple[str | 
     return " ".join(token.original for token in tokens if not utterance.is_keyword(token)), tokens
 
 
-def read_message(utterance: Utterance, context: ParserContext) -> RawArguments:
+def parse_message_arguments(utterance: Utterance, context: ParserContext) -> RawArguments:
     utterance.strip_phrases("recipient_prefix")
     recipient, recipient_tokens = take_recipient(utterance, context)
     utterance.remove_tokens(recipient_tokens)

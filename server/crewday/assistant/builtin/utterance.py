@@ -58,7 +58,7 @@ def build_token(match: re.Match[str], lexicon: Lexicon) -> Token:
 
 
 class Utterance:
-    """A request as tokens. Each reader removes those that it understood; the rest is a title or a name."""
+    """A request as tokens. Each parser removes those that it understood; the rest is a title or a name."""
 
     def __init__(self, source: str, lexicon: Lexicon) -> None:
         self.source = source
