@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import Field
 
 from crewday.calendar.models import AbsenceType
-from crewday.core.schemas import Schema
+from crewday.core.schemas import CalendarDate, Instant, Schema
 
 
 class NamedRecord(Schema):
@@ -37,7 +37,7 @@ class AssignTaskAction(TaskChange):
 class RescheduleTaskAction(TaskChange):
     kind: Literal["reschedule_task"] = "reschedule_task"
     previous_deadline: date | None
-    deadline: date
+    deadline: CalendarDate
 
 
 class CompleteTaskAction(TaskChange):
@@ -64,8 +64,8 @@ class StartTimerAction(Schema):
 class ScheduleMeetingAction(Schema):
     kind: Literal["schedule_meeting"] = "schedule_meeting"
     title: str
-    start: datetime
-    end: datetime
+    start: Instant
+    end: Instant
     attendees: list[NamedRecord]
 
 

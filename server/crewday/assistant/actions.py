@@ -60,6 +60,8 @@ async def apply_day_plan(session: AsyncSession, caller: Caller, action: schemas.
     if action.plan_date != get_today(caller.time_zone):
         raise ActionOutdatedError(f"planDate {action.plan_date} is no longer today")
     for item in action.items:
+        if (await get_task(session, caller, item.task.id)).done_at:
+            raise ActionOutdatedError(f"Task {item.task.id} was completed after the proposal")
         await plan_task(session, caller, action.plan_date, item.task.id, item.planned_min)
     return RecordLink(label=action.plan_date.isoformat(), screen="MyDay")
 

@@ -38,7 +38,8 @@ def build_action_read(message: AssistantMessage) -> ProposedActionRead | None:
 
 
 def build_message_read(message: AssistantMessage) -> AssistantMessageRead:
-    question = DialogState.model_validate(message.dialog_state).question
+    is_in_dialog = message.created_at > get_now() - DIALOG_LIFETIME
+    question = DialogState.model_validate(message.dialog_state).question if is_in_dialog else None
     return AssistantMessageRead.model_validate(
         {
             "id": message.id,

@@ -4,11 +4,10 @@ from datetime import timedelta
 from sqlalchemy import update
 
 from crewday.assistant.history import ACTION_LIFETIME
-from crewday.assistant.models import AssistantMessage
 from crewday.core.clock import get_now
 from crewday.core.database import begin_transaction
 from crewday.members.models import Member, Role
-from tests.assistant.factories import ask_assistant, post_confirmation
+from tests.assistant.factories import ask_assistant, backdate_conversation, post_confirmation
 from tests.calendar.factories import create_approved_absence
 from tests.tasks.factories import create_task, patch_task
 
@@ -36,11 +35,7 @@ async def test_admin_cannot_confirm_another_members_proposal(workspace):
 
 async def test_expired_proposal_is_refused(workspace):
     reply = await ask_assistant(workspace.member, NEW_TASK_REQUEST)
-    async with begin_transaction() as session:
-        created_at = get_now() - ACTION_LIFETIME - timedelta(seconds=1)
-        await session.execute(
-            update(AssistantMessage).filter_by(id=reply["id"]).values(created_at=created_at)
-        )
+    await backdate_conversation(workspace.member, ACTION_LIFETIME + timedelta(seconds=1))
 
     assert (await post_confirmation(workspace.member, reply)).json()["code"] == "action_expired"
 
@@ -93,3 +88,11 @@ async def test_timer_that_started_after_the_proposal_is_not_stopped(workspace):
     await workspace.member.fetch_json("POST", "/time-entries", entry)
 
     assert (await post_confirmation(workspace.member, reply)).json()["code"] == "action_outdated"
+
+
+async def test_day_plan_with_a_task_that_was_completed_since_is_refused(workspace):
+    task = await create_task(workspace.member, performerId=workspace.member.id)
+    reply = await ask_assistant(workspace.member, "Plan my day")
+    await patch_task(workspace.member, task, status="done")
+
+    assert (await post_confirmation(workspace.member, reply)).json().get("code") == "action_outdated"

@@ -1,8 +1,9 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
-from tests.assistant.factories import ask_and_confirm, ask_assistant, get_parameters
+from tests.assistant.factories import ask_and_confirm, ask_assistant, backdate_conversation, get_parameters
 from tests.tasks.factories import create_task
 
 
@@ -100,6 +101,23 @@ async def test_cancellation_drops_an_open_question(workspace):
     assert (await ask_assistant(workspace.member, "Order paper"))["proposedAction"] is None
 
 
+@pytest.mark.parametrize("text", ["Hello", "Thanks", "OK"])
+async def test_greeting_or_agreement_is_accepted_as_the_text_of_a_message(workspace, text):
+    await ask_assistant(workspace.member, "Send a message to Piotr")
+
+    assert get_parameters(await ask_assistant(workspace.member, text))["text"] == text
+
+
+async def test_question_older_than_an_hour_offers_no_choices(workspace):
+    await create_task(workspace.member, performerId=workspace.member.id)
+    await ask_assistant(workspace.member, "Start the timer")
+    await backdate_conversation(workspace.member, timedelta(minutes=61))
+
+    [question, _] = await list_history(workspace.member)
+
+    assert (question["expectsAnswer"], question["choices"]) == (False, [])
+
+
 async def test_unknown_request_gets_the_list_of_abilities(workspace):
     reply = await ask_assistant(workspace.member, "Order a pizza")
 
@@ -113,6 +131,7 @@ async def test_unknown_request_gets_the_list_of_abilities(workspace):
         "Meet Piotr tomorrow at 25:70",
         "Meet Piotr tomorrow at 11 for 99999999999 hours",
         "Meet Piotr tomorrow from 15 to 14",
+        "Meet Piotr on 31 December 2200 at 23:45",
         "Request vacation from 1 May 9999 to 2 May 9999",
         "Request vacation from 14 May 2027 to 10 May 2027",
         "Create a task " + "long " * 100,

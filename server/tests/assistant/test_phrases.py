@@ -1,9 +1,13 @@
+import re
+
 import pytest
 
+from crewday.assistant.builtin.parser import parse_request
+from crewday.assistant.builtin.utterance import QUOTATION
 from crewday.assistant.tools.registry import TOOLS
 from crewday.core.catalogs import load_catalog
 from crewday.core.schemas import Locale
-from tests.assistant.phrase_sets import interpret_phrase, load_phrases
+from tests.assistant.phrase_sets import CONTEXT, interpret_phrase, load_phrases
 
 PHRASES = [phrase for locale in Locale for phrase in load_phrases("development", locale)]
 
@@ -27,3 +31,13 @@ def test_every_reply_is_translated(locale):
         expected_keys = {key for key in replies if not key.endswith("_other")}
         expected_keys |= {f"{stem}_{form}" for stem in plural_stems for form in ("few", "many")}
         assert set(catalog[section]) == expected_keys
+
+
+@pytest.mark.parametrize("locale", Locale)
+def test_example_in_the_help_text_creates_a_task_with_a_deadline(locale):
+    help_text = load_catalog("crewday.assistant", locale)["general"]["help"]
+    example = re.search(QUOTATION, help_text).group()[1:-1]
+
+    call = parse_request(example, locale, CONTEXT)
+
+    assert (call.name, set(call.arguments)) == ("create_task", {"title", "deadline"})

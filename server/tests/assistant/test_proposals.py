@@ -144,6 +144,22 @@ async def test_urgent_task_that_does_not_fit_gets_the_remaining_time(workspace):
     assert list_planned_minutes(await ask_assistant(workspace.member, "Plan my day")) == [("Urgent", 120)]
 
 
+async def test_earliest_deadline_gets_the_remaining_time_if_no_task_fits(workspace):
+    await create_own_task(workspace.member, "Later", estimateMin=900, deadline="2027-06-20")
+    await create_own_task(workspace.member, "Sooner", estimateMin=900, deadline="2027-05-20")
+
+    reply = await ask_assistant(workspace.member, "Plan my day")
+
+    assert [title for title, _ in list_planned_minutes(reply)] == ["Sooner"]
+
+
+async def test_day_plan_omits_tasks_of_archived_boards(workspace):
+    await create_own_task(workspace.member, "Sales report")
+    await workspace.manager.fetch_json("DELETE", f"/boards/{workspace.board_id}")
+
+    assert (await ask_assistant(workspace.member, "Plan my day"))["proposedAction"] is None
+
+
 async def test_confirmed_day_plan_is_saved(workspace):
     await create_own_task(workspace.member, "Sales report", estimateMin=45)
 
@@ -158,3 +174,11 @@ async def test_delay_counts_from_the_current_deadline(workspace):
     reply = await ask_assistant(workspace.member, "Postpone checkout page by a week")
 
     assert get_parameters(reply)["deadline"] == "2027-05-17"
+
+
+async def test_delay_past_the_last_supported_year_is_not_proposed(workspace):
+    await create_task(workspace.member, deadline="2200-12-31")
+
+    reply = await ask_assistant(workspace.member, "Postpone checkout page by a week")
+
+    assert reply["proposedAction"] is None

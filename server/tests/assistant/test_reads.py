@@ -35,6 +35,13 @@ async def test_overdue_tasks_are_the_members_own_past_deadlines(workspace):
     assert (link["screen"], link["params"]) == ("Task", {"taskId": task["id"]})
 
 
+async def test_tasks_of_archived_boards_are_not_listed(workspace):
+    await create_task(workspace.member, performerId=workspace.member.id, deadline="2027-04-30")
+    await workspace.manager.fetch_json("DELETE", f"/boards/{workspace.board_id}")
+
+    assert (await ask_assistant(workspace.member, "What is overdue?"))["links"] == []
+
+
 async def test_tasks_are_filtered_by_client(workspace):
     client = await create_client(workspace.admin, name="Baltic Foods")
     await create_task(workspace.admin, title="Menu", clientId=client["id"])
@@ -72,6 +79,14 @@ async def test_member_gets_no_total_of_a_colleagues_time(workspace):
     reply = await ask_assistant(workspace.member, "How much did Tomasz log?")
 
     assert reply["text"].startswith("I can total a colleague’s time only")
+
+
+async def test_manager_gets_the_total_of_a_member_of_their_department(workspace):
+    await log_minutes(workspace.colleague, await create_task(workspace.colleague), 30, "2027-05-04T08:00:00Z")
+
+    reply = await ask_assistant(workspace.manager, "How much did Tomasz log?")
+
+    assert reply["text"] == "Tomasz Baran logged 30 min (today)."
 
 
 async def test_next_meeting_skips_those_that_started(workspace):

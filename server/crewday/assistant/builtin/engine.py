@@ -39,9 +39,11 @@ def interpret_message(
     text: str, locale: Locale, context: ParserContext, question: Question | None
 ) -> ToolCall | str:
     """Return a tool call, or else the catalog key of the reply."""
-    for pattern_name, reply_key in REPLY_KEYS_BY_PHRASE.items():
+    # "Hello" and "Thanks" are ordinary messages to a colleague.
+    is_message_text = question is not None and question.argument_name == "text"
+    for pattern_name in ["cancellation"] if is_message_text else REPLY_KEYS_BY_PHRASE:
         if has_phrase(text, locale, pattern_name):
-            return reply_key
+            return REPLY_KEYS_BY_PHRASE[pattern_name]
     return parse_message(text, locale, context, question) or "general.not_understood"
 
 

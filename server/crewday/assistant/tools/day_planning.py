@@ -6,6 +6,7 @@ from crewday.assistant.action_schemas import NamedRecord, PlanDayAction, Planned
 from crewday.assistant.dialog import Reply
 from crewday.assistant.tools.context import Arguments, ToolContext
 from crewday.assistant.tools.intervals import list_free_intervals
+from crewday.assistant.tools.lookup import match_current_tasks
 from crewday.calendar.agenda import read_calendar
 from crewday.core.clock import get_day_bounds, get_now
 from crewday.day_plan.queries import read_day_plan
@@ -48,21 +49,31 @@ async def calculate_free_minutes(context: ToolContext, plan: DayPlanRead) -> int
     return min(minutes_until_evening, minutes_within_limit) - calculate_outstanding_minutes(plan, time_zone)
 
 
+def build_planned_task(task: TaskRead, minutes: int) -> PlannedTask:
+    return PlannedTask(task=NamedRecord(id=task.id, name=task.title), planned_min=minutes)
+
+
+def round_down_to_step(minutes: int) -> int:
+    return minutes - minutes % PARTIAL_STEP_MINUTES
+
+
 def pick_tasks(context: ToolContext, tasks: list[TaskRead], free_minutes: int) -> list[PlannedTask]:
     """Fill `free_minutes` in the order of `tasks`.
 
-    A task that does not fit is skipped, unless it is urgent or nothing else fits: then it gets the rest.
+    A task that does not fit is skipped, unless it is urgent: then it gets the remaining time.
+    If no task fits, the first gets all the time.
     """
     items: list[PlannedTask] = []
     for task in tasks:
         minutes = calculate_default_planned_minutes(task.estimate_min, task.logged_minutes)
         is_urgent = task.deadline is not None and task.deadline <= context.today + URGENCY_PERIOD
-        is_last_option = not items and task is tasks[-1]
-        if minutes > free_minutes and (is_urgent or is_last_option) and free_minutes >= MIN_PARTIAL_MINUTES:
-            minutes = free_minutes - free_minutes % PARTIAL_STEP_MINUTES
+        if minutes > free_minutes >= MIN_PARTIAL_MINUTES and is_urgent:
+            minutes = round_down_to_step(free_minutes)
         if minutes <= free_minutes:
-            items.append(PlannedTask(task=NamedRecord(id=task.id, name=task.title), planned_min=minutes))
+            items.append(build_planned_task(task, minutes))
             free_minutes -= minutes
+    if not items and free_minutes >= MIN_PARTIAL_MINUTES:
+        return [build_planned_task(tasks[0], round_down_to_step(free_minutes))]
     return items
 
 
@@ -70,7 +81,7 @@ async def propose_day_plan(context: ToolContext, _arguments: Arguments) -> Reply
     plan = await read_day_plan(context.session, context.caller, context.today)
     rows = await context.session.execute(
         select_tasks(context.caller)
-        .where(Task.performer_id == context.caller.member_id, Task.done_at.is_(None))
+        .where(Task.performer_id == context.caller.member_id, match_current_tasks())
         .where(Task.id.not_in([item.task_id for item in plan.items]))
         .order_by(Task.deadline, Task.estimate_min, Task.id)
         .limit(MAX_CANDIDATE_COUNT)

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, literal, or_, select
+from sqlalchemy import ColumnElement, Select, exists, func, literal, or_, select
 
 from crewday.assistant.action_schemas import NamedRecord
 from crewday.assistant.dialog import CURRENT_MEMBER, CURRENT_TASK, Choice, UnresolvedArgumentError
@@ -66,6 +66,12 @@ async def list_group_chats(context: ToolContext) -> list[Candidate]:
         context,
         statement.where(ChatMember.member_id == context.caller.member_id, Chat.kind != ChatKind.PERSONAL),
     )
+
+
+def match_current_tasks() -> ColumnElement[bool]:
+    """Match the open tasks of boards that are not archived."""
+    is_archived = exists().where(Board.id == Task.board_id, Board.archived_at.is_not(None))
+    return Task.done_at.is_(None) & ~is_archived
 
 
 async def list_open_tasks(context: ToolContext, condition: ColumnElement[bool]) -> list[Candidate]:
@@ -167,5 +173,6 @@ async def resolve_task(context: ToolContext, reference: str | None) -> TaskRead:
     tasks = await find_referenced_tasks(context, reference) if reference else []
     if len(tasks) == 1:
         return await read_task(context.session, context.caller, tasks[0].id)
-    choices = tasks or await list_open_tasks(context, Task.performer_id == context.caller.member_id)
+    is_own_current = (Task.performer_id == context.caller.member_id) & match_current_tasks()
+    choices = tasks or await list_open_tasks(context, is_own_current)
     raise build_choice_question(context, "task", "questions.task", choices)

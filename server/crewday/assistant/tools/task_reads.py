@@ -8,7 +8,12 @@ from sqlalchemy import ColumnElement, func, select
 from crewday.assistant.dialog import Reply
 from crewday.assistant.links import build_task_link
 from crewday.assistant.tools.context import MAX_LINK_COUNT, Arguments, PeriodArguments, ToolContext
-from crewday.assistant.tools.lookup import list_named_records, resolve_member, resolve_record
+from crewday.assistant.tools.lookup import (
+    list_named_records,
+    match_current_tasks,
+    resolve_member,
+    resolve_record,
+)
 from crewday.clients.models import Client
 from crewday.core.clock import get_day_bounds, get_day_start, get_now
 from crewday.core.schemas import CalendarDate, Name
@@ -102,7 +107,7 @@ async def list_tasks(context: ToolContext, arguments: TaskListArguments) -> Repl
         select_tasks(context.caller)
         .add_columns(Member.name.label("performer_name"), func.count().over().label("total_count"))
         .outerjoin_from(Task, Member, Member.id == Task.performer_id)
-        .where(Task.done_at.is_(None), *(condition for _, condition in filters))
+        .where(match_current_tasks(), *(condition for _, condition in filters))
         .order_by(Task.deadline, Task.created_at, Task.id)
         .limit(MAX_LINK_COUNT)
     )
