@@ -1,14 +1,13 @@
 """Keeps names unique within a directory, ignoring letter case. Every function requires `lock_tree`."""
 
 from itertools import count
-from pathlib import PurePosixPath
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.drives.errors import NameTakenError
 from crewday.drives.models import DriveItem
-from crewday.files.names import MAX_NAME_LENGTH, MAX_SUFFIX_LENGTH
+from crewday.files.names import MAX_NAME_LENGTH, get_extension
 
 
 async def load_sibling_names(session: AsyncSession, item: DriveItem) -> set[str]:
@@ -28,7 +27,7 @@ async def validate_unique_name(session: AsyncSession, item: DriveItem) -> None:
 
 
 def build_numbered_name(item: DriveItem, number: int) -> str:
-    extension = "" if item.is_folder else PurePosixPath(item.name).suffix[:MAX_SUFFIX_LENGTH]
+    extension = "" if item.is_folder else get_extension(item.name)
     ending = f" ({number}){extension}"
     return item.name.removesuffix(extension)[: MAX_NAME_LENGTH - len(ending)] + ending
 

@@ -3,15 +3,20 @@
 import mimetypes
 import re
 import unicodedata
-from pathlib import PurePosixPath
 
 MAX_NAME_LENGTH = 200
-MAX_SUFFIX_LENGTH = 16
 DEFAULT_NAME = "file"
 BINARY_MIME = "application/octet-stream"
+EXTENSION_PATTERN = re.compile(r"(?<=.)\.\w{1,15}$")
 MIME_PATTERN = re.compile(r"[a-z0-9.+-]{1,40}/[a-z0-9.+_-]{1,100}")
 # Control characters, and the bidirectional overrides that can disguise an extension.
 UNSAFE_CHARACTERS = re.compile(r"[\x00-\x1f\x7f\u202a-\u202e\u2066-\u2069]")
+
+
+def get_extension(name: str) -> str:
+    """Return ".pdf" for "Plan.pdf", and "" for "Offer v1.2 final"."""
+    match = EXTENSION_PATTERN.search(name)
+    return match.group() if match else ""
 
 
 def normalize_file_name(name: str) -> str:
@@ -22,8 +27,8 @@ def normalize_file_name(name: str) -> str:
         return DEFAULT_NAME
     if len(base_name) <= MAX_NAME_LENGTH:
         return base_name
-    suffix = PurePosixPath(base_name).suffix[:MAX_SUFFIX_LENGTH]
-    return base_name[: MAX_NAME_LENGTH - len(suffix)] + suffix
+    extension = get_extension(base_name)
+    return base_name[: MAX_NAME_LENGTH - len(extension)] + extension
 
 
 def resolve_mime(name: str, content_type: str) -> str:

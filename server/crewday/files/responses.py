@@ -16,10 +16,9 @@ INERT_CONTENT_HEADERS = {
 PASSIVE_MIMES = {"image/jpeg", "image/png", "image/webp", "image/gif", "application/pdf"}
 
 
-async def build_download_response(file: StoredFile, name: str | None = None) -> StreamingResponse:
-    """Stream `file` as an attachment called `name`, which defaults to its name at upload."""
+async def build_download_response(file: StoredFile) -> StreamingResponse:
     headers = INERT_CONTENT_HEADERS | {
-        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(name or file.name, safe='')}",
+        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file.name, safe='')}",
         "Content-Length": str(file.size),
     }
     media_type = file.mime if file.mime in PASSIVE_MIMES else BINARY_MIME

@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from tests.drives.factories import create_directory, create_file_item, list_names, patch_item
 
 
@@ -9,6 +11,15 @@ async def test_upload_with_a_taken_name_is_numbered(workspace):
     item = await create_file_item(workspace.member, name="угода.pdf")
 
     assert item["name"] == "угода (2).pdf"
+
+
+@pytest.mark.parametrize("name", ["Minutes 4.05 team", "Offer v1.2 for the spring campaign"])
+async def test_text_after_a_full_stop_is_not_taken_for_an_extension(workspace, name):
+    await create_file_item(workspace.member, name=name)
+
+    item = await create_file_item(workspace.member, name=name)
+
+    assert item["name"] == f"{name} (2)"
 
 
 async def test_simultaneous_uploads_get_different_names(workspace):

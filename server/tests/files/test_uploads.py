@@ -1,10 +1,11 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageOps
 
 from crewday.core.database import get_engine
 from crewday.files import service
+from crewday.files.thumbnails import encode_thumbnail
 from tests.files.factories import (
     MULTIPART_HEADERS,
     PART_END,
@@ -15,6 +16,10 @@ from tests.files.factories import (
     upload_image,
 )
 from tests.files.large_transfer import measure_large_transfer
+
+
+def get_bright_area(image):
+    return image.convert("L").point(lambda value: value > 128).getbbox()
 
 
 @pytest.mark.parametrize("content", [b"", b"\r\n--", bytes(range(256)) * 50_000], ids=len)
@@ -148,6 +153,32 @@ async def test_thumbnail_of_a_rotated_photo_is_upright(workspace):
 
     assert (file["width"], file["height"]) == (800, 1200)
     assert Image.open(BytesIO(response.content)).size == (427, 640)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_thumbnail_is_oriented_like_the_photo(orientation):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    photo = Image.new("RGB", (60, 40))
+    photo.paste("white", (0, 0, 20, 20))
+    source = BytesIO()
+    photo.save(source, "PNG", exif=exif)
+
+    thumbnail = Image.open(BytesIO(encode_thumbnail(source).content))
+
+    expected = ImageOps.exif_transpose(Image.open(source))
+    assert get_bright_area(thumbnail) == get_bright_area(expected)
+
+
+async def test_rotated_photo_with_a_mistyped_exif_tag_gets_a_thumbnail(workspace):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    # Renumbers the text tag Make (0x010F) as the integer tag ResolutionUnit (0x0128).
+    damaged_exif = exif.tobytes().replace(b"\x01\x0f\x00\x02", b"\x01\x28\x00\x02")
+
+    file = await upload_file(workspace.member, build_image(exif=damaged_exif), "portrait.jpg", "image/jpeg")
+
+    assert (file["width"], file["height"]) == (800, 1200)
 
 
 @pytest.mark.parametrize(
