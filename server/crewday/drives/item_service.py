@@ -17,7 +17,7 @@ from crewday.drives.service import get_company_drive_id
 from crewday.files.access import get_file
 from crewday.trees.access import validate_ownership
 from crewday.trees.hierarchy import lock_tree, match_subtree, move_node, validate_subtree_ownership
-from crewday.trees.trash import restore_node, trash_node
+from crewday.trees.trash import detach_trashed_descendants, restore_node, trash_node
 
 
 async def get_destination_drive(
@@ -63,6 +63,7 @@ async def move_item(session: AsyncSession, caller: Caller, item: DriveItem, body
     if drive.id != item.drive_id:
         # Another drive has other readers, so for this drive's readers the move equals a deletion.
         await validate_subtree_ownership(session, caller, item)
+        await detach_trashed_descendants(session, item)
         await session.execute(update(DriveItem).where(match_subtree(item)).values(drive_id=drive.id))
 
 

@@ -73,7 +73,7 @@ class DriveItemCreate(CreateSchema):
 
 
 class DriveItemUpdate(UpdateSchema):
-    drive_id: UUID = Field(default=OMITTED, description="Without parentId, moves to that drive's top level.")
+    drive_id: UUID = Field(default=OMITTED, description="Another drive, entered at its top level by default.")
     parent_id: UUID | None = OMITTED
     name: ItemName = OMITTED
 

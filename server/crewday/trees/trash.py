@@ -53,6 +53,14 @@ async def trash_node(session: AsyncSession, caller: Caller, node: TreeNode) -> N
     )
 
 
+async def detach_trashed_descendants(session: AsyncSession, node: TreeNode) -> None:
+    """Move the trash entries below `node` to the top level, so that they stay behind when it moves."""
+    model = type(node)
+    await session.execute(
+        update(model).where(match_subtree(node), model.trash_root_id == model.id).values(parent_id=None)
+    )
+
+
 async def restore_node(session: AsyncSession, caller: Caller, node: TreeNode) -> None:
     """Restore `node` and what was deleted with it. Requires `lock_tree`.
 

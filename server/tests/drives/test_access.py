@@ -91,6 +91,19 @@ async def test_move_to_another_drive_takes_the_descendants(workspace, outsider):
     assert (await outsider.get(f"/files/{item['fileKey']}")).status_code == 404
 
 
+async def test_move_to_another_drive_leaves_deleted_descendants_in_their_trash(workspace, outsider):
+    drive = await get_department_drive(workspace)
+    directory = await create_directory(workspace.member, driveId=drive["id"])
+    item = await create_file_item(workspace.colleague, parentId=directory["id"])
+    await workspace.colleague.fetch_json("DELETE", f"/drive-items/{item['id']}")
+
+    await patch_item(workspace.member, directory, driveId=(await get_company_drive(outsider))["id"])
+
+    assert (await outsider.post(f"/drive-items/{item['id']}/restore")).status_code == 404
+    restored_item = await workspace.colleague.fetch_json("POST", f"/drive-items/{item['id']}/restore")
+    assert (restored_item["driveId"], restored_item["parentId"]) == (drive["id"], None)
+
+
 async def test_member_cannot_move_a_colleagues_file_to_another_drive(workspace):
     directory = await create_directory(workspace.member)
     await create_file_item(workspace.colleague, parentId=directory["id"])
