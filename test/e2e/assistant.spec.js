@@ -19,6 +19,19 @@ test('a requested meeting exists only after it is confirmed, and is in the calen
   await expect(page.getByRole('button', { name: 'Launch dates, 11:00–11:30' })).toBeVisible();
 });
 
+test('a confirmed timer runs on My Day without a reload', async ({ page, workspace }) => {
+  await createTask(workspace, workspace.member, { title: 'Sales report' });
+  await signIn(page, workspace.member);
+  await clickButton(page, 'Open the assistant');
+  await askAssistant(page, 'Start the timer on the sales report');
+
+  await clickButton(page, 'Confirm');
+  await page.getByText('Confirmed').waitFor();
+  await clickButton(page, 'Back');
+
+  await expect(page.getByText('Timer running')).toBeVisible();
+});
+
 test('a link in an answer opens its task', async ({ page, workspace }) => {
   const { member } = workspace;
   await createTask(workspace, member, {

@@ -20,7 +20,7 @@ export function ActionButtons({ actionId }) {
   return (
     <>
       {error && <FieldError message={translateError(error)} />}
-      <Row gap={10}>
+      <Row wrap gap={10}>
         <Button
           variant="neutral"
           label={t('dismiss')}
@@ -46,7 +46,7 @@ export function ActionOutcome({ status, result }) {
   const { openTarget } = useTargetNavigation();
   const isConfirmed = status === 'confirmed';
   return (
-    <Row justify="space-between" style={result && styles.outcomeWithLink}>
+    <Row wrap gap={4} justify="space-between" style={result && styles.outcomeWithLink}>
       <Pill
         label={t(`statuses.${status}`)}
         tone={isConfirmed ? 'green' : 'grey'}
@@ -61,7 +61,7 @@ export function ActionOutcome({ status, result }) {
 
 const styles = StyleSheet.create({
   button: { minHeight: 46, paddingHorizontal: 10 },
-  dismiss: { flex: 2 },
-  confirm: { flex: 3 },
+  dismiss: { flexGrow: 2 },
+  confirm: { flexGrow: 3 },
   outcomeWithLink: { marginVertical: -8 },
 });

@@ -17,7 +17,7 @@ export function ClearHistoryButton({ disabled }) {
         confirmLabel: t('clear.confirm'),
       })
     ) {
-      deletion.mutate(undefined, { onError: (error) => showErrorToast(error) });
+      deletion.mutate(undefined, { onError: showErrorToast });
     }
   }
 

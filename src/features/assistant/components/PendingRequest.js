@@ -8,20 +8,20 @@ import { buildUserMessage } from '../lib/messagePages';
 import { Bubble } from './Bubble';
 import { MessageItem } from './MessageItem';
 
-/** The message that has no reply yet. `request` is the mutation of `useSendMessage`. */
+/** The message that has no reply yet. `request` is `useRequest`'s. */
 export function PendingRequest({ request }) {
   const { t } = useTranslation('assistant');
   const { colors } = useTheme();
   return (
     <Column gap={10}>
-      <MessageItem message={buildUserMessage(request.variables)} />
-      {request.isError ? (
+      <MessageItem message={buildUserMessage(request.message)} />
+      {!request.isPending ? (
         <Notice
           title={t('noAnswer')}
-          message={translateError(request.error)}
+          message={request.error && translateError(request.error)}
           actions={[
-            { label: t('retry'), onPress: () => request.mutate(request.variables) },
-            { label: t('discard'), onPress: request.reset },
+            { label: t('retry'), onPress: request.retryMessage },
+            { label: t('discard'), onPress: request.discardMessage },
           ]}
         />
       ) : (

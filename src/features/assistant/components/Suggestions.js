@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../../components';
+import { Button, Chip } from '../../../components';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 
 const SUGGESTION_KEYS = ['planDay', 'digest', 'overdue', 'meetings', 'loggedTime', 'away'];
@@ -12,9 +12,20 @@ export function Suggestions({ lastMessage, disabled, onSend }) {
   const renderChip = (text) => (
     <Chip key={text} label={text} disabled={disabled} onPress={() => onSend(text)} style={styles.chip} />
   );
+  // Unlike a chip, a button wraps: two choices can differ only in their last words.
+  const renderChoice = (text) => (
+    <Button
+      key={text}
+      variant="soft"
+      label={text}
+      disabled={disabled}
+      onPress={() => onSend(text)}
+      style={styles.choice}
+    />
+  );
 
   if (lastMessage.expectsAnswer) {
-    return <View style={styles.choices}>{lastMessage.choices.map(renderChip)}</View>;
+    return <View style={styles.choices}>{lastMessage.choices.map(renderChoice)}</View>;
   }
   return (
     <ScrollView
@@ -31,7 +42,8 @@ export function Suggestions({ lastMessage, disabled, onSend }) {
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  choice: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14 },
   bar: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   barContent: { gap: 8, paddingHorizontal: spacing.gutter },
 });

@@ -1,8 +1,12 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 
 import { usePagedQuery } from '../../../api';
+import { useMemberValue } from '../../../store';
 import { assistantKeys, deleteMessages, fetchMessages, sendMessage } from '../api/assistantApi';
 import { buildUserMessage, EMPTY_HISTORY, prependMessages, replaceAction } from '../lib/messagePages';
+
+const UNANSWERED_MESSAGE_KEY = 'assistantUnansweredMessage';
 
 function useUpdateHistory() {
   const queryClient = useQueryClient();
@@ -17,19 +21,49 @@ export function useMessages() {
   return usePagedQuery({ queryKey: assistantKeys.messages, fetchPage: fetchMessages });
 }
 
-/** Takes `{id, text}`. A retry with the same `id` gets the same reply. */
-export function useSendMessage() {
+/**
+ * Sends the member's messages. `message` is the `{id, text}` that has no reply yet. It is stored, so that a
+ * failed one outlives the screen, and a retry with its `id` gets the same reply.
+ */
+export function useRequest() {
   const updateHistory = useUpdateHistory();
-  return useMutation({
+  const [message, setMessage] = useMemberValue(UNANSWERED_MESSAGE_KEY);
+  const isPending = useIsMutating({ mutationKey: assistantKeys.messages }) > 0;
+  const { mutate, error } = useMutation({
+    mutationKey: assistantKeys.messages,
     mutationFn: sendMessage,
-    onSuccess: (reply, request) =>
-      updateHistory((history) => prependMessages(history, [reply, buildUserMessage(request)])),
+    async onSuccess(reply, sentMessage) {
+      await updateHistory((history) => prependMessages(history, [reply, buildUserMessage(sentMessage)]));
+      setMessage(undefined);
+    },
   });
+
+  function sendText(text) {
+    const newMessage = { id: randomUUID(), text };
+    mutate(newMessage);
+    setMessage(newMessage);
+  }
+
+  return {
+    message,
+    isPending,
+    error,
+    sendText,
+    retryMessage: () => mutate(message),
+    discardMessage: () => setMessage(undefined),
+  };
 }
 
 export function useDeleteMessages() {
   const updateHistory = useUpdateHistory();
-  return useMutation({ mutationFn: deleteMessages, onSuccess: () => updateHistory(EMPTY_HISTORY) });
+  const [, setUnansweredMessage] = useMemberValue(UNANSWERED_MESSAGE_KEY);
+  return useMutation({
+    mutationFn: deleteMessages,
+    onSuccess() {
+      setUnansweredMessage(undefined);
+      return updateHistory(EMPTY_HISTORY);
+    },
+  });
 }
 
 /** `sendDecision` is `confirmAction` or `dismissAction`. */

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { Column, ConversationSkeleton, QueryView, Screen } from '../../../components';
 import { useIsOnline } from '../../../store';
 import { AssistantTitle } from '../components/AssistantTitle';
@@ -9,14 +7,14 @@ import { Introduction } from '../components/Introduction';
 import { MessageList } from '../components/MessageList';
 import { PendingRequest } from '../components/PendingRequest';
 import { Suggestions } from '../components/Suggestions';
-import { useMessages, useSendMessage } from '../hooks/useConversation';
+import { useMessages, useRequest } from '../hooks/useConversation';
 
 export function AssistantScreen() {
   const isOnline = useIsOnline();
   const query = useMessages();
-  const request = useSendMessage();
+  const request = useRequest();
   const isDisabled = !isOnline || request.isPending || query.data === undefined;
-  const sendText = (text) => request.mutate({ id: randomUUID(), text });
+  const { sendText } = request;
 
   function loadOlderMessages() {
     if (query.hasNextPage && !query.isFetching) {
@@ -25,9 +23,8 @@ export function AssistantScreen() {
   }
 
   function renderConversation(messages) {
-    const pendingId = request.variables?.id;
-    const isUnanswered =
-      (request.isPending || request.isError) && !messages.some(({ id }) => id === pendingId);
+    const pendingId = request.message?.id;
+    const isUnanswered = Boolean(pendingId) && !messages.some(({ id }) => id === pendingId);
     if (messages.length === 0 && !isUnanswered) {
       return <Introduction disabled={isDisabled} onSend={sendText} />;
     }

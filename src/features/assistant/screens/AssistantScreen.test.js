@@ -53,6 +53,19 @@ test('a failed message is kept and retried with the same id', async () => {
   expect(secondRequest.body).toEqual({ id: firstRequest.body.id, text: 'What is late?' });
 });
 
+test('a failed message is still there after leaving the screen', async () => {
+  await openAssistant();
+  await server.scriptResponse('POST /assistant/messages', { status: 429, body: { code: 'rate_limited' } });
+  await pressButton('Plan my day');
+  await screen.findByText('No answer');
+  await pressButton('Back');
+
+  await pressButton('Open the assistant');
+
+  expect(await screen.findByText('No answer')).toBeOnTheScreen();
+  expect(screen.getByText('Plan my day')).toBeOnTheScreen();
+});
+
 test('a choice is sent as the next message', async () => {
   await openAssistant(buildReply({ expectsAnswer: true, choices: ['Piotr Lis', 'Piotr Nowak'] }));
   await server.scriptResponse('POST /assistant/messages', {
