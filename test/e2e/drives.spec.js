@@ -2,6 +2,7 @@ const { randomBytes } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 
 const { clickButton, openSection, signIn } = require('./support/actions');
+const { pickFiles } = require('./support/files');
 const { expect, test } = require('./support/fixtures');
 
 async function openDrives(page, member) {
@@ -11,9 +12,7 @@ async function openDrives(page, member) {
 
 async function uploadFiles(page, files) {
   await clickButton(page, 'Add files');
-  const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Document' }).click();
-  await (await chooserPromise).setFiles(files);
+  await pickFiles(page, page.getByRole('button', { name: 'Document' }), files);
 }
 
 const buildFile = (name, buffer = Buffer.from('Terms')) => ({ name, mimeType: 'application/pdf', buffer });

@@ -116,6 +116,26 @@ test('a page moves under another and is restored from the trash with it', async 
   await expect(page.getByRole('button', { name: 'Holidays', exact: true })).toBeVisible();
 });
 
+test('an Admin empties the trash', async ({ page, workspace }) => {
+  const wikiPage = await createWikiPage(workspace.member);
+  await workspace.member.fetchJson('DELETE', `/wiki-pages/${wikiPage.id}`);
+  await signIn(page, workspace.admin);
+  await page.goto('/wiki-trash');
+
+  await clickButton(page, 'Empty the trash');
+  await clickButton(page, 'Delete for good');
+
+  await expect(page.getByText('The trash is empty')).toBeVisible();
+});
+
+test('a checklist item in the editor has a 44-point target', async ({ page, workspace }) => {
+  await openEditor(page, workspace.member, await createWikiPage(workspace.member, { content: editorOutput }));
+
+  const { width, height } = await getEditor(page).locator('label').first().boundingBox();
+
+  expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+});
+
 test('a tree of 2,000 pages renders only the rows near the viewport', async ({ page, workspace }) => {
   const items = Array.from({ length: 2000 }, (_, index) => ({
     id: `${index}`,

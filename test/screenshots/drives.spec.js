@@ -1,13 +1,14 @@
 const logins = require('../../dev/logins.json');
 const { clickButton, openSection, signIn } = require('../e2e/support/actions');
+const { pickFiles } = require('../e2e/support/files');
 const { test } = require('../e2e/support/fixtures');
-const { captureScreen, failRequests, reopenInLanguage, stallRequests } = require('./support/capture');
+const { captureScreen, stallRequests } = require('./support/capture');
 
-test('drives with the demo company', async ({ page }) => {
+const buildFile = (name) => ({ name, mimeType: 'application/pdf', buffer: Buffer.alloc(400_000) });
+
+test('a directory and its sheets', async ({ page }) => {
   await signIn(page, logins.admin);
   await openSection(page, 'Drives');
-  await page.getByText('Studio poster.pdf').waitFor();
-  await captureScreen(page, 'drives/top-level');
   await clickButton(page, 'Brand');
   await page.getByText('Cover, day.png').waitFor();
   await captureScreen(page, 'drives/directory');
@@ -16,45 +17,47 @@ test('drives with the demo company', async ({ page }) => {
   await clickButton(page, 'Move to…');
   await captureScreen(page, 'drives/move');
   await page.reload();
-  await clickButton(page, 'Cover, night.png');
-  await captureScreen(page, 'drives/viewer');
-  await page.goto('/drives');
+  await clickButton(page, 'Sort by: Name');
+  await captureScreen(page, 'drives/sort');
+  await page.reload();
+  await clickButton(page, 'Actions for Cover, day.png');
+  await clickButton(page, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Cover, night.png');
+  await clickButton(page, 'Save');
+  await page.getByText('already has something with that name').waitFor();
+  await captureScreen(page, 'drives/name-taken');
+});
+
+test('drive search and trash', async ({ page }) => {
+  await signIn(page, logins.admin);
+  await openSection(page, 'Drives');
   await page.getByLabel('Search this drive').fill('poster');
   await page.getByText('Poster A2.pdf').waitFor();
   await captureScreen(page, 'drives/search');
   await clickButton(page, 'Trash');
   await page.getByText('Old office plan.png').waitFor();
   await captureScreen(page, 'drives/trash');
-  await reopenInLanguage(page, 'pl', '/manage-drives');
-  await page.getByText('Sales').waitFor();
-  await captureScreen(page, 'drives/manage.pl');
-  await reopenInLanguage(page, 'uk', '/drives');
-  await page.getByText('Studio poster.pdf').waitFor();
-  await captureScreen(page, 'drives/top-level.uk');
 });
 
-test('drive states', async ({ page, context, workspace }) => {
-  await stallRequests(page, '**/drive-items?*');
+test('a read-only drive, as a Member sees it', async ({ page, workspace }) => {
+  const { admin, member } = workspace;
+  const [{ id, updatedAt }] = (await admin.fetchJson('GET', '/drives')).items;
+  await admin.fetchJson('PATCH', `/drives/${id}`, { isReadOnly: true, updatedAt });
+  await signIn(page, member);
+  await openSection(page, 'Drives');
+  await page.getByText('Nothing here yet').waitFor();
+  await captureScreen(page, 'drives/read-only');
+});
+
+test('uploads to a drive', async ({ page, context, workspace }) => {
   await signIn(page, workspace.member);
   await openSection(page, 'Drives');
-  await captureScreen(page, 'drives/loading');
-  await failRequests(page, '**/drive-items?*');
-  await page.reload();
-  await page.getByText('Couldn’t load this').waitFor();
-  await captureScreen(page, 'drives/error');
-  await page.unrouteAll();
-  await page.reload();
-  await page.getByText('Nothing here yet').waitFor();
-  await captureScreen(page, 'drives/empty');
-
   await stallRequests(page, '**/files?*');
   await clickButton(page, 'Add files');
-  const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Document' }).click();
-  const buildFile = (name) => ({ name, mimeType: 'application/pdf', buffer: Buffer.alloc(400_000) });
-  await (await chooserPromise).setFiles(['Supply contract.pdf', 'Annex 1.pdf'].map(buildFile));
+  const files = ['Supply contract.pdf', 'Annex 1.pdf'].map(buildFile);
+  await pickFiles(page, page.getByRole('button', { name: 'Document' }), files);
   await captureScreen(page, 'drives/uploading');
   await context.setOffline(true);
   await clickButton(page, 'Add');
-  await captureScreen(page, 'drives/offline');
+  await captureScreen(page, 'drives/add-offline');
 });

@@ -2,7 +2,7 @@ const logins = require('../../dev/logins.json');
 const { createTask, signIn } = require('../e2e/support/actions');
 const { pickFiles } = require('../e2e/support/files');
 const { test } = require('../e2e/support/fixtures');
-const { captureScreen, failRequests, reopenInLanguage, stallRequests } = require('./support/capture');
+const { captureScreen, failRequests, stallRequests } = require('./support/capture');
 
 const buildDocument = (name, mimeType) => ({ name, mimeType, buffer: Buffer.alloc(2_500_000) });
 
@@ -12,16 +12,13 @@ test('attachments of the demo company', async ({ page }) => {
   await page.getByRole('button', { name: /The error states are ready/ }).click();
   await page.getByRole('tab', { name: 'Details' }).click();
   await page.getByText('Delivery prices.csv').scrollIntoViewIfNeeded();
-  const taskUrl = `/task?taskId=${new URL(page.url()).searchParams.get('taskId')}`;
   await captureScreen(page, 'files/attachments');
   await page.getByRole('button', { name: 'Checkout.png', exact: true }).click();
   await captureScreen(page, 'files/viewer');
-  await reopenInLanguage(page, 'uk', taskUrl);
-  await page.getByText('Delivery prices.csv').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'files/attachments.uk');
-  await reopenInLanguage(page, 'pl', taskUrl);
-  await page.getByRole('button', { name: 'Załącz' }).click();
-  await captureScreen(page, 'files/attach.pl');
+  await failRequests(page, /\/files\/[\w-]+$/);
+  await page.reload();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'files/viewer-error');
 });
 
 test('upload states', async ({ page, context, workspace }) => {

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import Request, Response
 
-from crewday.auth.dependencies import MemberCaller
+from crewday.auth.dependencies import AdminCaller, MemberCaller
 from crewday.core.pagination import Page, PageParameters
 from crewday.core.responses import build_cacheable_response
 from crewday.core.routing import Session, create_router
@@ -38,6 +38,11 @@ async def get_wiki_tree(request: Request, session: Session, caller: MemberCaller
 @router.get("/wiki-pages/trash")
 async def list_wiki_trash(session: Session, caller: MemberCaller, page: PageParameters) -> Page[TrashEntry]:
     return await queries.list_trash(session, caller, page)
+
+
+@router.delete("/wiki-pages/trash", status_code=204)
+async def empty_wiki_trash(session: Session, caller: AdminCaller) -> None:
+    await service.empty_trash(session, caller)
 
 
 @router.post("/wiki-pages", status_code=201)

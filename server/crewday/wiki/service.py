@@ -103,3 +103,10 @@ async def restore_page(session: AsyncSession, caller: Caller, page_id: UUID) -> 
     await lock_tree(session, WikiPage, caller.workspace_id)
     await restore_node(session, caller, await get_trashed_page(session, caller, page_id))
     return await read_page(session, caller, page_id)
+
+
+async def empty_trash(session: AsyncSession, caller: Caller) -> None:
+    await lock_tree(session, WikiPage, caller.workspace_id)
+    await session.execute(
+        delete(WikiPage).where(WikiPage.workspace_id == caller.workspace_id, WikiPage.deleted_at.is_not(None))
+    )

@@ -111,3 +111,28 @@ async def test_job_deletes_only_expired_nodes(workspace, tree, parent, child, da
     async with begin_transaction() as session:
         row_count = await session.scalar(select(func.count()).where(tree.model.workspace_id == workspace.id))
     assert row_count == expected_row_count
+
+
+@pytest.mark.parametrize(("role", "expected_names"), [("admin", []), ("manager", ["Parent"])])
+async def test_only_an_admin_empties_the_trash(workspace, tree, parent, child, role, expected_names):
+    await tree.delete_node(workspace.member, parent)
+
+    await getattr(workspace, role).delete(tree.trash_path)
+
+    assert await tree.list_trash_names(workspace.admin) == expected_names
+
+
+async def test_emptying_the_trash_keeps_the_other_nodes(workspace, tree, parent, child):
+    await tree.delete_node(workspace.member, child)
+
+    await workspace.admin.fetch_json("DELETE", tree.trash_path)
+
+    assert (await tree.get_node(workspace.member, parent)).status_code == 200
+
+
+async def test_emptying_the_trash_keeps_another_workspaces_trash(workspace, other_workspace, tree, parent):
+    await tree.delete_node(workspace.member, parent)
+
+    await other_workspace.admin.delete(tree.trash_path)
+
+    assert await tree.list_trash_names(workspace.member) == ["Parent"]

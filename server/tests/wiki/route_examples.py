@@ -22,6 +22,9 @@ async def list_wiki_trash(workspace):
     return RouteExample("/wiki-pages/trash")
 
 
+empty_wiki_trash = list_wiki_trash
+
+
 async def create_wiki_page(workspace):
     parent = await create_page(workspace.admin)
     return RouteExample("/wiki-pages", {"title": "Holidays", "parentId": parent["id"]})

@@ -1,3 +1,5 @@
+import json
+
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
@@ -61,6 +63,23 @@ async def test_link_schemes(workspace, case):
 )
 async def test_content_that_the_editor_cannot_load_is_refused(workspace, block):
     assert await post_content(workspace.member, build_content(block)) == "page_content_invalid"
+
+
+@pytest.mark.parametrize(
+    "block",
+    [
+        pytest.param(build_paragraph("\ud83d"), id="text"),
+        pytest.param(build_paragraph("Site", [{"type": "link", "attrs": {"href": "tel:\ud83d"}}]), id="link"),
+    ],
+)
+async def test_unpaired_surrogate_is_refused(workspace, block):
+    body = json.dumps({"title": "Handbook", "content": build_content(block)})
+
+    response = await workspace.member.post(
+        "/wiki-pages", content=body, headers={"Content-Type": "application/json"}
+    )
+
+    assert response.status_code == 422
 
 
 async def test_update_is_validated_too(workspace):

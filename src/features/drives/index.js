@@ -6,6 +6,8 @@ import { DrivesScreen } from './screens/DrivesScreen';
 import { DriveTrashScreen } from './screens/DriveTrashScreen';
 import { ManageDrivesScreen } from './screens/ManageDrivesScreen';
 
+export { EmptyTrashButton } from './components/EmptyTrashButton';
+
 export const drivesFeature = {
   order: 66,
   sections: [

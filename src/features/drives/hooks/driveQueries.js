@@ -39,7 +39,8 @@ export function useDriveTrash(driveId) {
 }
 
 export const useUpdateDrive = () => useApiMutation(drivesApi.updateDrive, [driveKeys.list]);
-export const useEmptyTrash = () => useApiMutation(drivesApi.emptyTrash, [driveKeys.all]);
+export const useEmptyTrash = (driveId) =>
+  useApiMutation(() => drivesApi.emptyTrash(driveId), [driveKeys.all]);
 export const useCreateItem = () => useApiMutation(drivesApi.createItem, [driveKeys.all]);
 export const useUpdateItem = () => useApiMutation(drivesApi.updateItem, [driveKeys.all]);
 export const useDeleteItem = () => useApiMutation(drivesApi.deleteItem, [driveKeys.all]);

@@ -42,6 +42,10 @@ export function fetchTrash(cursor) {
   return sendRequest({ url: '/wiki-pages/trash', params: { cursor } });
 }
 
+export function emptyTrash() {
+  return sendRequest({ method: 'DELETE', url: '/wiki-pages/trash' });
+}
+
 /** @returns {Promise<Schemas['WikiPageRead']>} */
 export function restorePage(pageId) {
   return sendRequest({ method: 'POST', url: `/wiki-pages/${pageId}/restore` });

@@ -1,20 +1,15 @@
-import { Linking, Platform, Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
-import { showToast } from '../../../components';
-import { i18n } from '../../../i18n';
+import { openExternalUrl } from '../../../lib/openExternalUrl';
 import { createStyles } from '../../../theme';
 import { findLinkMark, isAllowedLink } from '../lib/contentRules';
-
-function openLink(href) {
-  Linking.openURL(href).catch(() => showToast(i18n.t('wiki:page.linkFailed'), { isError: true }));
-}
 
 /** The text nodes and line breaks of a paragraph or heading. Render it inside a `Text`. */
 export function InlineContent({ nodes = [] }) {
   const markStyles = useMarkStyles();
   return nodes.map((node, index) => {
     const href = findLinkMark(node)?.attrs.href;
-    const linkProps = isAllowedLink(href) && { role: 'link', onPress: () => openLink(href) };
+    const linkProps = isAllowedLink(href) && { role: 'link', onPress: () => openExternalUrl(href) };
     return (
       <Text key={index} style={node.marks?.map((mark) => markStyles[mark.type])} {...linkProps}>
         {node.type === 'hardBreak' ? '\n' : node.text}

@@ -1,19 +1,33 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, FieldError, IconButton, Screen } from '../../../components';
+import { AppText, Button, FieldError, IconButton, Screen } from '../../../components';
 import { useServices } from '../../../runtime';
 import { useIsOnline } from '../../../store';
-import { createStyles, MIN_TOUCH_SIZE, spacing, typography, useTheme } from '../../../theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '../../../theme';
 import { usePageEditor } from '../hooks/usePageEditor';
+import { usePageTree } from '../hooks/wikiQueries';
 import { buildEditorCss } from '../lib/contentStyle';
 import { ArticleBody, ArticleSkeleton } from './Article';
 import { EditorNotice } from './EditorNotice';
 import { EditorToolbar } from './EditorToolbar';
 import { PageContent } from './PageContent';
+import { TitleInput } from './TitleInput';
 
-function EditorBody({ session, content }) {
+function ParentLabel({ parentId }) {
+  const { t } = useTranslation('wiki');
+  const parent = usePageTree().data?.find((page) => page.id === parentId);
+  return (
+    parent && (
+      <AppText variant="meta" numberOfLines={1}>
+        {t('editor.parent', { title: parent.title })}
+      </AppText>
+    )
+  );
+}
+
+function EditorBody({ session, content, isSaving }) {
   const styles = useStyles();
   const { t } = useTranslation('wiki');
   const theme = useTheme();
@@ -29,7 +43,7 @@ function EditorBody({ session, content }) {
   }
   const css = buildEditorCss(theme, { fontScale, placeholder: t('editor.placeholder') });
   return (
-    <View style={styles.surface}>
+    <View style={[styles.surface, isSaving && styles.locked]}>
       <RichTextEditor initialContent={content} css={css} {...session.editorProps} />
       {session.status === 'ready' ? (
         <EditorToolbar formatState={session.formatState} onCommand={session.runCommand} />
@@ -43,12 +57,11 @@ function EditorBody({ session, content }) {
 }
 
 /** Edits `page`, or a new page under `parentId`. Leaving keeps the draft, so Back needs no prompt. */
-export function PageEditor({ page, parentId }) {
+export function PageEditor({ page, parentId, draftId }) {
   const styles = useStyles();
   const { t } = useTranslation('wiki');
-  const { colors, isDark } = useTheme();
   const isOnline = useIsOnline();
-  const editor = usePageEditor(page, parentId);
+  const editor = usePageEditor({ page, parentId, draftId });
   const { session, values } = editor;
 
   const actions = (
@@ -74,45 +87,31 @@ export function PageEditor({ page, parentId }) {
 
   return (
     <Screen title={t(page ? 'editor.title' : 'newPage')} actions={actions} hasTimerStrip={false}>
-      <View style={styles.heading}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.heading}
+        contentContainerStyle={styles.headingContent}
+      >
         <EditorNotice editor={editor} />
-        <TextInput
-          aria-label={t('editor.titleLabel')}
-          placeholder={t('editor.titleLabel')}
-          placeholderTextColor={colors.placeholder}
-          cursorColor={colors.brand}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={1.5}
-          autoFocus={values.title === ''}
+        {!page && values.parentId && <ParentLabel parentId={values.parentId} />}
+        <TitleInput
           value={values.title}
+          editable={!editor.isSaving}
           onChangeText={editor.changeTitle}
-          returnKeyType="next"
           onSubmitEditing={() => session.status === 'ready' && session.runCommand('focus', 'end')}
-          style={styles.titleInput}
         />
         <FieldError message={editor.titleError} />
-      </View>
-      <EditorBody session={session} content={values.content} />
+      </ScrollView>
+      <EditorBody session={session} content={values.content} isSaving={editor.isSaving} />
     </Screen>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   surface: { flex: 1, backgroundColor: colors.surface },
-  heading: {
-    gap: 4,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: 10,
-    paddingBottom: 4,
-    backgroundColor: colors.surface,
-  },
-  titleInput: {
-    ...typography.display,
-    minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
-    color: colors.title,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  locked: { pointerEvents: 'none' },
+  // A long title or a notice in large text scrolls, so that the page's text keeps its room.
+  heading: { flexGrow: 0, flexShrink: 0, maxHeight: '50%', backgroundColor: colors.surface },
+  headingContent: { gap: 4, paddingHorizontal: spacing.gutter, paddingTop: 10, paddingBottom: 4 },
   saveButton: { minHeight: MIN_TOUCH_SIZE, marginRight: 10, paddingHorizontal: 16 },
 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, EmptyState } from '../../../components';
 import { useMemberValue } from '../../../store';
-import { useDraft } from '../hooks/useDraft';
+import { useDraftIds } from '../hooks/useDraft';
 import { flattenTree } from '../lib/pageTree';
 import { DraftNotice } from './DraftNotice';
 import { PageActions } from './PageActions';
@@ -16,7 +16,8 @@ const NO_IDS = [];
 export function PageTree({ pages, query }) {
   const { t } = useTranslation('wiki');
   const navigation = useNavigation();
-  const { draft } = useDraft();
+  // The draft of an existing page shows on that page.
+  const draftIds = useDraftIds().filter((draftId) => !pages.some((page) => page.id === draftId));
   const [expandedIds, setExpandedIds] = useMemberValue('wikiExpandedPageIds', NO_IDS);
   const [selectedPageId, setSelectedPageId] = useState(null);
   const selectedPage = pages.find((page) => page.id === selectedPageId);
@@ -47,7 +48,9 @@ export function PageTree({ pages, query }) {
         query={query}
         renderItem={renderRow}
         ItemSeparatorComponent={null}
-        header={draft && <DraftNotice />}
+        header={
+          draftIds.length > 0 && draftIds.map((draftId) => <DraftNotice key={draftId} pageId={draftId} />)
+        }
         emptyState={
           <EmptyState
             icon={BookOpen}

@@ -8,13 +8,13 @@ import { useDraft } from './useDraft';
 import { useEditorSession } from './useEditorSession';
 import { useCreatePage, useUpdatePage } from './wikiQueries';
 
-/** The text, draft and saving of `page`, or of a new page under `parentId` if `page` is undefined. */
-export function usePageEditor(page, parentId) {
+/** The text and saving of `page`, or of a new page under `parentId`. `draftId` is `useDraft`'s argument. */
+export function usePageEditor({ page, parentId, draftId }) {
   const { t } = useTranslation('wiki');
   const navigation = useNavigation();
   const createPage = useCreatePage();
   const updatePage = useUpdatePage();
-  const { draft, setDraft, discardDraft } = useDraft(page?.id);
+  const { draft, setDraft, discardDraft } = useDraft(draftId);
   const [values, setValues] = useState(() => ({
     title: page?.title ?? '',
     content: page?.content ?? EMPTY_CONTENT,
@@ -59,6 +59,8 @@ export function usePageEditor(page, parentId) {
     }
     setSaveError(null);
     setIsSaving(true);
+    // Text typed during the request would be deleted with the draft.
+    session.runCommand('blur');
     try {
       const content = await session.readContent();
       if (content) {

@@ -66,3 +66,4 @@ export const useUpdatePage = () => usePageMutation(wikiApi.updatePage);
 export const useRestorePage = () => usePageMutation(wikiApi.restorePage);
 export const useRestoreVersion = () => usePageMutation(wikiApi.restoreVersion);
 export const useDeletePage = () => useApiMutation(wikiApi.deletePage, [wikiKeys.all]);
+export const useEmptyTrash = () => useApiMutation(wikiApi.emptyTrash, [wikiKeys.trash]);

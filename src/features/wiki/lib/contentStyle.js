@@ -1,5 +1,5 @@
 // Shared by the native reader and the editor's style sheet, so that a page looks the same in both.
-import { spacing } from '../../../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 
 export const BODY_TEXT = { fontSize: 16, lineHeight: 24 };
 export const BLOCK_GAP = 12;
@@ -37,9 +37,14 @@ export function buildEditorCss({ colors, tones, isDark }, { fontScale, placehold
       background: ${tones.brand.fill};
     }
     .ProseMirror ul[data-type="taskList"] { padding-left: 0; }
-    .ProseMirror ul[data-type="taskList"] li > div > p { margin-bottom: ${LIST_ITEM_GAP}px; }
+    .ProseMirror ul[data-type="taskList"] li > div { min-width: 0; padding-top: 10px; }
+    .ProseMirror ul[data-type="taskList"] li > div > p { margin-bottom: 0; }
+    .ProseMirror ul[data-type="taskList"] li > label {
+      display: flex; flex: none; align-items: center; justify-content: center; margin: 0 0 0 -12px;
+      width: ${MIN_TOUCH_SIZE}px; height: ${BODY_TEXT.lineHeight * fontScale + 20}px; min-height: ${MIN_TOUCH_SIZE}px;
+    }
     .ProseMirror ul[data-type="taskList"] li > label > input {
-      width: 20px; height: 20px; margin: 2px 0 0; accent-color: ${colors.success};
+      width: 20px; height: 20px; margin: 0; accent-color: ${colors.success};
     }
     .ProseMirror .highlight-background { background: ${tones.active.fill}; }
     .ProseMirror .is-editor-empty:first-child::before {

@@ -7,12 +7,12 @@ import { usePage } from '../hooks/wikiQueries';
 
 export function WikiEditorScreen({ route }) {
   const { t } = useTranslation('wiki');
-  const { pageId, parentId } = route.params ?? {};
+  const { pageId, parentId, draftId = pageId } = route.params ?? {};
   const query = usePage(pageId);
 
   // Outside `QueryView`, so that the member's text stays on screen if the page is deleted meanwhile.
   if (!pageId || query.data) {
-    return <PageEditor key={pageId} page={query.data} parentId={parentId} />;
+    return <PageEditor key={draftId} page={query.data} parentId={parentId} draftId={draftId} />;
   }
   return (
     <Screen title={t('editor.title')}>

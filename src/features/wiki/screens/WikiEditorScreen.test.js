@@ -20,9 +20,11 @@ const PAGE = {
   updatedAt: '2027-05-04T10:00:00Z',
 };
 
+const runCommand = jest.fn();
+
 function PlainTextEditor({ ref, initialContent, onReady, onError }) {
   const [text, setText] = useState(initialContent.content[0].content[0].text);
-  useImperativeHandle(ref, () => ({ getContent: async () => buildContent(text) }));
+  useImperativeHandle(ref, () => ({ getContent: async () => buildContent(text), runCommand }));
   return (
     <TextInput
       aria-label="Page text"
@@ -80,4 +82,39 @@ test('the text of a page that was deleted meanwhile is saved as a new page', asy
   await screen.findByText('Page saved');
   const request = (await server.listRequests()).find(({ line }) => line === 'POST /wiki-pages');
   expect(request.body.content).toEqual(buildContent('Welcome aboard'));
+});
+
+test('the draft of a page that was deleted is offered in the tree and saved as a new page', async () => {
+  await server.scriptResponse('PATCH /wiki-pages/handbook', { status: 404, body: { code: 'not_found' } });
+  await server.scriptResponse('GET /wiki-pages/tree', { body: { items: [] } });
+  await server.scriptResponse('POST /wiki-pages', { body: { ...PAGE, id: 'copy' } });
+  await saveText('Welcome aboard');
+  await screen.findByText('Save as a new page');
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await screen.findByText(/“Handbook” was deleted/);
+  await pressButton('Continue editing');
+  fireEvent(await screen.findByLabelText('Page text'), 'layout');
+  await pressButton('Save');
+
+  await screen.findByText('Page saved');
+  const request = (await server.listRequests()).find(({ line }) => line === 'POST /wiki-pages');
+  expect(request.body).toMatchObject({ title: 'Handbook', content: buildContent('Welcome aboard') });
+});
+
+test('the page takes no input while it is being saved', async () => {
+  await server.scriptResponse('PATCH /wiki-pages/handbook', { body: PAGE });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(runCommand).toHaveBeenLastCalledWith('blur', undefined);
+  expect(screen.getByLabelText('Page title')).toBeDisabled();
+  await screen.findByText('Page saved');
+});
+
+test('a line break pasted into the title becomes a space', () => {
+  fireEvent.changeText(screen.getByLabelText('Page title'), 'Company\nhandbook');
+
+  expect(screen.getByLabelText('Page title')).toHaveDisplayValue('Company handbook');
 });

@@ -82,7 +82,7 @@ export function WikiPageScreen({ navigation, route }) {
       <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {({ title, content, updatedBy, updaterName, updatedAt }) => (
           <ArticleBody onRefresh={query.refetch}>
-            <DraftNotice pageId={pageId} />
+            <DraftNotice hasPage pageId={pageId} />
             <Article
               title={title}
               content={content}

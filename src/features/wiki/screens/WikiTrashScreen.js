@@ -2,7 +2,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, Screen, TrashList } from '../../../components';
-import { usePageTrash, useRestorePage } from '../hooks/wikiQueries';
+import { useRole } from '../../../store';
+import { EmptyTrashButton } from '../../drives';
+import { useEmptyTrash, usePageTrash, useRestorePage } from '../hooks/wikiQueries';
 
 const renderIcon = () => <IconTile icon={FileText} tone="grey" />;
 
@@ -10,8 +12,14 @@ export function WikiTrashScreen() {
   const { t } = useTranslation('trash');
   const query = usePageTrash();
   const restorePage = useRestorePage();
+  const emptyTrash = useEmptyTrash();
+  const { isAdmin } = useRole();
+
+  const emptyButton = isAdmin && query.data?.length > 0 && (
+    <EmptyTrashButton name={t('wiki:title')} mutation={emptyTrash} />
+  );
   return (
-    <Screen title={t('title')}>
+    <Screen title={`${t('title')} · ${t('wiki:title')}`} footer={emptyButton}>
       <TrashList query={query} restoreMutation={restorePage} renderIcon={renderIcon} />
     </Screen>
   );
