@@ -98,7 +98,7 @@ test('wiki trash and the draft of a deleted page', async ({ page, workspace }) =
   await page.getByText('was deleted').waitFor();
   await captureScreen(page, 'wiki/deleted-page-draft');
   await clickButton(page, 'Trash');
-  await page.getByText('kept until').waitFor();
+  await page.getByText('Kept until').waitFor();
   await captureScreen(page, 'wiki/trash');
   await clickButton(page, 'Empty the trash');
   await captureScreen(page, 'wiki/empty-trash');

@@ -42,7 +42,8 @@ function DriveCard({ drive }) {
       <SwitchRow
         icon={Lock}
         tone="grey"
-        title={t('manage.readOnly')}
+        title={t('readOnly')}
+        subtitle={t('manage.readOnlyScope')}
         value={isChanged ? updateDrive.variables.isReadOnly : drive.isReadOnly}
         disabled={!isOnline || !drive.canEdit || isChanged}
         onChange={(isReadOnly) =>

@@ -35,7 +35,9 @@ export function Article({ title, content, authorId, authorName, savedAt }) {
       <Row gap={10}>
         <MemberAvatar memberId={authorId} size={32} />
         <Column fill>
-          <AppText variant="label">{authorName}</AppText>
+          <AppText variant="label" numberOfLines={1}>
+            {authorName}
+          </AppText>
           <AppText variant="meta">
             {t('page.updatedAt', { date: formatDate(savedAt), time: formatTime(savedAt) })}
           </AppText>

@@ -17,7 +17,7 @@ export function WikiHistoryScreen({ navigation, route }) {
       <ListRow
         leading={<MemberAvatar memberId={authorId} size={36} />}
         title={t('history.version', { number })}
-        subtitle={`${authorName} · ${formatDate(createdAt)}, ${formatTime(createdAt)}`}
+        subtitle={`${formatDate(createdAt)}, ${formatTime(createdAt)} · ${authorName}`}
         trailing={index === 0 ? <Pill tone="green" label={t('history.current')} /> : undefined}
         onPress={() => navigation.navigate('WikiVersion', { pageId, number })}
       />
