@@ -32,6 +32,7 @@ const EXPECTED_IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 

@@ -1,5 +1,6 @@
 import { CoreEditorActionType, useEditorBridge } from '@10play/tentap-editor';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 
 import { TenTapEditor } from './TenTapEditor';
 
@@ -10,11 +11,12 @@ jest.mock('@10play/tentap-editor', () => ({
 }));
 
 function renderEditor() {
-  const editor = { injectCSS: jest.fn() };
+  const editor = { injectCSS: jest.fn(), getJSON: jest.fn(), toggleHeading: jest.fn() };
+  const ref = createRef();
   const handlers = { onReady: jest.fn(), onStateChange: jest.fn(), onError: jest.fn() };
   useEditorBridge.mockReturnValue(editor);
-  render(<TenTapEditor css="p {}" {...handlers} />);
-  return { editor, ...handlers };
+  render(<TenTapEditor ref={ref} css="p {}" {...handlers} />);
+  return { editor, ref, ...handlers };
 }
 
 function postMessage(type, payload) {
@@ -45,4 +47,25 @@ test.each(['contentProcessDidTerminate', 'renderProcessGone'])('%s reaches onErr
   fireEvent(screen.getByTestId('webView'), eventName);
 
   expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test("getContent resolves to the editor's JSON", async () => {
+  const { editor, ref } = renderEditor();
+  editor.getJSON.mockResolvedValue({ type: 'doc' });
+
+  expect(await ref.current.getContent()).toEqual({ type: 'doc' });
+});
+
+test('runCommand passes its argument to the command', () => {
+  const { editor, ref } = renderEditor();
+
+  ref.current.runCommand('toggleHeading', 2);
+
+  expect(editor.toggleHeading).toHaveBeenCalledWith(2);
+});
+
+test("TenTap's own bridges still receive the page's messages", () => {
+  renderEditor();
+
+  expect(screen.getByTestId('webView')).toHaveProp('exclusivelyUseCustomOnMessage', false);
 });

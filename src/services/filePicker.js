@@ -10,14 +10,17 @@ const PHOTO_OPTIONS = {
   preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+const JPEG_EXTENSION_PATTERN = /\.jpe?g$/i;
+
 function convertPhotos({ assets }) {
   return (assets ?? []).map(({ uri, fileName, fileSize, mimeType }) => {
-    const mime = mimeType ?? 'image/jpeg';
+    // Android converts HEIC and AVIF to a JPEG file, and still reports the original's type and name.
+    const isJpeg = !mimeType || JPEG_EXTENSION_PATTERN.test(uri);
     const name = fileName ?? uri.split('/').pop();
     return {
       uri,
-      name: mime === 'image/jpeg' ? name.replace(/\.hei[cf]$/i, '.jpg') : name,
-      mime,
+      name: isJpeg ? name.replace(/\.(hei[cf]|avif)$/i, '.jpg') : name,
+      mime: isJpeg ? 'image/jpeg' : mimeType,
       size: fileSize,
     };
   });

@@ -29,7 +29,45 @@ test('a document of unknown type gets the generic MIME type', async () => {
   ]);
 });
 
-test('a HEIC photo that the system converted is renamed to .jpg', async () => {
+test('the document picker receives the choice of types and of several files', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await filePicker.pickDocuments({ isMultiple: true, mimes: ['text/csv'] });
+
+  expect(getDocumentAsync.mock.lastCall).toMatchObject([{ multiple: true, type: ['text/csv'] }]);
+});
+
+test('a square photo is cropped in the picker', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await filePicker.pickPhotos({ isMultiple: false, isSquare: true });
+
+  expect(ImagePicker.launchImageLibraryAsync.mock.lastCall).toMatchObject([
+    { mediaTypes: 'images', allowsMultipleSelection: false, allowsEditing: true, aspect: [1, 1] },
+  ]);
+});
+
+test('a HEIC photo that Android converted becomes a JPEG', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(
+    buildResult({ uri: 'file:///cache/1.jpeg', fileName: '1000.heic', mimeType: 'image/heic' }),
+  );
+
+  expect(await filePicker.pickPhotos({ isMultiple: true })).toMatchObject([
+    { name: '1000.jpg', mime: 'image/jpeg' },
+  ]);
+});
+
+test('a PNG keeps its name and type', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(
+    buildResult({ uri: 'file:///cache/1.png', fileName: 'Logo.png', mimeType: 'image/png' }),
+  );
+
+  expect(await filePicker.pickPhotos({ isMultiple: true })).toMatchObject([
+    { name: 'Logo.png', mime: 'image/png' },
+  ]);
+});
+
+test('a HEIC photo that iOS converted is renamed to .jpg', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(
     buildResult({ uri: 'file:///cache/1.jpg', fileName: 'IMG_1.HEIC', mimeType: 'image/jpeg' }),
   );

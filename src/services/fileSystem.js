@@ -8,11 +8,13 @@ import { createDownloadError } from '../api/transfers';
 const STATUS_PATTERN = /response has status:? (\d{3})/;
 // File systems allow 255 bytes, and a character takes up to four.
 const MAX_NAME_LENGTH = 60;
+// The library leaves brackets and `^` unescaped in a URI, which Android then refuses. ".." is a directory.
+const UNSAFE_NAME_PATTERN = /[/\\:*?"<>|%#[\]^]|^\.+$/g;
 
 const getDownloadsDirectory = () => new Directory(Paths.cache, 'downloads');
 
-function shortenName(name) {
-  const characters = Array.from(name.replace(/[/\\:*?"<>|%#]/g, '_'));
+function buildFileName(name) {
+  const characters = Array.from(name.replace(UNSAFE_NAME_PATTERN, '_'));
   const isTooLong = characters.length > MAX_NAME_LENGTH;
   return (
     isTooLong ? [...characters.slice(0, MAX_NAME_LENGTH - 10), ...characters.slice(-10)] : characters
@@ -21,7 +23,7 @@ function shortenName(name) {
 
 /** Each API path has a directory, so that the share sheet shows the file's own name. */
 function getDestination({ path, name }) {
-  return new File(getDownloadsDirectory(), path.replace(/\W/g, '_'), shortenName(name));
+  return new File(getDownloadsDirectory(), path.replace(/\W/g, '_'), buildFileName(name));
 }
 
 export const fileSystem = {

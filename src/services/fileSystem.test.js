@@ -73,6 +73,43 @@ test('a name cannot leave its directory', async () => {
   expect(uri).toMatch(/\/downloads\/_files_first\/\.\._\.\._Offer\.pdf$/);
 });
 
+test('the name ".." does not replace the downloads directory', async () => {
+  const uri = await downloadFile({ name: '..' });
+
+  expect(uri).toMatch(/\/downloads\/_files_first\/_$/);
+});
+
+test("a name's URI has only characters that java.net.URI accepts", async () => {
+  const uri = await downloadFile({ name: 'Звіт [v2] {a^b|c} `5%` #1.pdf' });
+
+  expect(uri).toMatch(/^[\w\-.!~*'():@&=+$,;/%]+$/);
+});
+
+test('a download sends its headers and can be aborted', async () => {
+  const options = { headers: { Authorization: 'Bearer token' }, signal: new AbortController().signal };
+
+  await downloadFile(options);
+
+  expect(File.downloadFileAsync).toHaveBeenCalledWith(
+    'https://crewday.test/files/first',
+    expect.any(File),
+    expect.objectContaining(options),
+  );
+});
+
+test.each([
+  [200, 0.25],
+  [-1, 0],
+])('50 of %i bytes are reported as the fraction %d', async (totalBytes, expectedFraction) => {
+  const onProgress = jest.fn();
+  await downloadFile({ onProgress });
+  const [, , options] = File.downloadFileAsync.mock.lastCall;
+
+  options.onProgress({ bytesWritten: 50, totalBytes });
+
+  expect(onProgress).toHaveBeenCalledWith(expectedFraction);
+});
+
 test('a long name is shortened and keeps its extension', async () => {
   const uri = await downloadFile({ name: `${'a'.repeat(300)}.pdf` });
 

@@ -5,7 +5,8 @@ import { registerDevice } from '../api/devices';
 
 /**
  * @typedef {import('../api/schema').components['schemas']['NotificationRead']} Notification
- * @typedef {{notification: Notification, action?: string}} Opening `action` is the pressed button's id.
+ * @typedef {{notification: Pick<Notification, 'id' | 'workspaceId' | 'target'>, action?: string}} Opening
+ *   `action` is the pressed button's id.
  */
 
 const getNotification = ({ request }) => request.content.data;
@@ -115,7 +116,8 @@ export const pushGateway = {
       content: {
         title: notification.title,
         body: notification.body,
-        data: notification,
+        // iOS stores the data as a property list, which cannot hold the nulls of the other fields.
+        data: { id: notification.id, workspaceId: notification.workspaceId, target: notification.target },
         sound: true,
         ...(notification.category && { categoryIdentifier: notification.category }),
       },
