@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { createStyles, MIN_TOUCH_SIZE, radii, useTheme } from '../theme';
 import { AppText } from './AppText';
@@ -21,6 +21,7 @@ export function Button({
   variant = 'primary',
   isLoading = false,
   disabled,
+  maxFontSizeMultiplier = 2,
   style,
   ...touchableProps
 }) {
@@ -41,6 +42,7 @@ export function Button({
       <AppText
         variant={isLink ? 'label' : 'cardTitle'}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[styles.label, { color: text }]}
       >
         {label}
@@ -76,10 +78,16 @@ export function IconButton({
 
 /** A screen's create button, over the bottom of its list. Pass it as `Screen`'s `floatingButton`. */
 export function FloatingButton(buttonProps) {
-  return <Button style={useStyles().floating} {...buttonProps} />;
+  const styles = useStyles();
+  // The opaque backing keeps the list from showing through a pressed or disabled button.
+  return (
+    <View style={[styles.floating, !buttonProps.disabled && styles.floatingShadow]}>
+      <Button maxFontSizeMultiplier={1.4} style={styles.round} {...buttonProps} />
+    </View>
+  );
 }
 
-const useStyles = createStyles(({ shadows }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   button: {
     minHeight: 52,
     flexDirection: 'row',
@@ -110,6 +118,8 @@ const useStyles = createStyles(({ shadows }) => ({
     right: 16,
     bottom: 14,
     borderRadius: radii.round,
-    boxShadow: shadows.brand,
+    backgroundColor: colors.background,
   },
+  floatingShadow: { boxShadow: shadows.brand },
+  round: { borderRadius: radii.round },
 }));

@@ -64,8 +64,9 @@ export function ChipBar({ options, value, onChange, isOnSurface }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { maxWidth: 240, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minWidth: MIN_TOUCH_SIZE, maxWidth: 240, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
+    alignItems: 'center',
     paddingHorizontal: 14,
     paddingVertical: 9,
     borderRadius: radii.round,
@@ -73,7 +74,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   onSurface: { backgroundColor: colors.mutedSurface },
   selected: { backgroundColor: colors.brandFill },
-  label: { fontSize: 13 },
+  label: { maxWidth: '100%', fontSize: 13 },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
   barContent: { gap: 8, paddingHorizontal: spacing.gutter },
 }));

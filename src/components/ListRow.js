@@ -35,7 +35,7 @@ export function ListRow({
         ))}
       {leading}
       <Column gap={1} style={styles.text}>
-        <AppText variant="item" color={titleColor} numberOfLines={2}>
+        <AppText variant="item" color={titleColor} numberOfLines={3}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -30,6 +30,7 @@ export * from './ProgressRing';
 export * from './RecordMenu';
 export * from './Row';
 export * from './screen/CardList';
+export * from './screen/floatingButtonClearance';
 export * from './screen/Header';
 export * from './screen/restrictToRole';
 export * from './screen/Screen';

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { showToast } from '../components';
+import { showToast } from '../components/toast';
 import { i18n } from '../i18n';
 
 /** Hands `url` to the browser, dialler or mail app, and says so if the phone has none for it. */

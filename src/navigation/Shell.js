@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useTranslation } from 'react-i18next';
 
 import { getTabRouteName } from '../lib/openScreen';
 import { DrawerContent } from './DrawerContent';
@@ -31,8 +32,12 @@ function Tabs() {
 }
 
 export function Shell() {
+  const { t } = useTranslation();
   return (
-    <Drawer.Navigator drawerContent={(props) => <DrawerContent {...props} />} screenOptions={DRAWER_OPTIONS}>
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerContent {...props} />}
+      screenOptions={{ ...DRAWER_OPTIONS, overlayAccessibilityLabel: t('closeMenu') }}
+    >
       <Drawer.Screen name="Tabs" component={Tabs} />
     </Drawer.Navigator>
   );

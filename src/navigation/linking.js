@@ -1,3 +1,4 @@
+import { getActionFromState, StackActions } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 
 import { getTabRouteName } from '../lib/openScreen';
@@ -30,12 +31,19 @@ function subscribeToLinks(openLink) {
   return () => subscription.remove();
 }
 
+/** Navigating to the screen that is showing would keep its state, such as a typed comment, for another record. */
+function getLinkAction(state, config) {
+  const { name, params } = state.routes.at(-1);
+  return params ? StackActions.push(name, params) : getActionFromState(state, config);
+}
+
 /** A screen's path is its name with its params, such as `crewday://task?taskId=...`. */
 export const WORKSPACE_LINKING = {
   prefixes: ['crewday://'],
   filter: isSupportedLink,
   getInitialURL: takePendingLink,
   subscribe: subscribeToLinks,
+  getActionFromState: getLinkAction,
   config: {
     initialRouteName: 'Shell',
     screens: { Shell: { screens: { Tabs: { screens: tabPaths } } }, ...buildPaths(ROOT_SCREENS) },

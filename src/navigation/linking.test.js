@@ -57,6 +57,22 @@ test('every supported path belongs to a screen', () => {
   expect(paths.filter((path) => !getStateFromPath(path, WORKSPACE_LINKING.config))).toEqual([]);
 });
 
+function getAction(path) {
+  const { config, getActionFromState } = WORKSPACE_LINKING;
+  return getActionFromState(getStateFromPath(path, config), config);
+}
+
+test("a record's link opens a screen of its own", () => {
+  expect(getAction(`task?taskId=${ID}`)).toEqual({
+    type: 'PUSH',
+    payload: { name: 'Task', params: { taskId: ID } },
+  });
+});
+
+test("a tab's link returns to the tabs", () => {
+  expect(getAction('chats')).toMatchObject({ type: 'NAVIGATE', payload: { name: 'Shell', pop: true } });
+});
+
 test('a link that arrives while signed out opens with the workspace', async () => {
   receiveLink('crewday://chats');
 

@@ -47,16 +47,19 @@ function DatePickerButton({ label, mode, value, onPick, ...buttonProps }) {
 
 /** Its form value is a calendar date, or null. */
 export function DateField({ control, name, rules, label, hint, isClearable, style, ...buttonProps }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name, rules });
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
+    <FieldFrame ref={ref} label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
       <DatePickerButton
         label={label}
         mode="date"
-        value={field.value}
+        value={value}
         hasError={fieldState.invalid}
-        onPick={(date) => field.onChange(convertToCalendarDate(date))}
-        onClear={isClearable ? () => field.onChange(null) : undefined}
+        onPick={(date) => onChange(convertToCalendarDate(date))}
+        onClear={isClearable ? () => onChange(null) : undefined}
         {...buttonProps}
       />
     </FieldFrame>
@@ -66,14 +69,17 @@ export function DateField({ control, name, rules, label, hint, isClearable, styl
 /** Its form value is a timestamp, which stays exactly as it was until the member picks a date or time. */
 export function DateTimeField({ control, name, rules, label, hint }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name, rules });
-  const current = dayjs(field.value ?? undefined);
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name, rules });
+  const current = dayjs(value ?? undefined);
   const changeValue = (date, time) =>
-    field.onChange(dayjs(`${convertToCalendarDate(date)}T${time.format('HH:mm')}`).toISOString());
-  const sharedProps = { value: field.value, hasError: fieldState.invalid };
+    onChange(dayjs(`${convertToCalendarDate(date)}T${time.format('HH:mm')}`).toISOString());
+  const sharedProps = { value, hasError: fieldState.invalid };
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <Row gap={10}>
         <Column style={{ flex: 3 }}>
           <DatePickerButton

@@ -1,18 +1,30 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet } from 'react-native';
+import { createContext, use, useEffect, useImperativeHandle, useRef } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Row';
 
+/** `scrollToField(view)` of the form around a field. */
+export const ScrollToFieldContext = createContext(null);
+
 /** Renders nothing without a `message`. */
 export function FieldError({ message }) {
   const { colors } = useTheme();
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (!message) {
     return null;
   }
   return (
-    <Row role="alert" aria-live="polite" gap={6}>
+    <Row role="alert" gap={6}>
       <CircleAlert size={15} color={colors.danger} />
       <AppText color="danger" style={styles.message}>
         {message}
@@ -21,10 +33,17 @@ export function FieldError({ message }) {
   );
 }
 
-/** A control with its label above, and its error or hint below. */
-export function FieldFrame({ label, hint, errorMessage, style, children }) {
+/**
+ * A control with its label above, and its error or hint below. A control that takes no keyboard focus passes
+ * react-hook-form's `field.ref` as `ref`, so that a failed submit scrolls to it.
+ */
+export function FieldFrame({ ref, label, hint, errorMessage, style, children }) {
+  const scrollToField = use(ScrollToFieldContext);
+  const viewRef = useRef(null);
+  useImperativeHandle(ref, () => ({ focus: () => scrollToField?.(viewRef.current) }));
+
   return (
-    <Column gap={7} style={style}>
+    <Column ref={viewRef} collapsable={false} gap={7} style={style}>
       {Boolean(label) && <AppText variant="label">{label}</AppText>}
       {children}
       <FieldError message={errorMessage} />

@@ -2,12 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useIsOnline } from '../../store/hooks';
 import { createStyles, spacing } from '../../theme';
 import { Screen } from '../screen/Screen';
 import { useConfirmDiscard } from '../sheets/useConfirm';
+import { ScrollToFieldContext } from './FieldFrame';
 import { SubmitButton } from './SubmitButton';
 
 // Keeps the focused field above the pinned submit button.
@@ -25,6 +27,8 @@ export function FormScreen({ form, onSubmit, submitLabel, worksOffline = false, 
   const isOnline = useIsOnline();
   const { isDirty } = useFormState({ control: form.control });
   const isSavingRef = useRef(false);
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (isSavingRef.current || (await confirmDiscard())) {
@@ -41,6 +45,12 @@ export function FormScreen({ form, onSubmit, submitLabel, worksOffline = false, 
     }
   }
 
+  function scrollToField(view) {
+    view.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y: y - spacing.gutter }),
+    );
+  }
+
   const submitButton = (
     <SubmitButton
       form={form}
@@ -52,12 +62,14 @@ export function FormScreen({ form, onSubmit, submitLabel, worksOffline = false, 
   return (
     <Screen footer={submitButton} avoidsKeyboard={false} {...screenProps}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={FOOTER_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
-        contentContainerStyle={styles.content}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
       </KeyboardAwareScrollView>
     </Screen>
   );

@@ -77,28 +77,31 @@ export function SelectField({
   style,
   ...buttonProps
 }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
-  const selectedValues = isMultiple ? field.value : [field.value];
+  const selectedValues = isMultiple ? value : [value];
   const selectedOptions = options.filter((option) => selectedValues.includes(option.value));
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
+    <FieldFrame ref={ref} label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
       <PickerButton
         label={label}
         text={selectedOptions.map((option) => option.label).join(', ')}
         hasError={fieldState.invalid}
         onPress={() => setIsOpen(true)}
-        onClear={isClearable ? () => field.onChange(isMultiple ? [] : null) : undefined}
+        onClear={isClearable ? () => onChange(isMultiple ? [] : null) : undefined}
         {...buttonProps}
       />
       {isOpen && (
         <OptionSheet
           title={label}
           options={options}
-          value={field.value}
+          value={value}
           isMultiple={isMultiple}
-          onChange={field.onChange}
+          onChange={onChange}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -49,7 +49,9 @@ export function showServerError(form, error) {
   const fieldErrors = Object.entries(error.fields ?? {}).filter(
     ([name]) => form.getValues(name) !== undefined,
   );
-  fieldErrors.forEach(([name, code]) => form.setError(name, { message: translateError({ code }) }));
+  fieldErrors.forEach(([name, code], index) =>
+    form.setError(name, { message: translateError({ code }) }, { shouldFocus: index === 0 }),
+  );
   if (fieldErrors.length === 0) {
     form.setError('root.server', { message: translateError(error) });
   }

@@ -1,6 +1,6 @@
-import { Linking, Text } from 'react-native';
+import { Text } from 'react-native';
 
-import { showErrorToast } from '../toast';
+import { openExternalUrl } from '../../lib/openExternalUrl';
 import { useMarkdownStyles } from './useMarkdownStyles';
 
 const OPENABLE_URL_PATTERN = /^(https?|mailto|tel):/i;
@@ -19,11 +19,7 @@ function InlineToken({ token }) {
     case 'link':
     case 'image':
       return OPENABLE_URL_PATTERN.test(token.href) ? (
-        <Text
-          role="link"
-          style={styles.link}
-          onPress={() => Linking.openURL(token.href).catch(showErrorToast)}
-        >
+        <Text role="link" style={styles.link} onPress={() => openExternalUrl(token.href)}>
           {content || token.href}
         </Text>
       ) : (

@@ -2,10 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '../../theme';
+import { FLOATING_BUTTON_CLEARANCE } from './floatingButtonClearance';
 import { ScrollBody } from './ScrollBody';
 import { useRefreshControl } from './useRefreshControl';
-
-export const FLOATING_BUTTON_CLEARANCE = 84;
 
 const getItemId = (item) => item.id;
 

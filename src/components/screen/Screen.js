@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../../theme';
 import { FeatureSlot } from '../FeatureSlot';
+import { HasFloatingButtonContext } from './floatingButtonClearance';
 import { Header } from './Header';
 import { KeyboardSpacer } from './KeyboardSpacer';
 
@@ -42,7 +43,7 @@ export function Screen({
       )}
       <FeatureSlot name="screenTop" />
       <View style={styles.content}>
-        {children}
+        <HasFloatingButtonContext value={Boolean(floatingButton)}>{children}</HasFloatingButtonContext>
         {floatingButton}
       </View>
       {hasTimerStrip && <FeatureSlot name="screenBottom" />}

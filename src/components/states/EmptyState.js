@@ -3,15 +3,20 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { translateError } from '../../i18n';
 import { createStyles, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { FLOATING_BUTTON_CLEARANCE, HasFloatingButtonContext } from '../screen/floatingButtonClearance';
 
-/** Fills the space that it is given. Without `onAction` it has no button. */
+/** The record is gone or no longer allowed, so a retry cannot help. */
+export const isAccessLost = (error) => [403, 404].includes(error?.status);
+
+/** Fills the space that it is given, and scrolls if that is too little. Without `onAction` it has no button. */
 export function EmptyState({
   icon: Icon,
   title,
@@ -23,8 +28,13 @@ export function EmptyState({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasFloatingButton = use(HasFloatingButtonContext);
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, hasFloatingButton && styles.aboveFloatingButton]}
+    >
       <View style={styles.circle}>
         <Icon size={32} color={colors.brand} />
       </View>
@@ -38,7 +48,7 @@ export function EmptyState({
         <Button label={actionLabel} icon={actionIcon} onPress={() => onAction()} style={styles.action} />
       )}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -57,13 +67,14 @@ export function ErrorState({ error, onRetry }) {
       message={translateError(error)}
       actionLabel={t('retry')}
       actionIcon={RotateCw}
-      onAction={onRetry}
+      onAction={isAccessLost(error) ? undefined : onRetry}
     />
   );
 }
 
 const useStyles = createStyles(({ tones }) => ({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
+  aboveFloatingButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   circle: {
     width: 80,
     height: 80,

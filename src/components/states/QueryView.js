@@ -1,10 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 
-import { ErrorState } from './EmptyState';
+import { ErrorState, isAccessLost } from './EmptyState';
 import { SkeletonList } from './Skeleton';
-
-const ACCESS_LOST_STATUSES = [403, 404];
 
 function useRefetchOnFocus(query) {
   const queryRef = useRef(query);
@@ -27,7 +25,7 @@ function useRefetchOnFocus(query) {
  */
 export function QueryView({ query, skeleton = <SkeletonList />, children }) {
   useRefetchOnFocus(query);
-  if (query.data !== undefined && !ACCESS_LOST_STATUSES.includes(query.error?.status)) {
+  if (query.data !== undefined && !isAccessLost(query.error)) {
     return children(query.data);
   }
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;

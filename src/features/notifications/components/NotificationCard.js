@@ -37,10 +37,16 @@ export function NotificationCard({ notification, onPress }) {
       <Sender notification={notification} />
       <Column fill gap={2}>
         <Row style={styles.titleRow}>
-          <AppText variant={isUnread ? 'cardTitle' : 'item'} numberOfLines={2} style={styles.text}>
+          <AppText variant={isUnread ? 'cardTitle' : 'item'} numberOfLines={4} style={styles.text}>
             {title}
           </AppText>
-          <AppText variant="meta" color={isUnread ? 'brandText' : 'muted'} isTabular style={styles.time}>
+          <AppText
+            variant="meta"
+            color={isUnread ? 'brandText' : 'muted'}
+            isTabular
+            maxFontSizeMultiplier={1.3}
+            style={styles.time}
+          >
             {formatTime(createdAt)}
           </AppText>
         </Row>
