@@ -18,6 +18,7 @@ export * from './forms/SelectField';
 export * from './forms/SubmitButton';
 export * from './forms/SwitchField';
 export * from './forms/TextField';
+export * from './forms/unsavedInput';
 export * from './Hero';
 export * from './IconTile';
 export * from './ListRow';

@@ -2,9 +2,9 @@ import { useFormState } from 'react-hook-form';
 
 import { ApiError } from '../../api/ApiError';
 import { Button } from '../Button';
-import { useGuardSheet } from '../sheets/SheetContext';
 import { FieldError } from './FieldFrame';
 import { showServerError } from './formRules';
+import { useReportUnsavedInput } from './unsavedInput';
 
 /** Returns a handler that validates `form`, awaits `onSubmit(values)` and shows an API error in the form. */
 export function createSubmitHandler(form, onSubmit) {
@@ -20,11 +20,11 @@ export function createSubmitHandler(form, onSubmit) {
   });
 }
 
-/** Submits `form`, showing progress and any error that belongs to no field. A sheet guards the form's input. */
+/** Submits `form`, showing progress and any error that belongs to no field. */
 export function SubmitButton({ form, onSubmit, ...buttonProps }) {
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const submitForm = createSubmitHandler(form, onSubmit);
-  useGuardSheet(isDirty);
+  useReportUnsavedInput(isDirty);
   return (
     <>
       <FieldError message={errors.root?.server?.message} />

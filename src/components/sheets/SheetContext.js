@@ -1,16 +1,7 @@
-import { createContext, use, useEffect } from 'react';
+import { createContext } from 'react';
 
 /** `{topSheetId, addSheet}`: `addSheet(id)` puts a sheet on top and returns the function that removes it. */
 export const SheetStackContext = createContext(null);
 
 /** `{isOnTop, requestClose, setHasUnsavedInput}` of the sheet around a component, or null on a screen. */
 export const SheetContext = createContext(null);
-
-/** While `hasUnsavedInput` is true, the sheet around the caller asks before it closes. */
-export function useGuardSheet(hasUnsavedInput) {
-  const setHasUnsavedInput = use(SheetContext)?.setHasUnsavedInput;
-  useEffect(() => {
-    setHasUnsavedInput?.(hasUnsavedInput);
-    return () => setHasUnsavedInput?.(false);
-  }, [hasUnsavedInput, setHasUnsavedInput]);
-}

@@ -94,6 +94,46 @@ test('a notification of another workspace opens its screen there from a cold sta
   expect(screen.getByText(secondWorkspace.name)).toBeOnTheScreen();
 });
 
+describe("another workspace's notification, opened over unsaved input,", () => {
+  let secondWorkspace;
+
+  beforeEach(async () => {
+    const { server, phone, pushGateway } = await createPhoneWithServer({ workspaceCount: 2 });
+    secondWorkspace = server.memberships[1];
+    const runtime = await startSignedInRuntime(phone);
+    runtime.store.dispatch(workspaceSelected(server.memberships[0].id));
+    await stopRuntime(runtime);
+    pushGateway.tap(buildNotification(server, { target: { screen: 'ChangePassword' } }));
+    renderApp(phone);
+    const input = await screen.findByLabelText('Current password');
+    await act(async () => fireEvent.changeText(input, 'typed'));
+
+    act(() => pushGateway.tap(buildNotification(server, { workspaceId: secondWorkspace.id })));
+  });
+
+  test('leaves the input to a member who keeps editing', async () => {
+    await pressButton('Keep editing');
+
+    expect(await screen.findByLabelText('Current password')).toHaveDisplayValue('typed');
+  });
+
+  test('opens once the input is discarded', async () => {
+    await pressButton('Discard');
+
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    expect(screen.getByText(secondWorkspace.name)).toBeOnTheScreen();
+  });
+});
+
+test('a notification of a workspace that the member has left says so', async () => {
+  const { server, phone, pushGateway } = await createPhoneWithServer();
+  await renderSignedInApp(phone);
+
+  act(() => pushGateway.tap(buildNotification(server, { workspaceId: crypto.randomUUID() })));
+
+  expect(await screen.findByText('You no longer have access to this workspace.')).toBeOnTheScreen();
+});
+
 test('pressing a notification in the list opens its screen and marks it read', async () => {
   const { server, phone } = await createPhoneWithServer();
   const notification = buildNotification(server);

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useThrottledCallback } from 'use-debounce';
 
-import { showErrorToast } from '../../../components';
+import { hasUnsavedInput, showErrorToast, useConfirmDiscard } from '../../../components';
 import { useServices, useSocketEvent } from '../../../runtime';
 import { workspaceSelected } from '../../../store';
 import { notificationKeys } from '../api/notificationsApi';
@@ -63,14 +63,23 @@ function useOpenedNotifications() {
   const { workspaceId, memberships } = useSelector((state) => state.session);
   const { openTarget } = useTargetNavigation();
   const markRead = useMarkRead();
+  const confirmDiscard = useConfirmDiscard();
+
+  async function switchWorkspace(nextWorkspaceId) {
+    if (!hasUnsavedInput() || (await confirmDiscard())) {
+      // The opening stays unfinished, so the gateway repeats it to the other workspace's listener.
+      dispatch(workspaceSelected(nextWorkspaceId));
+    } else {
+      pushGateway.finishOpening();
+    }
+  }
 
   const onOpen = useEffectEvent(({ notification, action }) => {
     if (!memberships.some((membership) => membership.id === notification?.workspaceId)) {
       pushGateway.finishOpening();
       showErrorToast({ code: 'workspace_unavailable' });
     } else if (notification.workspaceId !== workspaceId) {
-      // The opening stays unfinished, so the gateway repeats it to the other workspace's listener.
-      dispatch(workspaceSelected(notification.workspaceId));
+      switchWorkspace(notification.workspaceId);
     } else {
       pushGateway.finishOpening();
       pushGateway.dismiss([notification.id]);
