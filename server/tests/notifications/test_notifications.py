@@ -1,8 +1,15 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 
+import pytest
+from sqlalchemy import update
+
+from crewday.core.clock import get_now
 from crewday.core.database import begin_transaction
+from crewday.core.jobs import run_job
 from crewday.core.schemas import Locale
+from crewday.notifications.jobs import delete_old_notifications
 from crewday.notifications.kinds import NotificationTemplate
+from crewday.notifications.models import Notification
 from crewday.notifications.service import mark_topic_read, withdraw_notifications
 from crewday.tasks.notification_kinds import TASK_ASSIGNED
 from tests.notifications.factories import list_notifications, send_notification
@@ -95,6 +102,18 @@ async def test_withdrawn_notification_leaves_the_list(workspace):
         await withdraw_notifications(session, workspace.id)
 
     assert await list_notifications(workspace.member) == []
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(89, 1), (91, 0)])
+async def test_notification_is_deleted_after_90_days(workspace, age_days, expected_count):
+    await send_notification(workspace.member)
+    statement = update(Notification).filter_by(member_id=workspace.member.id)
+    async with begin_transaction() as session:
+        await session.execute(statement.values(created_at=get_now() - timedelta(days=age_days)))
+
+    await run_job(delete_old_notifications)
+
+    assert len(await list_notifications(workspace.member)) == expected_count
 
 
 async def test_reading_all_clears_only_the_callers_count(workspace):
