@@ -33,6 +33,21 @@ document.head.insertAdjacentHTML(
   '<style>:where(div[dir=auto], [role=heading], svg) { flex-shrink: 0; min-width: 0; max-width: 100%; }</style>',
 );
 
+// A browser scrolls even a clipped element to a focused input, which would shift a sheet that is opening.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (
+      target.querySelector('[role=dialog]') &&
+      target !== document &&
+      getComputedStyle(target).overflowY === 'hidden'
+    ) {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
+
 const services = {
   callAudio: silentCallAudio,
   callMedia: window.callMedia,

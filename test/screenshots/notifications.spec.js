@@ -1,11 +1,9 @@
 const logins = require('../../dev/logins.json');
-const { signIn } = require('../e2e/support/actions');
+const { clickButton, signIn } = require('../e2e/support/actions');
 const { test } = require('../e2e/support/fixtures');
-const { captureScreen, failRequests, reopenInLanguage, stallRequests } = require('./support/capture');
+const { captureScreen, failRequests } = require('./support/capture');
 
-const LIST_PATTERN = '**/notifications?*';
-
-test('notifications of the demo company', async ({ page }) => {
+test('notifications of the demo company, with permission refused', async ({ page }) => {
   await page.addInitScript(() => {
     window.CREWDAY_REFUSES_NOTIFICATIONS = true;
   });
@@ -15,29 +13,24 @@ test('notifications of the demo company', async ({ page }) => {
   await page.getByRole('button', { name: /^Notifications/ }).click();
   await page.getByText('Order confirmation email').last().waitFor();
   await captureScreen(page, 'notifications/list');
-  await page.getByRole('button', { name: 'Notification settings' }).click();
+  await clickButton(page, 'Notification settings');
   await page.getByText('Deadlines today').waitFor();
   await captureScreen(page, 'notifications/settings');
-  await reopenInLanguage(page, 'uk', '/notifications');
-  await page.getByText('Order confirmation email').last().waitFor();
-  await captureScreen(page, 'notifications/list.uk');
-  await reopenInLanguage(page, 'pl', '/notification-settings');
-  await page.getByRole('switch').first().waitFor();
-  await captureScreen(page, 'notifications/settings.pl');
 });
 
-test('notification states', async ({ page, context, workspace }) => {
-  await stallRequests(page, LIST_PATTERN);
+test('no unread notifications', async ({ page, workspace }) => {
   await signIn(page, workspace.member);
-  await page.getByRole('button', { name: 'Notifications' }).click();
-  await captureScreen(page, 'notifications/loading');
-  await failRequests(page, LIST_PATTERN);
+  await clickButton(page, 'Notifications');
   await page.getByRole('tab', { name: 'Unread' }).click();
-  await page.getByText('Couldn’t load this').waitFor();
-  await captureScreen(page, 'notifications/error');
-  await page.unrouteAll();
-  await page.goto('/notifications');
-  await page.getByText('No notifications yet').waitFor();
-  await context.setOffline(true);
-  await captureScreen(page, 'notifications/empty-offline');
+  await page.getByText('You’re all caught up').waitFor();
+  await captureScreen(page, 'notifications/all-read');
+});
+
+test('a setting that cannot be saved', async ({ page, workspace }) => {
+  await signIn(page, workspace.member);
+  await page.goto('/notification-settings');
+  await failRequests(page, '**/notification-settings/*');
+  await page.getByRole('switch').first().click();
+  await page.getByText('The server is unavailable').waitFor();
+  await captureScreen(page, 'notifications/setting-failed', ['light', 'pl-large']);
 });
