@@ -14,7 +14,7 @@ import { SheetModal } from './SheetModal';
 
 const LIST_SNAP_POINTS = ['88%'];
 // A list sheet's header does not scroll, and must leave room for its rows.
-const MAX_HEADER_FONT_SCALE = 1.4;
+const MAX_HEADER_FONT_SCALE = 1.7;
 
 function SheetDialog({ title, style, children }) {
   const { isOnTop, requestClose } = use(SheetContext);

@@ -104,8 +104,11 @@ export function SheetModal({ onClose, children, ...modalProps }) {
 
   useEffect(() => addSheet(sheetId), [addSheet, sheetId]);
 
-  // A notification or a link may open another screen, which the sheet would cover.
-  useEffect(() => navigation?.addListener('blur', close), [navigation, close]);
+  // A notification or a link may open another screen, which the sheet would cover. Typed text stays.
+  useEffect(
+    () => (hasUnsavedInput ? undefined : navigation?.addListener('blur', close)),
+    [navigation, hasUnsavedInput, close],
+  );
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
