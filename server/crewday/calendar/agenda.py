@@ -66,12 +66,14 @@ async def list_meeting_occurrences(
         or_(Meeting.repeat_until.is_(None), Meeting.repeat_until >= (start - REPEAT_UNTIL_MARGIN).date()),
     )
     meetings = await session.scalars(
-        select(Meeting).where(
+        select(Meeting)
+        .where(
             Meeting.workspace_id == caller.workspace_id,
             match_scope(caller, scope),
             Meeting.start < end,
             or_(Meeting.end > start, is_repeating_at_start),
         )
+        .order_by(Meeting.id)
     )
     occurrences = [
         OccurrenceRead(
@@ -86,7 +88,8 @@ async def list_meeting_occurrences(
         for meeting in meetings
         for occurrence in list_occurrences(meeting, start, end)
     ]
-    return sorted(occurrences, key=lambda occurrence: (occurrence.start, occurrence.event_id))
+    # The sort is stable, so equal starts stay in the order of their ids.
+    return sorted(occurrences, key=lambda occurrence: occurrence.start)
 
 
 async def list_absences(

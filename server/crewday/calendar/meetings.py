@@ -17,7 +17,7 @@ from crewday.calendar.meeting_notifications import (
 )
 from crewday.calendar.models import Meeting, Repeat
 from crewday.calendar.queries import build_meeting_read
-from crewday.calendar.recurrence import build_occurrence
+from crewday.calendar.recurrence import DAYS_PER_WEEK, build_occurrence
 from crewday.calendar.schemas import MeetingCreate, MeetingRead, MeetingUpdate
 from crewday.calendar.validation import validate_schedule
 from crewday.core.clock import get_now
@@ -26,7 +26,6 @@ from crewday.core.models import assign_attributes
 from crewday.core.records import insert_once
 from crewday.members.models import Member
 
-DAYS_PER_WEEK = 7
 SCHEDULE_COLUMNS = {"start", "repeat", "repeat_until"}
 
 

@@ -1,5 +1,6 @@
 """Expands a meeting into its occurrences. No occurrence is stored."""
 
+import math
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, timedelta
@@ -9,6 +10,7 @@ from zoneinfo import ZoneInfo
 from crewday.calendar.models import Meeting, Repeat
 from crewday.core.schemas import MAX_YEAR
 
+DAYS_PER_WEEK = 7
 SATURDAY = 5
 ONE_DAY = timedelta(days=1)
 LAST_SUPPORTED_DATE = date(MAX_YEAR, 12, 31)
@@ -34,13 +36,12 @@ def iterate_dates(meeting: Meeting, from_date: date) -> Iterator[date]:
     first_date = get_first_date(meeting)
     last_date = first_date if meeting.repeat is Repeat.NEVER else meeting.repeat_until or LAST_SUPPORTED_DATE
     cancelled_dates = set(meeting.cancelled_dates)
-    for ordinal in range(max(first_date, from_date).toordinal(), last_date.toordinal() + 1):
-        day = date.fromordinal(ordinal)
-        if meeting.repeat is Repeat.WEEKLY and day.weekday() != first_date.weekday():
-            continue
-        if meeting.repeat is Repeat.WEEKDAYS and day.weekday() >= SATURDAY:
-            continue
-        if day not in cancelled_dates:
+    skips_weekends = meeting.repeat is Repeat.WEEKDAYS
+    step_days = DAYS_PER_WEEK if meeting.repeat is Repeat.WEEKLY else 1
+    skipped_step_count = max(0, math.ceil((from_date - first_date).days / step_days))
+    first_ordinal = first_date.toordinal() + skipped_step_count * step_days
+    for day in map(date.fromordinal, range(first_ordinal, last_date.toordinal() + 1, step_days)):
+        if day not in cancelled_dates and not (skips_weekends and day.weekday() >= SATURDAY):
             yield day
 
 

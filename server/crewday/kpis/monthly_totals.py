@@ -6,7 +6,7 @@ from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Label, Select, SQLColumnExpression, cast, func, select
+from sqlalchemy import ARRAY, Date, DateTime, Label, Select, SQLColumnExpression, cast, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.boards.models import Board
@@ -60,53 +60,65 @@ def list_recent_months(today: date) -> list[date]:
     return months
 
 
-def label_month(instant: SQLColumnExpression[Any], time_zone: str) -> Label[date]:
-    return cast(func.date_trunc("month", func.timezone(time_zone, instant)), Date).label("month")
+def label_month_number(instant: SQLColumnExpression[Any], month_starts: list[datetime]) -> Label[int]:
+    """Number the month of `instant` from 1, or 0 before the first. Converting each row's zone is slower."""
+    return func.width_bucket(instant, literal(month_starts, ARRAY(DateTime(timezone=True)))).label(
+        "month_number"
+    )
 
 
-def select_time_totals(workspace: Workspace, since: datetime) -> Select[*tuple[Any, ...]]:
-    month = label_month(TimeEntry.started_at, workspace.time_zone)
+def select_time_totals(workspace: Workspace, month_starts: list[datetime]) -> Select[*tuple[Any, ...]]:
+    month_number = label_month_number(TimeEntry.started_at, month_starts)
     return (
         select(
             Member.department_id,
-            month,
+            month_number,
             func.sum(TimeEntry.minutes).label("logged_minutes"),
             func.coalesce(func.sum(TimeEntry.minutes).filter(TimeEntry.billed), 0).label("billed_minutes"),
         )
         .join_from(TimeEntry, Member, Member.id == TimeEntry.member_id)
         # The condition on `stopped_at` leaves out running entries and lets the index bound the scan.
-        .where(Member.workspace_id == workspace.id, TimeEntry.stopped_at >= since)
-        .group_by(Member.department_id, month)
+        .where(Member.workspace_id == workspace.id, TimeEntry.stopped_at >= month_starts[0])
+        .group_by(Member.department_id, month_number)
     )
 
 
-def select_task_totals(workspace: Workspace, since: datetime) -> Select[*tuple[Any, ...]]:
-    month = label_month(Task.done_at, workspace.time_zone)
+def select_task_totals(workspace: Workspace, month_starts: list[datetime]) -> Select[*tuple[Any, ...]]:
+    month_number = label_month_number(Task.done_at, month_starts)
     done_date = cast(func.timezone(workspace.time_zone, Task.done_at), Date)
     return (
         select(
             Board.department_id,
-            month,
+            month_number,
             func.count().label("done_count"),
             func.count(Task.deadline).label("deadline_count"),
             func.count().filter(done_date <= Task.deadline).label("on_time_count"),
         )
         .join_from(Task, Board, Board.id == Task.board_id)
-        .where(Task.workspace_id == workspace.id, Task.done_at >= since, Task.deleted_at.is_(None))
-        .group_by(Board.department_id, month)
+        .where(Task.workspace_id == workspace.id, Task.done_at >= month_starts[0], Task.deleted_at.is_(None))
+        .group_by(Board.department_id, month_number)
     )
 
 
-async def load_monthly_totals(session: AsyncSession, workspace_id: UUID) -> MonthlyTotals:
+async def load_monthly_totals(
+    session: AsyncSession, workspace_id: UUID, department_ids: set[UUID | None]
+) -> MonthlyTotals:
+    """Load the totals of `department_ids`, in which None stands for the whole company."""
     workspace = await session.get_one(Workspace, workspace_id)
     months = list_recent_months(get_today(workspace.time_zone))
-    since = get_day_start(months[0], workspace.time_zone)
+    next_month = (months[-1] + timedelta(days=31)).replace(day=1)
+    month_starts = [get_day_start(month, workspace.time_zone) for month in [*months, next_month]]
+    months_by_number = dict(enumerate(months, start=1))
     totals: defaultdict[tuple[UUID | None, date], Counter[str]] = defaultdict(Counter)
-    for statement in [select_time_totals(workspace, since), select_task_totals(workspace, since)]:
+    for select_totals in [select_time_totals, select_task_totals]:
+        statement = select_totals(workspace, month_starts)
+        if None not in department_ids:
+            statement = statement.where(statement.selected_columns.department_id.in_(department_ids))
         for row in await session.execute(statement):
             figures = row._asdict()
-            department_id, month = figures.pop("department_id"), figures.pop("month")
-            # Each row counts for its department, if it has one, and once for the company.
-            for owner_id in {department_id, None}:
-                totals[owner_id, month].update(figures)
+            department_id = figures.pop("department_id")
+            if month := months_by_number.get(figures.pop("month_number")):
+                # Each row counts for its department, if it has one, and once for the company.
+                for owner_id in {department_id, None}:
+                    totals[owner_id, month].update(figures)
     return MonthlyTotals(months, totals)

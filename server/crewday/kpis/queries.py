@@ -59,6 +59,7 @@ async def attach_values(
     session: AsyncSession, caller: Caller, kpis: list[KpiSummary], point_count: int
 ) -> list[KpiRead]:
     manual_histories = await load_manual_histories(session, [kpi.id for kpi in kpis], point_count)
+    department_ids = {kpi.department_id for kpi in kpis if kpi.source is not KpiSource.MANUAL}
     totals = None
     results = []
     for kpi in kpis:
@@ -66,7 +67,7 @@ async def attach_values(
             history = manual_histories[kpi.id]
             current = history[-1].value if history else None
         else:
-            totals = totals or await load_monthly_totals(session, caller.workspace_id)
+            totals = totals or await load_monthly_totals(session, caller.workspace_id, department_ids)
             history = totals.build_history(kpi.source, kpi.department_id)
             current = totals.calculate_value(kpi.source, kpi.department_id, totals.months[-1])
         results.append(build_kpi(caller, kpi, current, history))

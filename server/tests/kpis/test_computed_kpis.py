@@ -69,6 +69,26 @@ async def test_month_starts_in_the_time_zone_of_the_workspace(workspace):
     assert kpi["current"] == 1
 
 
+async def test_entries_that_start_outside_the_six_months_are_not_counted(workspace):
+    await log_time(workspace.member, "2024-11-30T21:30Z", 120)
+    await log_time(workspace.member, "2025-05-31T21:00Z", 60)
+
+    kpi = await create_kpi(workspace.admin, source="hours_logged")
+
+    assert kpi["history"] == [{"date": "2025-05-01", "value": 0}]
+
+
+async def test_company_kpi_listed_with_a_team_kpi_counts_everyone(workspace):
+    await log_time(workspace.member, "2025-05-05T09:00Z", 60)
+    await log_time(workspace.admin, "2025-05-05T09:00Z", 120)
+    await create_kpi(workspace.admin, source="hours_logged", departmentId=workspace.department_id)
+    await create_kpi(workspace.admin, source="hours_logged")
+
+    page = await workspace.member.fetch_json("GET", "/kpis")
+
+    assert [kpi["current"] for kpi in page["items"]] == [1, 3]
+
+
 async def test_team_hours_count_only_members_of_the_department(workspace):
     await log_time(workspace.member, "2025-05-05T09:00Z", 60)
     await log_time(workspace.admin, "2025-05-05T09:00Z", 600)
