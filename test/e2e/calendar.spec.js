@@ -123,6 +123,20 @@ test('a series is cancelled from one of its dates on', async ({ page, workspace 
   expect(await listStarts(workspace.member)).toEqual(['2047-05-06T08:00:00Z']);
 });
 
+test('overlapping meetings in the week open from a list', async ({ page, workspace }) => {
+  const times = { start: '2047-05-06T10:00+02:00', end: '2047-05-06T11:00+02:00' };
+  await createMeeting(workspace.member, times);
+  await createMeeting(workspace.member, { ...times, title: 'Interview', notes: 'Ask for a portfolio' });
+  await signIn(page, workspace.member);
+  await page.goto('/calendar?date=2047-05-06');
+  await page.getByRole('tab', { name: 'Week' }).click();
+
+  await page.getByRole('button', { name: /^2 meetings/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Interview' }).click();
+
+  await expect(page.getByText('Ask for a portfolio')).toBeVisible();
+});
+
 test('a swipe to the left shows the next period', async ({ page, workspace }) => {
   await signIn(page, workspace.member);
   await page.goto('/calendar?date=2047-05-31');

@@ -84,9 +84,9 @@ async def read_event(
 
 
 async def list_events(
-    session: AsyncSession, caller: Caller, event_filter: EventFilter, page: PageRequest
+    session: AsyncSession, caller: Caller, event_filter: EventFilter, page: PageRequest, *, descending: bool
 ) -> EventPage:
-    """List stored events, latest start first. A repeating meeting is one item."""
+    """List stored events, by their start. A repeating meeting is one item."""
     statement = select_events(caller)
     for column in (CalendarEvent.kind, CalendarEvent.creator_id, ABSENCE_STATUS):
         if value := getattr(event_filter, column.key):
@@ -101,14 +101,12 @@ async def list_events(
         EventKey,
         page=page,
         sort_keys=[CalendarEvent.start, CalendarEvent.id],
-        descending=True,
+        descending=descending,
     )
-    rows = await session.execute(
-        statement.where(CalendarEvent.id.in_([key.id for key in keys.items])).order_by(
-            CalendarEvent.start.desc(), CalendarEvent.id.desc()
-        )
-    )
-    return EventPage(
-        items=[build_event_read(caller, event, is_reviewer=is_reviewer) for event, is_reviewer in rows],
-        next_cursor=keys.next_cursor,
-    )
+    rows = await session.execute(statement.where(CalendarEvent.id.in_([key.id for key in keys.items])))
+    events_by_id = {
+        event.id: build_event_read(caller, event, is_reviewer=is_reviewer) for event, is_reviewer in rows
+    }
+    # An event that changed between the two queries may be missing.
+    items = [events_by_id[key.id] for key in keys.items if key.id in events_by_id]
+    return EventPage(items=items, next_cursor=keys.next_cursor)

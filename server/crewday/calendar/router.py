@@ -71,8 +71,9 @@ async def list_calendar_events(
     caller: MemberCaller,
     event_filter: Annotated[EventFilter, Depends(parse_event_filter)],
     page: PageParameters,
+    is_earliest_first: Annotated[bool, Query(alias="isEarliestFirst")] = False,
 ) -> EventPage:
-    return await queries.list_events(session, caller, event_filter, page)
+    return await queries.list_events(session, caller, event_filter, page, descending=not is_earliest_first)
 
 
 @router.post("/calendar-events", status_code=201)

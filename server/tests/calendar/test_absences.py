@@ -187,6 +187,15 @@ async def test_approval_list_has_the_open_requests_of_the_department(workspace):
     assert [(item["id"], item["canReview"]) for item in page["items"]] == [(request["id"], True)]
 
 
+async def test_requests_can_be_listed_from_the_earliest_start(workspace):
+    for day in ["2047-05-20", "2047-05-03", "2047-05-10"]:
+        await create_absence(workspace.member, day, day)
+
+    page = await workspace.manager.fetch_json("GET", "/calendar-events", params={"isEarliestFirst": True})
+
+    assert [item["startDate"] for item in page["items"]] == ["2047-05-03", "2047-05-10", "2047-05-20"]
+
+
 async def test_withdrawal_frees_the_dates(workspace):
     absence = await create_approved_absence(workspace.member)
 

@@ -1,8 +1,12 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import delete
 
 from crewday.core.clock import get_now
+from crewday.core.database import begin_transaction
+from crewday.courses.models import Lesson
 from tests.courses import route_examples
 from tests.courses.factories import create_course, create_lesson, reload_course
 from tests.support.queries import capture_queries
@@ -82,6 +86,21 @@ async def test_order_refuses_a_lesson_of_another_course(workspace):
     )
 
     assert response.json()["fields"] == {"ids": "not_found"}
+
+
+async def test_order_that_races_with_a_deletion_is_refused(workspace):
+    course = await create_course(workspace.admin, lesson_count=2)
+    ids = [lesson["id"] for lesson in reversed(course["lessons"])]
+
+    async with begin_transaction() as session:
+        await session.execute(delete(Lesson).filter_by(id=ids[0]))
+        # The request runs, or blocks, while the deletion is still uncommitted.
+        request = asyncio.create_task(
+            workspace.admin.put(f"/courses/{course['id']}/lesson-order", json={"ids": ids})
+        )
+        await asyncio.wait([request], timeout=1)
+
+    assert (await request).json()["fields"] == {"ids": "not_found"}
 
 
 async def test_course_update_returns_the_new_values(workspace):

@@ -1,12 +1,15 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Clock from 'lucide-react-native/icons/clock';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   Column,
   FieldError,
+  IconTile,
   ListRow,
   MemberAvatar,
-  Pill,
   SelectField,
   useMemberOptions,
 } from '../../../components';
@@ -14,32 +17,42 @@ import { useDirectoryRecord } from '../../../sync';
 import { useCalendarFormat } from '../hooks/useCalendarFormat';
 import { useAvailability } from '../hooks/useCalendarQueries';
 
-/** Renders nothing until `availability` has loaded. */
-function AvailabilityPill({ availability, memberId }) {
+/** Returns a function from a member's id to `{icon, tone, text}`, which is null until `availability` loads. */
+function useAvailabilityStatus(availability) {
   const { t } = useTranslation('calendar');
   const { formatDate, formatTimeRange } = useCalendarFormat();
-  if (!availability) {
-    return null;
-  }
-  const awayPeriod = availability.away.find((item) => item.memberId === memberId);
-  if (awayPeriod) {
-    return <Pill tone="violet" label={t('awayUntil', { date: formatDate(awayPeriod.endDate) })} />;
-  }
-  const busyInterval = availability.busy.find((item) => item.memberId === memberId);
-  if (busyInterval) {
-    return <Pill tone="amber" label={t('meeting.busy', { time: formatTimeRange(busyInterval) })} />;
-  }
-  return <Pill tone="green" label={t('meeting.free')} />;
+
+  return function getStatus(memberId) {
+    if (!availability) {
+      return null;
+    }
+    const awayPeriod = availability.away.find((item) => item.memberId === memberId);
+    if (awayPeriod) {
+      return {
+        icon: TreePalm,
+        tone: 'violet',
+        text: t('awayUntil', { date: formatDate(awayPeriod.endDate) }),
+      };
+    }
+    const busyInterval = availability.busy.find((item) => item.memberId === memberId);
+    if (busyInterval) {
+      return { icon: Clock, tone: 'amber', text: t('meeting.busy', { time: formatTimeRange(busyInterval) }) };
+    }
+    return { icon: CalendarCheck, tone: 'green', text: t('meeting.free') };
+  };
 }
 
-export function AttendeeRow({ memberId, isOrganiser, ...rowProps }) {
+const renderStatusIcon = (status) => status && <IconTile icon={status.icon} tone={status.tone} size={28} />;
+
+export function AttendeeRow({ memberId, isOrganiser, statusText, ...rowProps }) {
   const { t } = useTranslation('calendar');
   const member = useDirectoryRecord('members', memberId);
+  const details = [isOrganiser && t('meeting.organiser'), statusText];
   return (
     <ListRow
       leading={<MemberAvatar memberId={memberId} size={36} />}
       title={member?.name}
-      subtitle={isOrganiser ? t('meeting.organiser') : member?.position}
+      subtitle={details.filter(Boolean).join(' · ') || member?.position}
       {...rowProps}
     />
   );
@@ -53,12 +66,13 @@ export function AttendeesField({ control, eventId, organiserId }) {
     { start, end, excludedEventId: eventId },
     { enabled: Date.parse(end) > Date.parse(start) },
   );
+  const getStatus = useAvailabilityStatus(availability);
   const options = useMemberOptions(attendeeIds)
     .filter((option) => option.value !== organiserId)
-    .map((option) => ({
-      ...option,
-      accessory: <AvailabilityPill availability={availability} memberId={option.value} />,
-    }));
+    .map((option) => {
+      const status = getStatus(option.value);
+      return { ...option, subtitle: status?.text ?? option.subtitle, accessory: renderStatusIcon(status) };
+    });
 
   return (
     <Column gap={4}>
@@ -76,7 +90,8 @@ export function AttendeesField({ control, eventId, organiserId }) {
             key={memberId}
             memberId={memberId}
             isOrganiser={memberId === organiserId}
-            trailing={<AvailabilityPill availability={availability} memberId={memberId} />}
+            statusText={getStatus(memberId)?.text}
+            trailing={renderStatusIcon(getStatus(memberId))}
           />
         ))}
       </Column>

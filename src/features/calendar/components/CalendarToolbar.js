@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, ChipBar, Column, IconButton, Row } from '../../../components';
+import { Button, Chip, Column, IconButton, Row } from '../../../components';
 import { useMembership } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { spacing } from '../../../theme';
@@ -11,16 +11,25 @@ import { spacing } from '../../../theme';
 export function CalendarToolbar({ period, showsColleagues, onChangeShowsColleagues, onShift, onToday }) {
   const { t } = useTranslation('calendar');
   const department = useDirectoryRecord('departments', useMembership().departmentId);
-  const scopeOptions = [
-    { value: false, label: t('scope.mine') },
-    { value: true, label: department?.name ?? t('scope.everyone') },
-  ];
 
   return (
     <Row gap={0} style={styles.toolbar}>
-      <Column fill style={styles.scopes}>
-        <ChipBar options={scopeOptions} value={showsColleagues} onChange={onChangeShowsColleagues} />
-      </Column>
+      <Row role="tablist" style={styles.scopes}>
+        <Chip
+          role="tab"
+          label={t('scope.mine')}
+          isSelected={!showsColleagues}
+          onPress={() => onChangeShowsColleagues(false)}
+        />
+        <Column style={styles.colleagues}>
+          <Chip
+            role="tab"
+            label={department?.name ?? t('scope.everyone')}
+            isSelected={showsColleagues}
+            onPress={() => onChangeShowsColleagues(true)}
+          />
+        </Column>
+      </Row>
       <IconButton
         icon={ChevronLeft}
         size={20}
@@ -42,5 +51,6 @@ export function CalendarToolbar({ period, showsColleagues, onChangeShowsColleagu
 
 const styles = StyleSheet.create({
   toolbar: { paddingVertical: 4, paddingRight: 4 },
-  scopes: { paddingHorizontal: spacing.gutter },
+  scopes: { flex: 1, paddingLeft: spacing.gutter },
+  colleagues: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { filterDayEvents } from '../lib/dayEvents';
 
 const EVENT_LIST_NAMES = ['meetings', 'absences', 'deadlines'];
 const MAX_FONT_SCALE = 1.3;
+const MAX_WEEKDAY_FONT_SCALE = 1.15;
 
 function DateCell({ date, events, isSelected, isDimmed, onPress }) {
   const styles = useStyles();
@@ -57,7 +58,7 @@ export function DateGrid({ weeks, calendar, selectedDate, isDateDimmed, onSelect
             key={date}
             variant="meta"
             align="center"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}
             style={styles.weekday}
           >
             {formatDateWith(date, { weekday: 'short' })}

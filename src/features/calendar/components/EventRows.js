@@ -1,6 +1,4 @@
 import Flag from 'lucide-react-native/icons/flag';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +8,7 @@ import { useDirectoryRecord } from '../../../sync';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { useCalendarFormat } from '../hooks/useCalendarFormat';
 import { useOpenEvent } from '../hooks/useOpenEvent';
-import { getAbsenceTone, getMeetingTone } from '../lib/appearance';
+import { getAbsenceTone, getMeetingIcon, getMeetingTone } from '../lib/appearance';
 
 const CLOCK_INTERVAL_MS = 30_000;
 const LEADING_SIZE = 30;
@@ -24,7 +22,7 @@ export function MeetingRow({ meeting }) {
 
   return (
     <ListRow
-      icon={meeting.repeat === 'never' ? Users : Repeat}
+      icon={getMeetingIcon(meeting)}
       tone={getMeetingTone(meeting)}
       title={meeting.title}
       subtitle={formatMeetingSummary(meeting)}

@@ -21,7 +21,8 @@ import { MeetingBlock } from './MeetingBlock';
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const CLOCK_INTERVAL_MS = 30_000;
 const WORKDAY_START_MINUTE = 9 * 60;
-const MINUTES_SHOWN_BEFORE_NOW = 3 * 60;
+const MINUTES_SHOWN_BEFORE_NOW = 90;
+const MAX_WIDE_LANE_COUNT = 4;
 
 const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
 
@@ -57,7 +58,7 @@ function DayColumn({ date, blocks, isNarrow }) {
       ))}
       <View style={[styles.blocks, !isNarrow && styles.wideBlocks]}>
         {blocks.map((block) => (
-          <MeetingBlock key={getOccurrenceKey(block.meeting)} block={block} isNarrow={isNarrow} />
+          <MeetingBlock key={getOccurrenceKey(block.meetings[0])} block={block} isNarrow={isNarrow} />
         ))}
       </View>
       {isToday && <CurrentTimeLine />}
@@ -71,7 +72,10 @@ export function TimeGrid({ dates, calendar, onRefresh }) {
   const today = useToday();
   const scrollViewRef = useRef(null);
   const isPositionedRef = useRef(false);
-  const blocksByDay = dates.map((date) => layoutMeetings(filterDayEvents(calendar, date).meetings, date));
+  const isNarrow = dates.length > 1;
+  const blocksByDay = dates.map((date) =>
+    layoutMeetings(filterDayEvents(calendar, date).meetings, date, isNarrow ? 1 : MAX_WIDE_LANE_COUNT),
+  );
 
   function scrollToFirstMinute() {
     if (isPositionedRef.current) {
@@ -108,7 +112,7 @@ export function TimeGrid({ dates, calendar, onRefresh }) {
         ))}
       </View>
       {dates.map((date, index) => (
-        <DayColumn key={date} date={date} blocks={blocksByDay[index]} isNarrow={dates.length > 1} />
+        <DayColumn key={date} date={date} blocks={blocksByDay[index]} isNarrow={isNarrow} />
       ))}
     </ScrollView>
   );

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText, Touchable } from '../../../components';
 import { useDirectoryRecord } from '../../../sync';
-import { createStyles, useTheme } from '../../../theme';
+import { createStyles, MIN_TOUCH_SIZE, useTheme } from '../../../theme';
 import { useCalendarFormat } from '../hooks/useCalendarFormat';
 import { useOpenEvent } from '../hooks/useOpenEvent';
 import { getAbsenceTone } from '../lib/appearance';
@@ -13,13 +13,13 @@ import { DAYS_PER_WEEK, listWeekDates } from '../lib/periods';
 import { DateGrid } from './DateGrid';
 import { TimeGrid } from './TimeGrid';
 
-const LANE_HEIGHT = 28;
-const MAX_VISIBLE_LANE_COUNT = 3.5;
-const HIT_SLOP = { top: 8, bottom: 8 };
+const LANE_HEIGHT = MIN_TOUCH_SIZE;
+// The half lane shows that the list scrolls.
+const MAX_VISIBLE_LANE_COUNT = 2.5;
 
 const convertDaysToWidth = (dayCount) => `${(dayCount * 100) / DAYS_PER_WEEK}%`;
 
-function AllDayBar({ span: { from, to, lane }, tone, icon: Icon, title, ...touchableProps }) {
+function AllDayBar({ span: { from, to, lane }, tone, icon: Icon, lines, ...touchableProps }) {
   const styles = useStyles();
   const { fill, text } = useTheme().tones[tone];
   const frame = {
@@ -29,19 +29,22 @@ function AllDayBar({ span: { from, to, lane }, tone, icon: Icon, title, ...touch
   };
 
   return (
-    <View style={[styles.barFrame, frame]}>
-      <Touchable hitSlop={HIT_SLOP} style={[styles.bar, { backgroundColor: fill }]} {...touchableProps}>
-        {Icon && <Icon size={11} color={text} />}
-        <AppText
-          variant="pill"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={[styles.barTitle, { color: text }]}
-        >
-          {title}
-        </AppText>
-      </Touchable>
-    </View>
+    <Touchable style={[styles.barFrame, frame]} {...touchableProps}>
+      <View style={[styles.bar, { backgroundColor: fill }]}>
+        {Icon && <Icon size={12} color={text} />}
+        {lines.map((line, index) => (
+          <AppText
+            key={index}
+            variant="pill"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={{ color: text }}
+          >
+            {line}
+          </AppText>
+        ))}
+      </View>
+    </Touchable>
   );
 }
 
@@ -56,7 +59,7 @@ function AbsenceBar({ span }) {
     <AllDayBar
       span={span}
       tone={getAbsenceTone(absence)}
-      title={`${name ?? ''} · ${status}`}
+      lines={[name, status]}
       aria-label={`${name ?? ''}, ${status}, ${formatAbsenceDates(absence)}`}
       onPress={() => openAbsence(absence)}
     />
@@ -72,7 +75,7 @@ function DeadlineBar({ span }) {
       span={span}
       tone="red"
       icon={Flag}
-      title={title}
+      lines={[title]}
       aria-label={`${t('deadline')}: ${title}`}
       onPress={() => openDeadline(span.deadline)}
     />
@@ -115,6 +118,5 @@ const useStyles = createStyles(({ colors }) => ({
   grid: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
   lanes: { marginVertical: 4, marginLeft: HOUR_LABEL_WIDTH },
   barFrame: { position: 'absolute', height: LANE_HEIGHT, padding: 1.5 },
-  bar: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 4, borderRadius: 6 },
-  barTitle: { flex: 1 },
+  bar: { flex: 1, justifyContent: 'center', gap: 1, paddingHorizontal: 4, borderRadius: 6 },
 }));

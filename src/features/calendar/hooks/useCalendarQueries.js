@@ -5,7 +5,7 @@ import { fetchAbsences, fetchAvailability, fetchCalendar, fetchEvent } from '../
 import { calendarKeys } from '../api/queryKeys';
 import { listMonthWeeks } from '../lib/periods';
 
-export const OPEN_REQUESTS_FILTER = { isReviewable: true, absenceStatus: 'requested' };
+export const OPEN_REQUESTS_FILTER = { isReviewable: true, absenceStatus: 'requested', isEarliestFirst: true };
 
 /** Loads the whole weeks of `date`'s month, so that all views of that month share one request. */
 export function useCalendarMonth(date, scope) {

@@ -1,8 +1,10 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
+import Users from 'lucide-react-native/icons/users';
 
 export const ABSENCE_TYPE_ICONS = {
   vacation: TreePalm,
@@ -22,6 +24,10 @@ export function getMeetingTone({ repeat, attendeeIds }) {
     return 'green';
   }
   return repeat === 'never' ? 'brand' : 'blue';
+}
+
+export function getMeetingIcon({ repeat }) {
+  return repeat === 'never' ? Users : Repeat;
 }
 
 export function getAbsenceTone({ absenceStatus }) {

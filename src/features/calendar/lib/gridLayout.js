@@ -1,12 +1,14 @@
 import dayjs from 'dayjs';
 
 import { getDayBounds } from '../../../domain/dates';
+import { MIN_TOUCH_SIZE } from '../../../theme';
 
 const MINUTES_PER_DAY = 24 * 60;
 const MIN_BLOCK_MINUTES = 30;
 
-export const HOUR_HEIGHT = 68;
-export const HOUR_LABEL_WIDTH = 48;
+// The shortest block is a full touch target.
+export const HOUR_HEIGHT = (MIN_TOUCH_SIZE * 60) / MIN_BLOCK_MINUTES;
+export const HOUR_LABEL_WIDTH = 44;
 
 export const convertMinutesToPoints = (minutes) => (minutes * HOUR_HEIGHT) / 60;
 
@@ -17,10 +19,10 @@ export function getMinuteOfDay(instant) {
 }
 
 /**
- * Gives each half-open interval (`from`, `to`) the first lane that is free. `laneCount` is that of its
- * group: the intervals that overlap it directly or through others.
+ * Gives each half-open interval (`from`, `to`) the first lane that is free, and returns them in groups that
+ * overlap directly or through others. `laneCount` is that of the interval's group.
  */
-export function assignLanes(intervals) {
+export function groupIntoLanes(intervals) {
   const sortedIntervals = [...intervals].sort(
     (first, second) => first.from - second.from || second.to - first.to,
   );
@@ -35,21 +37,33 @@ export function assignLanes(intervals) {
     laneEnds[lane] = interval.to;
     items.push({ ...interval, lane });
   }
-  return groups.flatMap(({ laneEnds, items }) =>
-    items.map((item) => ({ ...item, laneCount: laneEnds.length })),
-  );
+  return groups.map(({ laneEnds, items }) => items.map((item) => ({ ...item, laneCount: laneEnds.length })));
 }
 
-/** Returns `{meeting, from, to, lane, laneCount}` in minutes of `date`, each tall enough to read. */
-export function layoutMeetings(meetings, date) {
+function mergeBlocks(blocks) {
+  return {
+    meetings: blocks.flatMap((block) => block.meetings),
+    from: blocks[0].from,
+    to: Math.max(...blocks.map((block) => block.to)),
+    lane: 0,
+    laneCount: 1,
+  };
+}
+
+/**
+ * Returns `{meetings, from, to, lane, laneCount}` in minutes of `date`, each tall enough to read. A block has
+ * one meeting, except that overlapping meetings that need more than `maxLaneCount` lanes share one.
+ */
+export function layoutMeetings(meetings, date, maxLaneCount = Infinity) {
   const [dayStart, dayEnd] = getDayBounds(date);
-  return assignLanes(
-    meetings.map((meeting) => {
-      const startMinute = Date.parse(meeting.start) < dayStart ? 0 : getMinuteOfDay(meeting.start);
-      const endMinute = Date.parse(meeting.end) >= dayEnd ? MINUTES_PER_DAY : getMinuteOfDay(meeting.end);
-      const from = Math.min(startMinute, MINUTES_PER_DAY - MIN_BLOCK_MINUTES);
-      return { meeting, from, to: Math.max(endMinute, from + MIN_BLOCK_MINUTES) };
-    }),
+  const intervals = meetings.map((meeting) => {
+    const startMinute = Date.parse(meeting.start) < dayStart ? 0 : getMinuteOfDay(meeting.start);
+    const endMinute = Date.parse(meeting.end) >= dayEnd ? MINUTES_PER_DAY : getMinuteOfDay(meeting.end);
+    const from = Math.min(startMinute, MINUTES_PER_DAY - MIN_BLOCK_MINUTES);
+    return { meetings: [meeting], from, to: Math.max(endMinute, from + MIN_BLOCK_MINUTES) };
+  });
+  return groupIntoLanes(intervals).flatMap((blocks) =>
+    blocks[0].laneCount > maxLaneCount ? mergeBlocks(blocks) : blocks,
   );
 }
 
@@ -63,5 +77,5 @@ export function layoutAllDayEvents({ absences, deadlines }, dates) {
     ...absences.map((absence) => ({ absence, ...getSpan(absence.startDate, absence.endDate) })),
     ...deadlines.map((deadline) => ({ deadline, ...getSpan(deadline.deadline, deadline.deadline) })),
   ];
-  return assignLanes(intervals.filter(({ from, to }) => from < to));
+  return groupIntoLanes(intervals.filter(({ from, to }) => from < to)).flat();
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { assignLanes, layoutAllDayEvents, layoutMeetings } from './gridLayout';
+import { groupIntoLanes, layoutAllDayEvents, layoutMeetings } from './gridLayout';
 import { listWeekDates } from './periods';
 
 const buildMeeting = (start, end) => ({
@@ -22,6 +22,17 @@ test('overlapping meetings are side by side, and a later one has the full width'
   ]);
 });
 
+test('meetings that need more lanes than fit share one block', () => {
+  const meetings = [
+    buildMeeting('2027-05-04T09:00', '2027-05-04T11:00'),
+    buildMeeting('2027-05-04T09:30', '2027-05-04T10:30'),
+  ];
+
+  expect(layoutMeetings(meetings, '2027-05-04', 1)).toEqual([
+    { meetings, from: 9 * 60, to: 11 * 60, lane: 0, laneCount: 1 },
+  ]);
+});
+
 test('overlapping intervals never share a lane and agree on the lane count', () => {
   const interval = fc
     .tuple(fc.nat(20), fc.integer({ min: 1, max: 6 }))
@@ -29,7 +40,7 @@ test('overlapping intervals never share a lane and agree on the lane count', () 
 
   fc.assert(
     fc.property(fc.array(interval), (intervals) => {
-      const items = assignLanes(intervals);
+      const items = groupIntoLanes(intervals).flat();
       const overlappingPairs = items.flatMap((first, index) =>
         items
           .slice(index + 1)

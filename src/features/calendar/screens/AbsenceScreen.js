@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,7 @@ import {
   SkeletonList,
   useConfirm,
 } from '../../../components';
-import { useIsOnline } from '../../../store';
+import { useIsOnline, useMembership } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { AbsenceCard } from '../components/AbsenceCard';
 import { ReverseDecisionRow } from '../components/ReviewButtons';
@@ -30,18 +31,20 @@ function WithdrawRow({ absence }) {
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const member = useDirectoryRecord('members', absence.creatorId);
+  // A member withdraws their own absence, and an Admin removes someone else's.
+  const action = useMembership().memberId === absence.creatorId ? 'withdraw' : 'remove';
   const { mutate: deleteEvent, isPending } = useDeleteEvent();
 
   function closeScreen() {
-    showToast(t('absence.withdrawn'));
+    showToast(t(`absence.${action}.done`));
     navigation.goBack();
   }
 
   async function withdrawAbsence() {
     const isConfirmed = await confirm({
-      title: t('absence.withdrawPrompt'),
+      title: t(`absence.${action}.prompt`),
       message: `${member?.name ?? ''} · ${formatAbsenceDates(absence)}`,
-      confirmLabel: t('absence.withdraw'),
+      confirmLabel: t(`absence.${action}.action`),
     });
     if (isConfirmed) {
       deleteEvent({ eventId: absence.id }, { onSuccess: closeScreen, onError: showErrorToast });
@@ -50,8 +53,8 @@ function WithdrawRow({ absence }) {
 
   return (
     <ListRow
-      icon={Undo2}
-      title={t('absence.withdraw')}
+      icon={action === 'withdraw' ? Undo2 : Trash2}
+      title={t(`absence.${action}.action`)}
       titleColor="danger"
       trailing={null}
       disabled={!isOnline || isPending}

@@ -38,7 +38,7 @@ function NewMeetingForm({ date, hour }) {
   );
 }
 
-function EditMeetingForm({ initialMeeting, scope }) {
+function EditMeetingForm({ initialMeeting, seriesScope }) {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { mutateAsync: updateMeeting } = useUpdateMeeting();
@@ -46,6 +46,7 @@ function EditMeetingForm({ initialMeeting, scope }) {
   const [meeting] = useState(initialMeeting);
   const { id, creatorId, title, notes, repeat, repeatUntil, occurrence, updatedAt } = meeting;
   const { start, end } = occurrence ?? meeting;
+  const scope = repeat === 'never' ? 'all' : seriesScope;
   const attendeeIds = meeting.attendeeIds.filter((memberId) => memberId !== creatorId);
 
   async function saveMeeting(values) {
@@ -75,7 +76,7 @@ function MeetingLoader({ eventId, occurrenceDate, scope = 'all' }) {
   const { t } = useTranslation('calendar');
   return (
     <FormLoader title={t('meeting.edit')} query={useCalendarEvent(eventId, occurrenceDate)}>
-      {(meeting) => <EditMeetingForm initialMeeting={meeting} scope={scope} />}
+      {(meeting) => <EditMeetingForm initialMeeting={meeting} seriesScope={scope} />}
     </FormLoader>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -8,6 +9,7 @@ import {
   Card,
   Column,
   ListRow,
+  Markdown,
   Notice,
   QueryView,
   RowGroup,
@@ -22,6 +24,7 @@ import { useCalendarEvent } from '../hooks/useCalendarQueries';
 
 function MeetingDetails({ meeting, occurrenceDate, onRefresh }) {
   const { t } = useTranslation('calendar');
+  const navigation = useNavigation();
   const { formatDate, formatDuration, formatLongDate, formatTimeRange } = useCalendarFormat();
   const { start, end } = meeting.occurrence ?? meeting;
   const durationMinutes = Math.round((Date.parse(end) - Date.parse(start)) / 60_000);
@@ -69,16 +72,19 @@ function MeetingDetails({ meeting, occurrenceDate, onRefresh }) {
         <>
           <SectionHeader title={t('meeting.notes')} />
           <Card>
-            <AppText variant="message" selectable>
-              {meeting.notes}
-            </AppText>
+            <Markdown text={meeting.notes} />
           </Card>
         </>
       )}
       <SectionHeader title={`${t('meeting.attendees')} · ${meeting.attendeeIds.length}`} />
       <RowGroup>
         {meeting.attendeeIds.map((memberId) => (
-          <AttendeeRow key={memberId} memberId={memberId} isOrganiser={memberId === meeting.creatorId} />
+          <AttendeeRow
+            key={memberId}
+            memberId={memberId}
+            isOrganiser={memberId === meeting.creatorId}
+            onPress={() => navigation.navigate('Profile', { memberId })}
+          />
         ))}
       </RowGroup>
       {meeting.canDelete && <CancelMeetingButton meeting={meeting} />}

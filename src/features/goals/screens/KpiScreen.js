@@ -27,7 +27,9 @@ const canEnterValues = (kpi) => kpi.canEdit && kpi.source === 'manual';
 
 function KpiSummary({ kpi }) {
   const { t } = useTranslation('goals');
-  const { formatOwner, formatKpiDate } = useGoalFormat();
+  const { formatOwner, formatAxisDate, formatKpiDate } = useGoalFormat();
+  const formatPointLabel = (date) =>
+    kpi.source === 'manual' ? formatAxisDate(date) : formatKpiDate(kpi, date);
   const details = [formatOwner(kpi.departmentId), kpi.isLowerBetter && t('kpi.lowerIsBetter')];
   return (
     <Card>
@@ -41,7 +43,7 @@ function KpiSummary({ kpi }) {
       <KpiFigure kpi={kpi} variant="hero" />
       {kpi.history.length > 0 && (
         <TrendChart
-          points={kpi.history.map(({ date, value }) => ({ label: formatKpiDate(kpi, date), value }))}
+          points={kpi.history.map(({ date, value }) => ({ label: formatPointLabel(date), value }))}
           target={kpi.target}
           color={getKpiColor(kpi)}
           label={t('chartLabel', { name: kpi.name })}
