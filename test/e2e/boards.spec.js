@@ -261,3 +261,12 @@ test('a task made offline for a deleted board is saved to another with its time'
     .poll(async () => (await member.fetchJson('GET', '/tasks')).items)
     .toMatchObject([{ title: 'Brief', boardId: otherBoard.id, loggedMinutes: 60 }]);
 });
+
+test('a new board is in the only department unless another is chosen', async ({ page, workspace }) => {
+  await signIn(page, workspace.admin);
+  await page.getByRole('tab', { name: 'Boards' }).click();
+
+  await pressButton(page, 'New board');
+
+  await expect(page.getByRole('button', { name: 'Department: Design' })).toBeVisible();
+});

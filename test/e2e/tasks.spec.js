@@ -156,3 +156,13 @@ test('time is added by hand as not billable', async ({ page, workspace }) => {
     .poll(async () => (await workspace.member.fetchJson('GET', `/time-entries?taskId=${task.id}`)).items)
     .toMatchObject([{ billable: false }]);
 });
+
+test('the Performer row offers the member first and assigns them', async ({ page, workspace }) => {
+  const { colleague } = workspace;
+  await openTask(page, colleague, await createTask(workspace, colleague, { title: 'Basket' }));
+
+  await pressButton(page, /^Performer/);
+  await page.getByRole('radio').nth(1).filter({ hasText: 'You' }).click();
+
+  await expect.poll(() => listItems(colleague, '/tasks')).toMatchObject([{ performerId: colleague.id }]);
+});

@@ -55,7 +55,7 @@ test('board', async ({ page }) => {
 
 test('managing a board', async ({ page }) => {
   await openDemoBoard(page, logins.manager);
-  await pressButton(page, 'More actions');
+  await pressButton(page, 'Actions: Website projects');
   await captureScreen(page, 'boards/menu');
   await pressButton(page, 'Delete board');
   await captureScreen(page, 'boards/delete');

@@ -8,9 +8,11 @@ import { TemplateFormScreen } from './screens/TemplateFormScreen';
 import { TemplatesScreen } from './screens/TemplatesScreen';
 import { TimeEntryFormScreen } from './screens/TimeEntryFormScreen';
 
+export { DirectoryLoader } from './components/DirectoryLoader';
 export { MoveTaskSheet } from './components/MoveTaskSheet';
 export { TaskCard } from './components/TaskCard';
 export { useMoveTask } from './hooks/useMoveTask';
+export { usePerformerOptions, useUnassignedOption } from './hooks/usePerformerOptions';
 
 export const tasksFeature = {
   order: 21,

@@ -11,7 +11,7 @@ const pressButton = (page, name) =>
   page.getByRole('button', { name }).filter({ visible: true }).last().click();
 
 async function chooseBoardAction(page, name) {
-  await pressButton(page, 'More actions');
+  await pressButton(page, /^Actions: /);
   await pressButton(page, name);
 }
 

@@ -41,7 +41,9 @@ function ColumnHeader({ column }) {
       <AppText role="heading" variant="cardTitle" numberOfLines={1} style={styles.title}>
         {column.title}
       </AppText>
-      <AppText variant="meta">{totals.filter(Boolean).join(' · ')}</AppText>
+      <AppText variant="meta" maxFontSizeMultiplier={1.4}>
+        {totals.filter(Boolean).join(' · ')}
+      </AppText>
     </Row>
   );
 }

@@ -1,6 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { Fragment, useCallback, useState } from 'react';
@@ -63,6 +65,8 @@ function LibraryRows({ archivedBoards, departments }) {
   const { t } = useTranslation('boards');
   const navigation = useNavigation();
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
+  const { colors } = useTheme();
+  const Chevron = isArchiveOpen ? ChevronUp : ChevronDown;
   return (
     <RowGroup style={{ marginTop: 10 }}>
       <ListRow
@@ -75,6 +79,7 @@ function LibraryRows({ archivedBoards, departments }) {
           icon={Archive}
           title={t('archivedBoards')}
           value={String(archivedBoards.length)}
+          trailing={<Chevron size={18} color={colors.control} />}
           aria-expanded={isArchiveOpen}
           onPress={() => setIsArchiveOpen(!isArchiveOpen)}
         />

@@ -2,25 +2,20 @@ import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '../../../components';
-import { useDirectory, useDirectoryRecord } from '../../../sync';
-import { FirstLoadState } from '../../offline';
+import { useDirectoryRecord } from '../../../sync';
+import { DirectoryLoader } from '../../tasks';
 
 /** Renders `children(board)`, or a screen called `title` that says why there is no board. */
 export function BoardLoader({ boardId, title, children }) {
   const { t } = useTranslation('boards');
   const board = useDirectoryRecord('boards', boardId);
-  const isDirectoryLoaded = useDirectory().members.length > 0;
-
-  if (board) {
-    return children(board);
-  }
-  return (
-    <Screen title={title}>
-      {isDirectoryLoaded ? (
+  return board ? (
+    children(board)
+  ) : (
+    <DirectoryLoader title={title}>
+      <Screen title={title}>
         <EmptyState icon={SquareKanban} title={t('missing.title')} message={t('missing.message')} />
-      ) : (
-        <FirstLoadState fetchName="directory" />
-      )}
-    </Screen>
+      </Screen>
+    </DirectoryLoader>
   );
 }

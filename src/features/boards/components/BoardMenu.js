@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { ActionSheet, IconButton, showErrorToast, showToast, useConfirm } from '../../../components';
+import { ActionSheet, AppText, showErrorToast, showToast, Touchable, useConfirm } from '../../../components';
 import { useIsOnline, useMembership } from '../../../store';
 import { storeDirectory, updateBoard, updateSnapshot } from '../../../sync';
+import { MIN_TOUCH_SIZE, useTheme } from '../../../theme';
 import { deleteBoard } from '../api/boardsApi';
 
 function removeBoard(snapshot, boardId) {
@@ -18,9 +20,10 @@ function removeBoard(snapshot, boardId) {
   storeDirectory(snapshot, { ...snapshot.directory, boards });
 }
 
-/** A Manager's actions. Deletion cannot be undone, so it is not queued like the others. */
+/** The header's title for a Manager. Deletion cannot be undone, so it is not queued like the other actions. */
 export function BoardMenu({ board }) {
   const { t } = useTranslation('boards');
+  const { colors } = useTheme();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -51,7 +54,22 @@ export function BoardMenu({ board }) {
 
   return (
     <>
-      <IconButton icon={EllipsisVertical} label={t('moreActions')} onPress={() => setIsOpen(true)} />
+      <Touchable
+        aria-label={t('recordMenu.label', { name: board.name })}
+        onPress={() => setIsOpen(true)}
+        style={styles.title}
+      >
+        <AppText
+          role="heading"
+          variant="header"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
+          {board.name}
+        </AppText>
+        <ChevronDown size={18} color={colors.muted} />
+      </Touchable>
       {isOpen && (
         <ActionSheet
           title={board.name}
@@ -78,3 +96,8 @@ export function BoardMenu({ board }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  name: { flexShrink: 1 },
+});

@@ -2,10 +2,11 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText, CountBadge, IconButton, Row, Touchable } from '../../../components';
 import { useDirectoryRecord } from '../../../sync';
-import { createStyles, radii, useTheme } from '../../../theme';
+import { createStyles, MIN_TOUCH_SIZE, radii, useTheme } from '../../../theme';
 import { useTaskFilters } from '../hooks/useTaskFilters';
 import { FilterSheet } from './FilterSheet';
 
@@ -37,11 +38,13 @@ function FilterTag({ name, value, onRemove }) {
   const { tones } = useTheme();
   const label = useDirectoryRecord(DIRECTORY_LISTS[name], value)?.name ?? t('tasks:unassigned');
   return (
-    <Touchable aria-label={t('filters.remove', { label })} hitSlop={7} onPress={onRemove} style={styles.tag}>
-      <AppText variant="label" numberOfLines={1} style={styles.tagLabel}>
-        {label}
-      </AppText>
-      <X size={14} color={tones.brand.text} />
+    <Touchable aria-label={t('filters.remove', { label })} onPress={onRemove} style={styles.target}>
+      <View style={styles.tag}>
+        <AppText variant="label" numberOfLines={1} style={styles.tagLabel}>
+          {label}
+        </AppText>
+        <X size={14} color={tones.brand.text} />
+      </View>
     </Touchable>
   );
 }
@@ -52,7 +55,7 @@ export function ActiveFilters({ names }) {
   const activeNames = names.filter((name) => filters[name]);
   return (
     activeNames.length > 0 && (
-      <Row wrap style={{ paddingVertical: 2 }}>
+      <Row wrap style={{ rowGap: 0, marginVertical: -5 }}>
         {activeNames.map((name) => (
           <FilterTag
             key={name}
@@ -68,9 +71,9 @@ export function ActiveFilters({ names }) {
 
 const useStyles = createStyles(({ tones }) => ({
   badge: { position: 'absolute', top: 3, right: 1 },
+  target: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   tag: {
     minHeight: 30,
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -1,25 +1,20 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, SelectField, Sheet, useMemberOptions } from '../../../components';
-import { useMembership } from '../../../store';
+import { Button, Row, SelectField, Sheet } from '../../../components';
 import { useDirectory } from '../../../sync';
+import { usePerformerOptions, useUnassignedOption } from '../../tasks';
 import { useTaskFilters } from '../hooks/useTaskFilters';
 import { NO_FILTERS, UNASSIGNED } from '../lib/filters';
 
 const convertToOption = ({ id, name }) => ({ value: id, label: name });
 
 function useFilterOptions(filters) {
-  const { t } = useTranslation('tasks');
-  const { memberId } = useMembership();
+  const unassignedOption = useUnassignedOption(UNASSIGNED);
   const { departments, boards } = useDirectory();
-  const memberOptions = useMemberOptions([filters.performerId]);
+  const performerOptions = usePerformerOptions(filters.performerId);
   return {
-    performerId: [
-      ...memberOptions.filter(({ value }) => value === memberId),
-      ...memberOptions.filter(({ value }) => value !== memberId),
-      { value: UNASSIGNED, label: t('unassigned') },
-    ],
+    performerId: [...performerOptions, unassignedOption],
     departmentId: departments.map(convertToOption),
     boardId: boards
       .filter(({ id, archivedAt }) => !archivedAt || id === filters.boardId)

@@ -8,6 +8,7 @@ import { buildRules, FormScreen, REQUIRED, SelectField, TextField } from '../../
 import { FIRST_COLUMN_KEY, LAST_COLUMN_KEY } from '../../../domain/columns';
 import { useMembership } from '../../../store';
 import { createBoard, updateBoard, useDirectory } from '../../../sync';
+import { DirectoryLoader } from '../../tasks';
 import { BoardLoader } from '../components/BoardLoader';
 import { ColumnsField } from '../components/ColumnsField';
 import { selectBoardTasks, selectLoadedBoard } from '../lib/selectors';
@@ -27,7 +28,8 @@ function BoardForm({ currentBoard }) {
   const form = useForm({
     defaultValues: {
       name: board?.name ?? '',
-      departmentId: board?.departmentId ?? departmentId,
+      departmentId:
+        board?.departmentId ?? departmentId ?? (departments.length === 1 ? departments[0].id : null),
       columns:
         board?.columns ?? DEFAULT_COLUMN_KEYS.map((key) => ({ key, title: t(`defaultColumns.${key}`) })),
       taskDestinations: {},
@@ -56,6 +58,7 @@ function BoardForm({ currentBoard }) {
       <TextField
         control={form.control}
         name="name"
+        autoFocus={!board}
         rules={buildRules('BoardCreate', 'name')}
         label={t('name')}
       />
@@ -81,6 +84,8 @@ export function BoardFormScreen({ route }) {
       {(board) => <BoardForm currentBoard={board} />}
     </BoardLoader>
   ) : (
-    <BoardForm />
+    <DirectoryLoader title={t('newBoard')}>
+      <BoardForm />
+    </DirectoryLoader>
   );
 }

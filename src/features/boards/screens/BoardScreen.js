@@ -101,7 +101,6 @@ function LoadedBoard({ board }) {
       />
       <FilterButton names={FILTER_NAMES} />
       {addTask && <IconButton icon={Plus} label={t('tasks:newTask')} onPress={() => addTask()} />}
-      {isManager && <BoardMenu board={board} />}
     </>
   );
   const headerContent = (
@@ -131,7 +130,11 @@ function LoadedBoard({ board }) {
   );
 
   return (
-    <Screen title={board.name} actions={actions} headerContent={headerContent}>
+    <Screen
+      title={isManager ? <BoardMenu board={board} /> : board.name}
+      actions={actions}
+      headerContent={headerContent}
+    >
       <BoardBody
         boardColumns={boardColumns}
         pager={pager}

@@ -6,11 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { ListRow, MemberAvatar, OptionSheet, useMemberOptions } from '../../../components';
+import { ListRow, MemberAvatar, OptionSheet } from '../../../components';
 import { convertToCalendarDate } from '../../../domain/dates';
 import { useFormat } from '../../../i18n/useFormat';
 import { useServices } from '../../../runtime';
 import { updateTask, useDirectoryRecord } from '../../../sync';
+import { usePerformerOptions, useUnassignedOption } from '../hooks/usePerformerOptions';
 
 /** The state of a picker for the field `name`. `saveValue` closes it and queues the value if it is new. */
 function useFieldPicker(task, name) {
@@ -32,7 +33,8 @@ function useFieldPicker(task, name) {
 export function PerformerRow({ task }) {
   const { t } = useTranslation('tasks');
   const performer = useDirectoryRecord('members', task.performerId);
-  const memberOptions = useMemberOptions([task.performerId]);
+  const unassignedOption = useUnassignedOption(null);
+  const performerOptions = usePerformerOptions(task.performerId);
   const { isOpen, openPicker, closePicker, saveValue } = useFieldPicker(task, 'performerId');
   return (
     <>
@@ -46,7 +48,7 @@ export function PerformerRow({ task }) {
       {isOpen && (
         <OptionSheet
           title={t('performer')}
-          options={[{ value: null, label: t('unassigned') }, ...memberOptions]}
+          options={[unassignedOption, ...performerOptions]}
           value={task.performerId}
           onChange={saveValue}
           onClose={closePicker}

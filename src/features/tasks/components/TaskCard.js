@@ -24,12 +24,15 @@ import { TimerButton } from '../../timer';
 import { useLoggedTime } from '../hooks/useLoggedTime';
 import { StatusPill } from './StatusPill';
 
+/** The performer, the time and the timer button share one line. */
+const MAX_FOOTER_FONT_SCALE = 1.4;
+
 function LoggedTime({ task }) {
   const { colors } = useTheme();
   return (
     <Row gap={4}>
       <Timer size={14} color={colors.muted} />
-      <AppText variant="meta" isTabular>
+      <AppText variant="meta" isTabular maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
         {useLoggedTime(task).text}
       </AppText>
     </Row>
@@ -113,7 +116,12 @@ export const TaskCard = memo(function TaskCard({ task, showsBoard = false, onMov
         <Divider />
         <Row style={styles.footer}>
           {performer && <MemberAvatar memberId={performer.id} size={28} />}
-          <AppText variant="meta" numberOfLines={1} style={styles.fill}>
+          <AppText
+            variant="meta"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
+            style={styles.fill}
+          >
             {performer?.name ?? t('unassigned')}
           </AppText>
           <LoggedTime task={task} />

@@ -1,19 +1,11 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import {
-  DateField,
-  FeatureSlot,
-  FormScreen,
-  REQUIRED,
-  Row,
-  SelectField,
-  useMemberOptions,
-} from '../../../components';
+import { DateField, FeatureSlot, FormScreen, REQUIRED, SelectField } from '../../../components';
 import { FIRST_COLUMN_KEY } from '../../../domain/columns';
 import { useDirectory, useDirectoryRecord } from '../../../sync';
+import { usePerformerOptions } from '../hooks/usePerformerOptions';
 import { ChecklistField, EstimateField, TitleAndDescriptionFields } from './ContentFields';
 
 function BoardAndColumnFields({ form, currentBoardId }) {
@@ -36,7 +28,7 @@ function BoardAndColumnFields({ form, currentBoardId }) {
   }, [columns, getValues, setValue]);
 
   return (
-    <Row gap={10} style={styles.row}>
+    <>
       <SelectField
         control={control}
         name="boardId"
@@ -44,7 +36,6 @@ function BoardAndColumnFields({ form, currentBoardId }) {
         label={t('board')}
         hint={boardOptions.length === 0 && t('form.noBoard')}
         options={boardOptions}
-        style={styles.board}
       />
       <SelectField
         control={control}
@@ -52,9 +43,8 @@ function BoardAndColumnFields({ form, currentBoardId }) {
         label={t('column')}
         options={columns?.map(({ key, title }) => ({ value: key, label: title })) ?? []}
         disabled={!columns}
-        style={styles.column}
       />
-    </Row>
+    </>
   );
 }
 
@@ -62,7 +52,7 @@ function BoardAndColumnFields({ form, currentBoardId }) {
 export function TaskForm({ form, task, children, ...screenProps }) {
   const { t } = useTranslation('tasks');
   const { control } = form;
-  const performerOptions = useMemberOptions([task?.performerId]);
+  const performerOptions = usePerformerOptions(task?.performerId);
 
   return (
     <FormScreen form={form} worksOffline {...screenProps}>
@@ -90,9 +80,3 @@ export function TaskForm({ form, task, children, ...screenProps }) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  board: { flex: 5 },
-  column: { flex: 4 },
-});

@@ -8,6 +8,7 @@ import { showToast } from '../../../components';
 import { pickChangedFields } from '../../../lib/pickChangedFields';
 import { useMembership } from '../../../store';
 import { createTask, selectRejections, updateTask, useDirectory, useTask } from '../../../sync';
+import { DirectoryLoader } from '../components/DirectoryLoader';
 import { TaskForm } from '../components/TaskForm';
 import { TaskLoader } from '../components/TaskLoader';
 import { TemplateChips } from '../components/TemplateChips';
@@ -111,7 +112,11 @@ export function TaskFormScreen({ route }) {
     return <RejectedTaskForm taskId={rejectedTaskId} />;
   }
   if (!taskId) {
-    return <NewTaskForm boardId={boardId} initialValues={initialValues} />;
+    return (
+      <DirectoryLoader title={t('newTask')}>
+        <NewTaskForm boardId={boardId} initialValues={initialValues} />
+      </DirectoryLoader>
+    );
   }
   return openedTask ? (
     <EditTaskForm task={openedTask} />
