@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import fieldLimits from '../../../api/fieldLimits.json';
 import {
   AppText,
   buildRules,
@@ -29,16 +28,6 @@ export function CommentSheet({ task, comment, onClose }) {
     onClose();
   }
 
-  /** A sheet that was swiped away cannot stay open, so the question offers to save. */
-  async function closeSheet() {
-    const text = form.getValues('text').trim();
-    const prompt = { title: t('comments.savePrompt'), confirmLabel: t('save'), cancelLabel: t('discard') };
-    onClose();
-    if (text !== '' && text !== comment.text && (await confirm({ ...prompt, isDestructive: false }))) {
-      dispatch(updateComment(task, comment, text));
-    }
-  }
-
   async function confirmDeletion() {
     onClose();
     const message = comment.text.slice(0, 200);
@@ -48,7 +37,7 @@ export function CommentSheet({ task, comment, onClose }) {
   }
 
   return (
-    <Sheet title={t('comments.one')} onClose={closeSheet}>
+    <Sheet title={t('comments.one')} onClose={onClose}>
       {comment.canEdit ? (
         <>
           <TextField
@@ -56,7 +45,6 @@ export function CommentSheet({ task, comment, onClose }) {
             name="text"
             rules={buildRules('CommentUpdate', 'text')}
             label={t('comments.text')}
-            maxLength={fieldLimits.CommentUpdate.text.maxLength}
             multiline
           />
           <SubmitButton form={form} onSubmit={saveComment} label={t('save')} />
