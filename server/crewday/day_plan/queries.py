@@ -1,7 +1,6 @@
 from datetime import date, datetime
-from typing import Any
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import and_, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
@@ -18,15 +17,13 @@ from crewday.time_entries.queries import select_entries
 from crewday.time_entries.schemas import TimeEntryRead
 
 
-async def list_items(
-    session: AsyncSession, caller: Caller, plan_date: date, *conditions: ColumnElement[Any]
-) -> list[DayPlanItemRead]:
+async def list_items(session: AsyncSession, caller: Caller, plan_date: date) -> list[DayPlanItemRead]:
     rows = await session.execute(
         select_tasks(caller)
         .add_columns(DayPlanItem.id.label("item_id"), DayPlanItem.planned_min, DayPlanItem.carried_from)
         .join_from(Task, DayPlanItem)
         .where(DayPlanItem.member_id == caller.member_id, DayPlanItem.plan_date == plan_date)
-        .where(~DayPlanItem.is_removed, *conditions)
+        .where(~DayPlanItem.is_removed)
         .order_by(DayPlanItem.created_at, DayPlanItem.task_id)
     )
     return [

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.auth.caller import Caller
 from crewday.core.clock import get_now, get_today
+from crewday.day_plan.events import emit_day_changed
 from crewday.invoices.access import lock_invoice
 from crewday.invoices.billing_settings import lock_billing_settings
 from crewday.invoices.errors import InvoiceStaleError
@@ -20,7 +21,6 @@ from crewday.invoices.queries import read_invoice
 from crewday.invoices.schemas import InvoiceRead
 from crewday.invoices.snapshots import is_draft_stale, load_parties
 from crewday.time_entries.models import TimeEntry
-from crewday.time_entries.timer import emit_day_changed
 from crewday.workspaces.time_zone import get_workspace_time_zone
 
 

@@ -11,6 +11,7 @@ from crewday.core.clock import get_now
 from crewday.core.errors import build_conflict_error
 from crewday.core.models import assign_attributes
 from crewday.core.records import insert_once
+from crewday.day_plan.events import emit_plans_changed
 from crewday.members.access import get_active_member
 from crewday.projects.access import get_project
 from crewday.tasks.access import get_task, lock_task, match_deletable_tasks, match_editable_tasks
@@ -110,4 +111,5 @@ async def restore_task(session: AsyncSession, caller: Caller, task_id: UUID) -> 
     task = await lock_task(session, caller, task_id, permission=match_deletable_tasks, include_deleted=True)
     task.deleted_at = None
     emit_task_changed(session, task)
+    await emit_plans_changed(session, task)
     return await read_task(session, caller, task_id)

@@ -1,15 +1,13 @@
 """State transitions of a running entry."""
 
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.core.clock import get_now
 from crewday.core.errors import FieldCode, InvalidInputError
-from crewday.core.schemas import Schema
-from crewday.realtime.events import emit_to_members
+from crewday.day_plan.events import emit_day_changed
 from crewday.tasks.events import emit_task_changed
 from crewday.tasks.models import Task
 from crewday.time_entries.minutes import calculate_minutes
@@ -30,11 +28,6 @@ def set_interval(entry: TimeEntry, started_at: datetime, stopped_at: datetime | 
     entry.stopped_at = stopped_at
     entry.minutes = calculate_minutes(started_at, stopped_at) if stopped_at else 0
     entry.updated_at = get_now()
-
-
-def emit_day_changed(session: AsyncSession, member_id: UUID) -> None:
-    """Tell the member's other devices to refetch the day plan and timer."""
-    emit_to_members(session, [member_id], "day:changed", Schema())
 
 
 async def emit_entry_changed(session: AsyncSession, entry: TimeEntry) -> None:

@@ -67,3 +67,33 @@ async def test_editing_minutes_keeps_the_carried_date(workspace):
     )
 
     assert (item["plannedMin"], item["carriedFrom"]) == (15, MONDAY)
+
+
+async def test_removal_that_is_undone_keeps_the_carried_date(workspace):
+    task = await create_planned_task(workspace.member, MONDAY)
+    await carry_over_items(workspace.member, TUESDAY)
+    path = f"/day-plan/{TUESDAY}/tasks/{task['id']}"
+    await workspace.member.fetch_json("DELETE", path)
+
+    item = await workspace.member.fetch_json("PUT", path)
+
+    assert item["carriedFrom"] == MONDAY
+
+
+async def test_removal_and_its_undo_that_sync_late_keep_the_task_carrying(workspace):
+    task = await create_planned_task(workspace.member, MONDAY)
+    await carry_over_items(workspace.member, TUESDAY)
+    path = f"/day-plan/{MONDAY}/tasks/{task['id']}"
+
+    await workspace.member.fetch_json("DELETE", path)
+    await workspace.member.fetch_json("PUT", path)
+
+    assert [item["taskId"] for item in await carry_over_items(workspace.member, TUESDAY)] == [task["id"]]
+
+
+async def test_carried_items_keep_their_order(workspace):
+    tasks = [await create_planned_task(workspace.member, MONDAY) for _ in range(8)]
+
+    items = await carry_over_items(workspace.member, TUESDAY)
+
+    assert [item["taskId"] for item in items] == [task["id"] for task in tasks]

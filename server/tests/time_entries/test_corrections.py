@@ -69,3 +69,28 @@ async def test_billed_entry_is_read_only(workspace, entry):
     ]
 
     assert [response.json()["code"] for response in responses] == ["entry_billed"] * 3
+
+
+async def test_stale_edit_gets_the_server_version(workspace, entry):
+    await patch_entry(workspace.manager, entry, stoppedAt=format_instant("09:30"))
+
+    response = await patch_entry(workspace.member, entry, billable=False)
+
+    assert (response.status_code, response.json()["serverRecord"]["minutes"]) == (409, 30)
+
+
+async def test_edit_that_moves_the_start_past_the_stop_is_refused(workspace, entry):
+    response = await patch_entry(workspace.member, entry, startedAt=format_instant("10:01"))
+
+    assert (response.status_code, response.json()["fields"]) == (422, {"stoppedAt": "before_start"})
+
+
+async def test_colleague_can_neither_stop_nor_delete(workspace, entry):
+    path = f"/time-entries/{entry['id']}"
+
+    responses = [
+        await workspace.colleague.post(f"{path}/stop", json={"stoppedAt": format_instant("09:30")}),
+        await workspace.colleague.delete(path),
+    ]
+
+    assert [response.status_code for response in responses] == [403, 403]
