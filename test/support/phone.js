@@ -9,7 +9,7 @@ import { createFakeCallAudio, createFakeCallMedia } from './fakeCalls';
 import { createFakeFilePicker, createFakeFileSystem } from './fakeFiles';
 
 function createFakeSocket() {
-  const emitter = new EventEmitter().setMaxListeners(0);
+  const emitter = new EventEmitter();
   return {
     connected: false,
     on: (event, listener) => emitter.on(event, listener),

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import http from 'node:http';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
@@ -32,6 +34,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
   };
 });
+
+// Node's connection pool outlives a test file, and each file's copy of axios adds listeners to a socket that
+// it reuses. Those listeners would keep every earlier file's modules in memory.
+http.globalAgent.destroy();
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
