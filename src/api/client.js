@@ -8,8 +8,8 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export const RETRY_COUNT = 2;
 
 /**
- * The running app's side of each request: `getServerUrl()`, `getWorkspaceId()`, `isNetworkConnected()`,
- * `onReachabilityChange(isReachable)` and the `tokenManager`.
+ * The running app's side of each request: `getServerUrl()`, `getAccountId()`, `getWorkspaceId()`,
+ * `isNetworkConnected()`, `onReachabilityChange(isReachable)`, `onSessionRejected()` and the `tokenManager`.
  */
 let context = null;
 
@@ -51,21 +51,34 @@ export function sendPublicRequest(config) {
   return sendWithRetries({ baseURL: context.getServerUrl(), ...config });
 }
 
-/** Calls `send({baseURL, headers})` as the signed-in member. A 401 causes one token refresh. */
+/** Calls `send({baseURL, headers})` as the signed-in member. A 401 refreshes the token; a second signs out. */
 export async function runWithAccessToken(send, workspaceId = context.getWorkspaceId()) {
-  const { tokenManager, getServerUrl } = context;
+  const { tokenManager, getServerUrl, getAccountId, onSessionRejected } = context;
   const baseURL = getServerUrl();
+  const accountId = getAccountId();
+  // A request can outlast its account's session, and must not be repeated in the next account's name.
+  const isTokenRejected = (error) => error.code === 'unauthorized' && getAccountId() === accountId;
   const sendWithToken = (token) => send({ baseURL, headers: { Authorization: `Bearer ${token}` } });
 
   const accessToken = await tokenManager.getAccessToken(workspaceId);
   try {
     return await sendWithToken(accessToken);
   } catch (error) {
-    if (error.status !== 401) {
+    if (!isTokenRejected(error)) {
       throw error;
     }
-    tokenManager.discardAccessToken(workspaceId, accessToken);
-    return sendWithToken(await tokenManager.getAccessToken(workspaceId));
+  }
+
+  tokenManager.discardAccessToken(workspaceId, accessToken);
+  const newAccessToken = await tokenManager.getAccessToken(workspaceId);
+  try {
+    return await sendWithToken(newAccessToken);
+  } catch (error) {
+    // Without a workspace, a member's route answers 401 although the session is valid.
+    if (isTokenRejected(error) && workspaceId !== null) {
+      onSessionRejected();
+    }
+    throw error;
   }
 }
 

@@ -1,9 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createFakeServer } from '../../test/support/fakeServer';
+import { CREDENTIALS, createFakeServer } from '../../test/support/fakeServer';
 import { createPhone } from '../../test/support/phone';
 import { startSignedInRuntime } from '../../test/support/startRuntime';
-import { sendRequest } from './client';
+import { ApiError } from './ApiError';
+import { runWithAccessToken, sendRequest } from './client';
 
 const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
 
@@ -80,4 +81,26 @@ test("a captive portal's page is an error, not data", async () => {
   await server.scriptResponse('GET /time-entries', { body: '<html>Sign in to Wi-Fi</html>' });
 
   await expect(sendRequest({ url: '/time-entries' })).rejects.toMatchObject({ code: 'unexpected_response' });
+});
+
+test('a 401 that a new access token does not cure signs out', async () => {
+  await server.scriptResponse('GET /time-entries', { status: 401, body: { code: 'unauthorized' } });
+
+  await expect(sendRequest({ url: '/time-entries' })).rejects.toMatchObject({ code: 'unauthorized' });
+
+  await waitFor(() => expect(isSignedIn()).toBe(false));
+  expect(await countRequests('POST /auth/refresh')).toBe(1);
+});
+
+test("a request that gets 401 after another account has signed in is not sent with that account's token", async () => {
+  const sendAsAccountChanges = jest.fn(async () => {
+    await runtime.signOut();
+    await runtime.signIn({ ...CREDENTIALS, email: 'piotr@example.com' });
+    throw new ApiError({ code: 'unauthorized', status: 401, message: 'The access token is revoked' });
+  });
+
+  await expect(runWithAccessToken(sendAsAccountChanges)).rejects.toMatchObject({ status: 401 });
+
+  expect(sendAsAccountChanges).toHaveBeenCalledTimes(1);
+  expect(isSignedIn()).toBe(true);
 });

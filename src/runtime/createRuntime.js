@@ -4,11 +4,10 @@ import { followStoreLanguage } from '../i18n';
 import { createPersistence } from '../storage/persistence';
 import { readValue, removeValue, removeValues } from '../storage/storage';
 import {
-  CACHE_PREFIX,
-  DAY_PREFIX,
   getMemberValuesKey,
   getQueueKey,
   PREFERENCES_KEY,
+  SERVER_DATA_PREFIXES,
   SESSION_KEY,
 } from '../storage/storageKeys';
 import { readAccountState } from '../storage/storedState';
@@ -21,9 +20,11 @@ export function createRuntime(services) {
   const store = createStore();
   const persistence = createPersistence(store);
   const syncEngine = createSyncEngine({ store, persistence });
+  const getAccountId = () => store.getState().session.accountId;
+  const onSessionRejected = () => getAccountId() && closeSession({ wasRejected: true });
   const tokenManager = createTokenManager({
     secureStorage: services.secureStorage,
-    onSessionRejected: () => store.getState().session.accountId && closeSession({ wasRejected: true }),
+    onSessionRejected,
     onWorkspaceUnavailable: (workspaceId) => store.dispatch(membershipEnded(workspaceId)),
   });
   const getServerUrl = () => store.getState().session.serverUrl ?? services.defaultServerUrl;
@@ -39,7 +40,9 @@ export function createRuntime(services) {
     const refreshToken = await tokenManager.clearTokens();
     await persistence.flush().catch(() => {});
     store.dispatch(sessionClosed({ wasRejected }));
-    await Promise.all([removeValues(CACHE_PREFIX), removeValues(DAY_PREFIX)]);
+    // A write that is still running would otherwise put cached data back.
+    await persistence.flush().catch(() => {});
+    await Promise.all(SERVER_DATA_PREFIXES.map(removeValues));
     // Not awaited: invalidating the push token needs a network, and sign-out must not wait for one.
     Promise.allSettled([services.fileSystem.clearDownloads(), services.pushGateway.unregister()]);
     return refreshToken;
@@ -58,6 +61,8 @@ export function createRuntime(services) {
       configureApiClient({
         tokenManager,
         getServerUrl,
+        getAccountId,
+        onSessionRejected,
         getWorkspaceId: () => store.getState().session.workspaceId,
         isNetworkConnected: () => store.getState().device.isNetworkConnected,
         onReachabilityChange: (isServerReachable) => store.dispatch(deviceChanged({ isServerReachable })),

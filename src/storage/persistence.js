@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { serializeRuns } from '../lib/serializeRuns';
 import { deviceChanged } from '../store/deviceSlice';
 import { removeValue, writeEssentialValue, writeValue } from './storage';
-import { CACHE_PREFIX } from './storageKeys';
+import { SERVER_DATA_PREFIXES } from './storageKeys';
 import { listStoredValues } from './storedState';
 
 /** Records are immutable, so comparing references two levels deep finds every change. */
@@ -18,25 +18,36 @@ function isSameValue(first, second) {
 export function createPersistence(store) {
   const writtenValues = new Map();
 
-  async function writeChangedValues() {
-    const storedValues = listStoredValues(store.getState());
-    for (const { key, value, isEssential } of storedValues) {
-      if (!writtenValues.has(key) || !isSameValue(writtenValues.get(key), value)) {
-        // A cached value that does not fit is dropped, so that its outdated version is never shown.
-        await (isEssential
-          ? writeEssentialValue(key, value)
-          : writeValue(key, value).catch(() => removeValue(key)));
-      }
-      // Also for an equal value, so that its next comparison is one of references.
-      writtenValues.set(key, value);
+  async function writeIfChanged({ key, value, isEssential }) {
+    if (!writtenValues.has(key) || !isSameValue(writtenValues.get(key), value)) {
+      // A cached value that does not fit is dropped, so that its outdated version is never shown.
+      await (isEssential
+        ? writeEssentialValue(key, value)
+        : writeValue(key, value).catch(() => removeValue(key)));
     }
+    // Also for an equal value, so that its next comparison is one of references.
+    writtenValues.set(key, value);
+  }
 
-    const currentKeys = new Set(storedValues.map(({ key }) => key));
+  async function removeValuesExcept(currentKeys) {
     for (const key of [...writtenValues.keys()].filter((writtenKey) => !currentKeys.has(writtenKey))) {
       writtenValues.delete(key);
-      if (key.startsWith(CACHE_PREFIX)) {
+      if (SERVER_DATA_PREFIXES.some((prefix) => key.startsWith(prefix))) {
         await removeValue(key);
       }
+    }
+  }
+
+  /** One value that fails does not keep the others, such as the queue, from being written. */
+  async function writeChangedValues() {
+    const storedValues = listStoredValues(store.getState());
+    const errors = [];
+    for (const storedValue of storedValues) {
+      await writeIfChanged(storedValue).catch((error) => errors.push(error));
+    }
+    await removeValuesExcept(new Set(storedValues.map(({ key }) => key)));
+    if (errors.length > 0) {
+      throw errors[0];
     }
   }
 

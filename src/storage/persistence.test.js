@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeServer } from '../../test/support/fakeServer';
 import { startOfflineApp } from '../../test/support/offlineApp';
+import { membershipEnded, memberValueChanged } from '../store';
 import { createComment, selectRunningEntry, selectWorkspaceData, startTimer, updateSnapshot } from '../sync';
 
 const MAX_KEY_BYTES = 2_000_000;
@@ -24,6 +25,8 @@ function limitStorage() {
     await AsyncStorage.multiSet([[key, value]]);
   });
 }
+
+const listKeyKinds = async () => (await AsyncStorage.getAllKeys()).map((key) => key.split('|')[0]).sort();
 
 function addCachedBoards(snapshot, task) {
   for (let index = 0; index < TASK_COUNT; index += 1) {
@@ -66,5 +69,43 @@ describe('with 5,000 cached tasks in full storage, after a restart', () => {
 
   test('the directory was kept', () => {
     expect(app.select(selectWorkspaceData).directory.members).toHaveLength(2);
+  });
+});
+
+describe('with a signed-in app', () => {
+  let server;
+  let task;
+  let app;
+
+  beforeEach(async () => {
+    server = await createFakeServer();
+    task = await server.createTask({ title: 'Timed' });
+    app = await startOfflineApp(server);
+    await app.disconnect();
+  });
+
+  test('drafts that are too large to store do not keep the queue from being stored', async () => {
+    const value = 'x'.repeat(MAX_KEY_BYTES);
+    app.dispatch(memberValueChanged({ memberId: server.memberId, key: 'wikiDraft:new', value }));
+    app.dispatch(startTimer(task));
+
+    await expect(app.runtime.flushStorage()).rejects.toThrow(RangeError);
+    await app.restart();
+
+    expect(app.select(selectRunningEntry)).toMatchObject({ taskTitle: 'Timed' });
+  });
+
+  test('signing out leaves only the queue, drafts, session and preferences', async () => {
+    await app.runtime.signOut();
+
+    expect(await listKeyKinds()).toEqual(['preferences', 'queue', 'session', 'values']);
+  });
+
+  test('losing a workspace removes its cached tasks and day plan', async () => {
+    app.dispatch(membershipEnded(server.memberships[0].id));
+
+    await app.runtime.flushStorage();
+
+    expect(await listKeyKinds()).toEqual(['preferences', 'queue', 'session', 'values']);
   });
 });

@@ -5,7 +5,9 @@ export const PREFERENCES_KEY = 'preferences';
 
 export const CACHE_PREFIX = 'cache|';
 export const BOARD_CACHE_NAME = 'board|';
-export const DAY_PREFIX = 'day|';
+const DAY_PREFIX = 'day|';
+/** Values under these prefixes are copies of the server's data, and are removed when access to it ends. */
+export const SERVER_DATA_PREFIXES = [CACHE_PREFIX, DAY_PREFIX];
 
 export const getQueueKey = (serverUrl, accountId) => `queue|${serverUrl}|${accountId}`;
 export const getMemberValuesKey = (serverUrl, memberId) => `values|${serverUrl}|${memberId}`;

@@ -8,9 +8,11 @@ import {
   reapplyRejection,
   rejectionRemoved,
   restoreTask,
+  selectOwnEntries,
   selectRunningEntry,
   selectTasksById,
   startTimer,
+  stopTimer,
 } from './index';
 
 const LOST_RESPONSE = { ...UNAVAILABLE, isApplied: true, count: ATTEMPT_COUNT };
@@ -175,4 +177,38 @@ test('100 offline drops into one gap keep their order', () => {
 
   const columnTasks = listColumnTasks(Object.values(app.select(selectTasksById)), first.boardId, 'new');
   expect(columnTasks.map((task) => task.title)).toEqual(['First', ...titles.reverse(), 'Second']);
+});
+
+test('time on a task whose creation is refused is one "Not saved" entry with both ends', async () => {
+  const taskId = app.dispatch(createTask({ boardId: first.boardId, title: 'Refused' }));
+  app.dispatch(startTimer(app.getTask(taskId)));
+  const stopTime = Date.now() + 40 * 60_000;
+  app.dispatch(stopTimer(stopTime));
+  await server.scriptResponse('POST /tasks', { status: 409, body: { code: 'board_archived' } });
+
+  await app.reconnect();
+
+  expect(app.getQueue().rejections).toMatchObject([
+    { type: 'createTask' },
+    { type: 'createEntry', payload: { stoppedAt: new Date(stopTime).toISOString() } },
+  ]);
+});
+
+test('time logged offline is saved although its task was deleted meanwhile', async () => {
+  app.dispatch(startTimer(first));
+  app.dispatch(stopTimer(Date.now() + 40 * 60_000));
+  await server.fetchJson('DELETE', `/tasks/${first.id}`);
+
+  await app.reconnect();
+
+  expect((await server.fetchJson('GET', '/time-entries')).items).toMatchObject([{ minutes: 40 }]);
+});
+
+test('a stop before the start, after the clock was set back, logs no time', () => {
+  app.dispatch(startTimer(first));
+
+  app.dispatch(stopTimer(Date.now() - 10 * 60_000));
+
+  const [entry] = app.select(selectOwnEntries);
+  expect(entry).toMatchObject({ stoppedAt: entry.startedAt, minutes: 0 });
 });

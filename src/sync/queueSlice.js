@@ -47,7 +47,15 @@ export const queueSlice = createSlice({
     },
     mutationRejected(state, { payload: { mutation, errorCode } }) {
       settleMutation(state, mutation.id);
-      state.rejections.push({ ...mutation, errorCode });
+      const refusedStart = state.rejections.find(
+        ({ type, recordKey }) => type === 'createEntry' && recordKey === mutation.recordKey,
+      );
+      if (refusedStart && mutation.type === 'stopEntry') {
+        // Applied again without its stop, the start would be a timer that has run ever since.
+        refusedStart.payload.stoppedAt = mutation.payload.stoppedAt;
+      } else {
+        state.rejections.push({ ...mutation, errorCode });
+      }
     },
     rejectionRemoved(state, { payload: mutationId }) {
       state.rejections = state.rejections.filter((rejection) => rejection.id !== mutationId);

@@ -29,8 +29,7 @@ export const dayPlanMutations = {
   planTask: {
     ...planItemOrdering,
     apply(snapshot, { planDate, taskId, plannedMin }) {
-      const item = snapshot.planItems[getPlanItemKey(planDate, taskId)];
-      const carriedFrom = item && !item.isRemoved ? item.carriedFrom : null;
+      const carriedFrom = snapshot.planItems[getPlanItemKey(planDate, taskId)]?.carriedFrom ?? null;
       storePlanItem(snapshot, { taskId, planDate, plannedMin, carriedFrom });
     },
     /** The body is a {@link import('../../api/schema').components['schemas']['DayPlanItemUpdate']}. */

@@ -3,10 +3,10 @@ import { storeRecord } from '../snapshot';
 import { buildVersionedBody } from './buildVersionedBody';
 import { getTaskKey } from './taskMutations';
 
-export const getEntryKey = ({ entryId }) => `entry:${entryId}`;
+const getEntryKey = ({ entryId }) => `entry:${entryId}`;
 
 /** Sets an entry's ends, and moves its task's total by the difference in minutes. */
-export function setEntryInterval(snapshot, entry, startedAt, stoppedAt) {
+function setEntryInterval(snapshot, entry, startedAt, stoppedAt) {
   const minutes = stoppedAt ? calculateMinutes(Date.parse(startedAt), Date.parse(stoppedAt)) : 0;
   if (snapshot.tasks[entry.taskId]) {
     snapshot.tasks[entry.taskId].loggedMinutes += minutes - entry.minutes;
