@@ -5,12 +5,14 @@ import {
   createComment,
   createTask,
   deleteTask,
+  planTask,
   reapplyRejection,
   rejectionRemoved,
   restoreTask,
   selectOwnEntries,
   selectRunningEntry,
   selectTasksById,
+  selectWorkspaceData,
   startTimer,
   stopTimer,
 } from './index';
@@ -211,4 +213,35 @@ test('a stop before the start, after the clock was set back, logs no time', () =
 
   const [entry] = app.select(selectOwnEntries);
   expect(entry).toMatchObject({ stoppedAt: entry.startedAt, minutes: 0 });
+});
+
+describe('when the board was deleted while offline', () => {
+  beforeEach(async () => {
+    app.dispatch(planTask(first));
+    app.editTask(first.id, { title: 'Edited' });
+    app.dispatch(createTask({ boardId: first.boardId, title: 'Created' }));
+    app.dispatch(startTimer(second));
+    await Promise.all([first, second].map(({ id }) => server.fetchJson('DELETE', `/tasks/${id}`)));
+    await server.scriptResponse('POST /tasks|GET /boards/.*', { status: 404, body: { code: 'not_found' } });
+    await server.scriptResponse('GET /directory', { body: { ...server.directory, boards: [] } });
+    await app.reconnect();
+  });
+
+  test('its tasks are gone, also after a restart', async () => {
+    await app.disconnect();
+    await app.restart();
+
+    expect(app.select(selectWorkspaceData)).toEqual(expect.objectContaining({ tasks: {}, loadedBoards: {} }));
+  });
+
+  test('the typed texts are in "Not saved", and nothing stays queued', () => {
+    const typedRejections = app.getQueue().rejections.filter(({ payload }) => payload.fields);
+
+    expect(typedRejections.map(({ payload }) => payload.fields.title)).toEqual(['Edited', 'Created']);
+    expect(app.getQueue().mutations).toEqual([]);
+  });
+
+  test('a timer on one of its tasks keeps its time', () => {
+    expect(app.select(selectRunningEntry)).toMatchObject({ taskTitle: 'Second' });
+  });
 });

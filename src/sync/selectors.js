@@ -57,6 +57,9 @@ export function findRunningEntry(entries) {
 
 export const selectRunningEntry = createSelector([selectOwnEntries], findRunningEntry);
 
+/** An entry's `taskTitle` is as of its last fetch, and is all that is left of a deleted task. */
+export const selectEntryTitle = (state, entry) => selectTask(state, entry.taskId)?.title ?? entry.taskTitle;
+
 export const selectTodayItems = createSelector(
   [(state) => selectWorkspaceData(state).planItems, selectTasksById, selectToday],
   (planItems, tasks, today) =>
@@ -94,6 +97,12 @@ export const selectRejections = createSelector(
   (rejections, workspaceId) => rejections.filter((rejection) => rejection.workspaceId === workspaceId),
   STABLE_LIST,
 );
+
+/** False for an edit of a record that is deleted, until that record is restored. */
+export function selectCanReapply(state, { type, payload, errorCode }) {
+  const { findRecord } = MUTATION_DEFINITIONS[type];
+  return errorCode !== 'not_found' || !findRecord || Boolean(findRecord(selectWorkspaceData(state), payload));
+}
 
 export const getFetchKey = (workspaceId, fetchName) => `${workspaceId}|${fetchName}`;
 

@@ -1,4 +1,11 @@
-const { createPlannedTask, createTask, getCalendarDate, openSection, signIn } = require('./support/actions');
+const {
+  clickButton,
+  createPlannedTask,
+  createTask,
+  getCalendarDate,
+  openSection,
+  signIn,
+} = require('./support/actions');
 const { expect, test } = require('./support/fixtures');
 
 const MINUTE_MS = 60_000;
@@ -111,4 +118,32 @@ test('a task without a performer is offered for today with no search', async ({ 
   await page.getByRole('button', { name: 'Done', exact: true }).click();
 
   await expect(page.getByText('Today · 0 of 1 done')).toBeVisible();
+});
+
+test("a member deletes one of today's entries from My Day", async ({ page, workspace }) => {
+  const { member } = workspace;
+  const task = await createTask(workspace, member, { title: 'Layout' });
+  const [startedAt, stoppedAt] = ['08:00', '08:45'].map((time) => `${getCalendarDate()}T${time}:00Z`);
+  await member.fetchJson('POST', '/time-entries', { taskId: task.id, startedAt, stoppedAt });
+  await signIn(page, member);
+
+  await page.getByRole('button', { name: /^Logged/ }).click();
+  await page.getByRole('button', { name: /^Layout/ }).click();
+  await clickButton(page, 'Delete this time');
+  await clickButton(page, 'Delete');
+
+  await expect.poll(() => listEntries(member)).toEqual([]);
+  await expect(page.getByText('Plan vs fact')).toBeHidden();
+});
+
+test('a task that a Manager restores returns to My Day', async ({ page, workspace }) => {
+  const { member, manager } = workspace;
+  const task = await createPlannedTask(workspace, member, { title: 'Layout' });
+  await manager.fetchJson('DELETE', `/tasks/${task.id}`);
+  await signIn(page, member);
+  await page.getByText('No tasks planned today').waitFor();
+
+  await manager.fetchJson('POST', `/tasks/${task.id}/restore`);
+
+  await expect(getPlanItem(page, 'Layout')).toBeVisible();
 });

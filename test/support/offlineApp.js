@@ -10,6 +10,7 @@ export const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
 export async function startOfflineApp(server) {
   const phone = createPhone(server);
   const app = {
+    phone,
     runtime: await startSignedInRuntime(phone),
     dispatch: (action) => app.runtime.store.dispatch(action),
     select: (selector, ...parameters) => selector(app.runtime.store.getState(), ...parameters),

@@ -36,9 +36,16 @@ function LoggedTime({ item, clientId }) {
     total: formatHoursAndMinutes(item.plannedMin),
   });
   return (
-    <AppText variant="meta" isTabular>
-      {client ? `${client.name} · ${progress}` : progress}
-    </AppText>
+    <Row gap={0} style={{ maxWidth: '100%' }}>
+      {client && (
+        <AppText variant="meta" numberOfLines={1} style={{ flexShrink: 1 }}>
+          {client.name}
+        </AppText>
+      )}
+      <AppText variant="meta" isTabular style={{ flexShrink: 0 }}>
+        {client ? `\u00a0· ${progress}` : progress}
+      </AppText>
+    </Row>
   );
 }
 
@@ -83,6 +90,7 @@ export const PlanItemRow = memo(function PlanItemRow({ item, onOpen }) {
   const task = useTask(item.taskId);
   const { isRunning } = useTaskTimer(task);
   const isDone = Boolean(task.doneAt);
+  const isDue = task.deadline !== null && task.deadline <= today;
 
   return (
     <Animated.View layout={REFLOW}>
@@ -106,7 +114,7 @@ export const PlanItemRow = memo(function PlanItemRow({ item, onOpen }) {
                 label={t('carriedFrom', { date: formatDate(item.carriedFrom) })}
               />
             )}
-            {!isDone && task.deadline <= today && <DeadlinePill deadline={task.deadline} />}
+            {!isDone && isDue && <DeadlinePill deadline={task.deadline} />}
             <WaitingPill taskId={task.id} />
           </Row>
         </Touchable>

@@ -1,12 +1,15 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { AppText, Card, Column, Pill, ProgressBar, Row } from '../../../components';
+import { AppText, Card, Column, Pill, ProgressBar, Row, Touchable } from '../../../components';
 import { isOverPlan } from '../../../domain/dayPlan';
 import { useFormat } from '../../../i18n/useFormat';
-import { radii } from '../../../theme';
+import { MIN_TOUCH_SIZE, radii, useTheme } from '../../../theme';
 import { useLoggedMinutes } from '../hooks/useLoggedMinutes';
-import { selectPlannedMinutes } from '../lib/selectors';
+import { selectPlannedMinutes, selectTodayEntries } from '../lib/selectors';
+import { LoggedTimeSheet } from './LoggedTimeSheet';
 
 function Figure({ label, minutes, color }) {
   const { formatDuration } = useFormat();
@@ -17,6 +20,31 @@ function Figure({ label, minutes, color }) {
         {formatDuration(minutes)}
       </AppText>
     </Column>
+  );
+}
+
+function LoggedFigure({ minutes }) {
+  const { t } = useTranslation('myDay');
+  const { colors } = useTheme();
+  const hasEntries = useSelector((state) => selectTodayEntries(state).length > 0);
+  const [isOpen, setIsOpen] = useState(false);
+  const figure = <Figure label={t('plan.logged')} minutes={minutes} />;
+
+  if (!hasEntries) {
+    return figure;
+  }
+  return (
+    <>
+      <Touchable
+        accessibilityHint={t('entries.title')}
+        onPress={() => setIsOpen(true)}
+        style={{ minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', marginVertical: -4 }}
+      >
+        {figure}
+        <ChevronRight size={18} color={colors.brandText} />
+      </Touchable>
+      {isOpen && <LoggedTimeSheet onClose={() => setIsOpen(false)} />}
+    </>
   );
 }
 
@@ -48,7 +76,7 @@ export function PlanVsFactCard() {
       />
       <Row justify="space-between" wrap>
         {hasPlan && <Figure label={t('plan.planned')} minutes={plannedMinutes} />}
-        <Figure label={t('plan.logged')} minutes={loggedMinutes} />
+        <LoggedFigure minutes={loggedMinutes} />
         {hasPlan && (
           <Figure
             label={remainingMinutes < 0 ? t('plan.extra') : t('plan.left')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { AppText, IconButton, ListRow, OptionSheet, Row } from '../../../components';
-import { useMembership, useMemberValue } from '../../../store';
+import { useMembership, useMemberValue, useRole } from '../../../store';
 import { createTask, planTask, useDirectory } from '../../../sync';
 
 /** Creates a task called `title` for the member, on the board that they used last, and plans it. */
@@ -13,6 +13,7 @@ export function QuickCreateRow({ title, onCreated }) {
   const { t } = useTranslation('myDay');
   const dispatch = useDispatch();
   const { memberId, departmentId } = useMembership();
+  const { isManager } = useRole();
   const boards = useDirectory().boards.filter((board) => !board.archivedAt);
   const [preferredBoardId, setPreferredBoardId] = useMemberValue('quickCreateBoardId', null);
   const [isPickingBoard, setIsPickingBoard] = useState(false);
@@ -28,7 +29,7 @@ export function QuickCreateRow({ title, onCreated }) {
   }
 
   if (!board) {
-    return <AppText variant="meta">{t('add.noBoard')}</AppText>;
+    return <AppText variant="meta">{isManager ? t('add.noBoardForManager') : t('add.noBoard')}</AppText>;
   }
   return (
     <Row>

@@ -1,26 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { AppText, Column, Hero, Row } from '../../../components';
+import { AppText, Column, Hero, Row, Touchable } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useToday } from '../../../store';
-import { selectRunningEntry, selectTodayItems } from '../../../sync';
-import { ElapsedTime, TimerButton } from '../../timer';
+import { selectTodayItems } from '../../../sync';
+import { ElapsedTime, TimerButton, useRunningTimer } from '../../timer';
 import { selectNextTask } from '../lib/selectors';
 
 function HeroLayout({ status, task, children }) {
+  const { t } = useTranslation('myDay');
   const { formatLongDate } = useFormat();
+  const navigation = useNavigation();
   const date = formatLongDate(useToday());
+  const summary = (
+    <Column gap={2}>
+      <AppText variant="item" color="onFill" maxFontSizeMultiplier={1.3} style={{ fontSize: 13 }}>
+        {status ? `${date} · ${status}` : date}
+      </AppText>
+      {children}
+    </Column>
+  );
+
   return (
     <Hero>
       <Row gap={12} style={{ minHeight: 88 }}>
-        <Column fill gap={2}>
-          <AppText variant="item" color="onFill" style={{ fontSize: 13 }}>
-            {status ? `${date} · ${status}` : date}
-          </AppText>
-          {children}
-        </Column>
-        {task && <TimerButton task={task} variant="hero" size={60} />}
+        {task ? (
+          <>
+            <Touchable
+              accessibilityHint={t('hero.opensTask')}
+              onPress={() => navigation.navigate('Task', { taskId: task.id })}
+              style={{ flex: 1 }}
+            >
+              {summary}
+            </Touchable>
+            <TimerButton task={task} variant="hero" size={60} />
+          </>
+        ) : (
+          <Column fill>{summary}</Column>
+        )}
       </Row>
     </Hero>
   );
@@ -28,16 +47,21 @@ function HeroLayout({ status, task, children }) {
 
 export function TimerHero() {
   const { t } = useTranslation('myDay');
-  const entry = useSelector(selectRunningEntry);
+  const timer = useRunningTimer();
   const nextTask = useSelector(selectNextTask);
   const hasPlan = useSelector((state) => selectTodayItems(state).length > 0);
 
-  if (entry) {
+  if (timer) {
     return (
-      <HeroLayout status={t('hero.running')} task={{ id: entry.taskId, title: entry.taskTitle }}>
-        <ElapsedTime startedAt={entry.startedAt} variant="hero" color="onFill" maxFontSizeMultiplier={1.3} />
+      <HeroLayout status={t('hero.running')} task={timer.task}>
+        <ElapsedTime
+          startedAt={timer.entry.startedAt}
+          variant="hero"
+          color="onFill"
+          maxFontSizeMultiplier={1.3}
+        />
         <AppText variant="cardTitle" color="onFill" numberOfLines={2}>
-          {entry.taskTitle}
+          {timer.task.title}
         </AppText>
       </HeroLayout>
     );
@@ -53,7 +77,9 @@ export function TimerHero() {
       >
         {nextTask?.title ?? t(`hero.${idleState}.title`)}
       </AppText>
-      <AppText color="onFill">{nextTask ? t('hero.startHint') : t(`hero.${idleState}.message`)}</AppText>
+      <AppText color="onFill" maxFontSizeMultiplier={1.4}>
+        {nextTask ? t('hero.startHint') : t(`hero.${idleState}.message`)}
+      </AppText>
     </HeroLayout>
   );
 }

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectTasksById, selectTodayItems, STABLE_LIST } from '../../../sync';
+import { getDayBounds } from '../../../domain/dates';
+import { selectToday } from '../../../store';
+import { selectOwnEntries, selectTasksById, selectTodayItems, STABLE_LIST } from '../../../sync';
 
 /** Open items first, each group in the order in which it was planned. */
 export const selectSortedItems = createSelector(
@@ -24,3 +26,12 @@ export const selectPlannedMinutes = createSelector([selectTodayItems], (items) =
 export const selectNextTask = createSelector([selectTodayItems, selectTasksById], (items, tasks) =>
   items.map((item) => tasks[item.taskId]).find((task) => !task.doneAt),
 );
+
+/** The member's entries that overlap today, the latest start first. */
+export const selectTodayEntries = createSelector([selectOwnEntries, selectToday], (entries, today) => {
+  const [dayStart, dayEnd] = getDayBounds(today);
+  return entries
+    .filter(({ startedAt }) => Date.parse(startedAt) < dayEnd)
+    .filter(({ stoppedAt }) => !stoppedAt || Date.parse(stoppedAt) > dayStart)
+    .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt));
+});

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '../../../../test/support/fakeServer';
 import { createPhone } from '../../../../test/support/phone';
@@ -19,6 +19,15 @@ async function createPlannedTask(title, { planDate = TODAY, plannedMin = 60 } = 
   const task = await server.createTask({ title });
   await server.fetchJson('PUT', `/day-plan/${planDate}/tasks/${task.id}`, { plannedMin });
   return task;
+}
+
+/** Logs time between two offsets from today's midnight, in minutes. */
+function logMinutes(task, startOffset, stopOffset) {
+  const [dayStart] = getDayBounds(TODAY);
+  const [startedAt, stoppedAt] = [startOffset, stopOffset].map((offset) =>
+    new Date(dayStart + offset * 60_000).toISOString(),
+  );
+  return server.fetchJson('POST', '/time-entries', { taskId: task.id, startedAt, stoppedAt });
 }
 
 const listPlanItems = async () => (await server.fetchJson('POST', `/day-plan/${TODAY}/carry-over`)).items;
@@ -51,11 +60,7 @@ test('starting a second timer stops the first and saves its minutes', async () =
 
 test('90 logged minutes against a 60-minute plan is over plan', async () => {
   const task = await createPlannedTask('Layout');
-  const [dayStart] = getDayBounds(TODAY);
-  const [startedAt, stoppedAt] = [dayStart, dayStart + 90 * 60_000].map((time) =>
-    new Date(time).toISOString(),
-  );
-  await server.fetchJson('POST', '/time-entries', { taskId: task.id, startedAt, stoppedAt });
+  await logMinutes(task, 0, 90);
 
   await renderSignedInApp(phone);
 
@@ -128,4 +133,70 @@ test('a first load that fails shows the cause instead of an empty plan', async (
   await renderSignedInApp(phone);
 
   expect(await screen.findByText('The server is unavailable. Try again in a moment.')).toBeOnTheScreen();
+});
+
+test.each([
+  [66, 'Within plan'],
+  [67, 'Over plan'],
+])('%i logged minutes against a 60-minute plan read "%s"', async (minutes, expectedText) => {
+  await logMinutes(await createPlannedTask('Layout'), 0, minutes);
+
+  await renderSignedInApp(phone);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('with no plan, the logged time shows without a verdict', async () => {
+  await logMinutes(await server.createTask({ title: 'Layout' }), 0, 45);
+
+  await renderSignedInApp(phone);
+
+  expect(await screen.findByText('45 min')).toBeOnTheScreen();
+  expect(screen.queryByText(/(Within|Over) plan/)).toBeNull();
+});
+
+test("today's entries show each one's share of the day", async () => {
+  await logMinutes(await server.createTask({ title: 'Night shift' }), -30, 60);
+  await renderSignedInApp(phone);
+
+  await pressButton(/^Logged/);
+
+  expect(await screen.findByRole('button', { name: /^Night shift.*23:30 – 01:00.*1:00$/ })).toBeOnTheScreen();
+});
+
+test("an entry of a deleted task opens its form from today's entries", async () => {
+  const task = await server.createTask({ title: 'Layout' });
+  await logMinutes(task, 0, 45);
+  await server.fetchJson('DELETE', `/tasks/${task.id}`);
+  await renderSignedInApp(phone);
+  await pressButton(/^Logged/);
+
+  await pressButton(/^Layout/);
+
+  expect(await screen.findByRole('heading', { name: 'Edit time' })).toBeOnTheScreen();
+});
+
+describe('with a timer on a task that is not planned', () => {
+  let task;
+
+  beforeEach(async () => {
+    task = await server.createTask({ title: 'Layout' });
+    await server.fetchJson('POST', '/time-entries', { taskId: task.id, startedAt: new Date().toISOString() });
+    await renderSignedInApp(phone);
+    await screen.findByRole('button', { name: 'Stop timer: Layout' });
+  });
+
+  test('the timer shows the new title after a rename', async () => {
+    await server.updateTask(task.id, { title: 'Checkout' });
+
+    act(() => void phone.socket.receiveEvent('task:changed', { taskId: task.id, boardId: task.boardId }));
+
+    expect(await screen.findByRole('button', { name: 'Stop timer: Checkout' })).toBeOnTheScreen();
+  });
+
+  test('the timer opens its task', async () => {
+    await pressButton(/Timer running/);
+
+    expect(await screen.findByRole('heading', { name: 'Task' })).toBeOnTheScreen();
+  });
 });

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AppText, Notice } from '../../../components';
+import { Notice } from '../../../components';
 import { translateError } from '../../../i18n';
-import { MUTATION_DEFINITIONS, reapplyRejection, rejectionRemoved, selectRejections } from '../../../sync';
+import { reapplyRejection, rejectionRemoved, selectCanReapply, selectRejections } from '../../../sync';
+import { ChangeDetails } from './ChangeDetails';
 
 function NotSavedNotice({ rejection }) {
   const { t } = useTranslation('offline');
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { id, type, payload, errorCode } = rejection;
-  const typedTexts = MUTATION_DEFINITIONS[type].listTypedTexts?.(payload) ?? [];
+  const canReapply = useSelector((state) => selectCanReapply(state, rejection));
   const cause = errorCode === 'conflict' ? t('changedByColleague') : translateError({ code: errorCode });
 
   return (
@@ -19,7 +20,7 @@ function NotSavedNotice({ rejection }) {
       title={t('notSaved')}
       message={`${t(`changes.${type}`, { title: payload.taskTitle ?? payload.boardName })} ${cause}`}
       actions={[
-        { label: t('applyAgain'), onPress: () => dispatch(reapplyRejection(rejection)) },
+        canReapply && { label: t('applyAgain'), onPress: () => dispatch(reapplyRejection(rejection)) },
         type === 'createTask' && {
           label: t('edit'),
           onPress: () => navigation.navigate('TaskForm', { rejectedTaskId: payload.taskId }),
@@ -27,11 +28,7 @@ function NotSavedNotice({ rejection }) {
         { label: t('discard'), onPress: () => dispatch(rejectionRemoved(id)) },
       ].filter(Boolean)}
     >
-      {typedTexts.map((text, index) => (
-        <AppText key={index} selectable color="title">
-          {t('typedText', { text })}
-        </AppText>
-      ))}
+      <ChangeDetails type={type} payload={payload} />
     </Notice>
   );
 }

@@ -25,7 +25,9 @@ function Strip({ icon: Icon, text, isWarning = false }) {
       style={[styles.strip, isWarning && styles.warning]}
     >
       <Icon size={15} color={color} />
-      <AppText style={[styles.text, { color }]}>{text}</AppText>
+      <AppText maxFontSizeMultiplier={1.4} style={[styles.text, { color }]}>
+        {text}
+      </AppText>
     </Row>
   );
 }

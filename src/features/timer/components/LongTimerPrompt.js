@@ -8,7 +8,7 @@ import { calculateMinutes, MINUTE_MS } from '../../../domain/minutes';
 import { useFormat } from '../../../i18n/useFormat';
 import { useNow } from '../../../lib/useNow';
 import { useMemberValue } from '../../../store';
-import { selectRunningEntry, stopTimer } from '../../../sync';
+import { selectEntryTitle, selectRunningEntry, stopTimer } from '../../../sync';
 
 const LONG_ENTRY_MS = 12 * 60 * MINUTE_MS;
 const CHECK_INTERVAL_MS = 5000;
@@ -17,6 +17,7 @@ function LongTimerSheet({ entry, now, onKeepRunning, onClose }) {
   const { t } = useTranslation('timer');
   const { formatWeekdayDate, formatTime, formatDuration } = useFormat();
   const dispatch = useDispatch();
+  const title = useSelector((state) => selectEntryTitle(state, entry));
   const startTime = Date.parse(entry.startedAt);
   const elapsedMinutes = calculateMinutes(startTime, now);
   const form = useForm({ defaultValues: { minutes: elapsedMinutes } });
@@ -27,7 +28,7 @@ function LongTimerSheet({ entry, now, onKeepRunning, onClose }) {
     <Sheet title={t('long.title')} onClose={onClose}>
       <AppText variant="message">
         {t('long.message', {
-          title: entry.taskTitle,
+          title,
           start: `${formatWeekdayDate(entry.startedAt)}, ${formatTime(entry.startedAt)}`,
         })}
       </AppText>
@@ -49,18 +50,22 @@ function LongTimerSheet({ entry, now, onKeepRunning, onClose }) {
   );
 }
 
-/** Asks once an entry has run for 12 hours, and again 12 hours after each confirmation. */
+/** Asks once an entry has run for 12 hours, and again 12 hours after each answer. */
 export function LongTimerPrompt() {
   const entry = useSelector(selectRunningEntry);
   const now = useNow(entry ? CHECK_INTERVAL_MS : null);
   const [confirmation, setConfirmation] = useMemberValue('longTimerConfirmation', null);
-  const [dismissedEntryId, setDismissedEntryId] = useState(null);
+  // A dismissal is not stored, so the next start of the app asks again.
+  const [dismissal, setDismissal] = useState(null);
 
-  if (!entry || entry.id === dismissedEntryId) {
+  if (!entry) {
     return null;
   }
-  const checkedAt =
-    confirmation?.entryId === entry.id ? confirmation.confirmedAt : Date.parse(entry.startedAt);
+  const checkedAt = Math.max(
+    Date.parse(entry.startedAt),
+    confirmation?.entryId === entry.id ? confirmation.confirmedAt : 0,
+    dismissal?.entryId === entry.id ? dismissal.dismissedAt : 0,
+  );
   return (
     now - checkedAt > LONG_ENTRY_MS && (
       <LongTimerSheet
@@ -68,7 +73,7 @@ export function LongTimerPrompt() {
         entry={entry}
         now={now}
         onKeepRunning={() => setConfirmation({ entryId: entry.id, confirmedAt: now })}
-        onClose={() => setDismissedEntryId(entry.id)}
+        onClose={() => setDismissal({ entryId: entry.id, dismissedAt: now })}
       />
     )
   );

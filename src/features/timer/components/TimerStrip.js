@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { AppText, Row, Touchable } from '../../../components';
 import { openTab } from '../../../lib/openScreen';
-import { selectRunningEntry } from '../../../sync';
 import { createStyles, radii } from '../../../theme';
+import { useRunningTimer } from '../hooks/useRunningTimer';
 import { ElapsedTime } from './ElapsedTime';
 import { TimerButton } from './TimerButton';
 
@@ -14,9 +13,9 @@ export function TimerStrip() {
   const styles = useStyles();
   const { t } = useTranslation('timer');
   const navigation = useNavigation();
-  const entry = useSelector(selectRunningEntry);
+  const timer = useRunningTimer();
 
-  if (!entry) {
+  if (!timer) {
     return null;
   }
   return (
@@ -28,11 +27,11 @@ export function TimerStrip() {
       >
         <View style={styles.dot} />
         <AppText variant="item" color="onFill" numberOfLines={1} style={styles.title}>
-          {entry.taskTitle}
+          {timer.task.title}
         </AppText>
-        <ElapsedTime startedAt={entry.startedAt} variant="cardTitle" color="onFill" />
+        <ElapsedTime startedAt={timer.entry.startedAt} variant="cardTitle" color="onFill" />
       </Touchable>
-      <TimerButton task={{ id: entry.taskId, title: entry.taskTitle }} variant="strip" size={34} />
+      <TimerButton task={timer.task} variant="strip" size={34} />
     </Row>
   );
 }
