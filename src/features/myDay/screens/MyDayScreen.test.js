@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createFakeServer } from '../../../../test/support/fakeServer';
 import { createPhone } from '../../../../test/support/phone';
@@ -161,7 +161,9 @@ test("today's entries show each one's share of the day", async () => {
 
   await pressButton(/^Logged/);
 
-  expect(await screen.findByRole('button', { name: /^Night shift.*23:30 – 01:00.*1:00$/ })).toBeOnTheScreen();
+  const row = await screen.findByRole('button', { name: 'Night shift' });
+  expect(within(row).getByText(/23:30 – 01:00$/)).toBeOnTheScreen();
+  expect(within(row).getByText('1:00')).toBeOnTheScreen();
 });
 
 test("an entry of a deleted task opens its form from today's entries", async () => {
