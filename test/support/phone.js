@@ -9,7 +9,8 @@ import { createFakeCallAudio, createFakeCallMedia } from './fakeCalls';
 import { createFakeFilePicker, createFakeFileSystem } from './fakeFiles';
 
 function createFakeSocket() {
-  const emitter = new EventEmitter();
+  // As in Socket.IO, there is no limit: each open screen has listeners of its own.
+  const emitter = new EventEmitter().setMaxListeners(0);
   return {
     connected: false,
     on: (event, listener) => emitter.on(event, listener),
