@@ -103,6 +103,7 @@ test('an invoice that was marked paid by mistake is voided', async ({ page, work
   await pressButton(page, 'Issue invoice');
   await pressButton(page, 'Mark paid');
 
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Mark unpaid');
   await page.getByRole('button', { name: 'Mark paid' }).waitFor();
   await pressButton(page, 'More actions');

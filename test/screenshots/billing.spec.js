@@ -107,6 +107,8 @@ test('an invoice from preview to nothing to bill', async ({ page, context, works
   await signIn(page, admin);
   await openInvoicePreview(page, project);
   await captureScreen(page, 'invoices/preview');
+  await page.getByText('Total with tax').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'invoices/lines');
   await pressButton(page, 'Choose');
   await captureWithText(page, 'Tomasz Baran', 'invoices/entries');
   await logMinutes(colleague, task, 15);
@@ -125,7 +127,7 @@ test('an invoice from preview to nothing to bill', async ({ page, context, works
   await captureScreen(page, 'invoices/void-confirmation');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Mark paid');
-  await captureWithText(page, 'Mark unpaid', 'invoices/paid');
+  await captureWithText(page, 'This invoice is paid', 'invoices/paid');
   await page.goto(`/project?projectId=${project.id}`);
   await pressButton(page, 'Generate specification / invoice');
   await pressButton(page, 'Preview');

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -41,6 +42,11 @@ export function ClientOverview({ client, onRefresh }) {
     client.address,
     client.taxId && `${t('invoices:party.taxId')}: ${client.taxId}`,
   ];
+  const editAction = client.canEdit && {
+    actionLabel: t('edit'),
+    actionIcon: Pencil,
+    onAction: () => navigation.navigate('ClientForm', { clientId }),
+  };
   const contactsSkeleton = (
     <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={76} radius={radii.card} />
@@ -84,12 +90,12 @@ export function ClientOverview({ client, onRefresh }) {
         {renderContacts}
       </QueryView>
       <FeatureSlot name="clientActions" clientId={clientId} />
-      <SectionHeader title={t('notes')} />
-      <TextCard text={client.notes} placeholder={t('noNotes')} />
+      <SectionHeader title={t('notes')} {...editAction} />
+      <TextCard text={client.notes} placeholder={client.canEdit ? t('noNotes') : t('noNotesAskAdmin')} />
       <QueryView query={projectsQuery} skeleton={null}>
         {renderProjects}
       </QueryView>
-      <SectionHeader title={t('billingDetails')} />
+      <SectionHeader title={t('billingDetails')} {...editAction} />
       <TextCard text={billingLines.filter(Boolean).join('\n')} placeholder={t('noBillingDetails')} />
     </ScrollBody>
   );

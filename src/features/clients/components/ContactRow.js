@@ -73,7 +73,7 @@ export function ContactRow({ contact }) {
             {name}
           </AppText>
           {[position, phone, email].filter(Boolean).map((detail, index) => (
-            <AppText key={index} variant="meta" numberOfLines={1}>
+            <AppText key={index} variant="meta" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {detail}
             </AppText>
           ))}

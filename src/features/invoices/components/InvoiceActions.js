@@ -48,17 +48,19 @@ export function IssuedActions({ invoice, onShare }) {
   });
   return (
     <ActionPair
-      secondary={
-        invoice.status === 'paid'
-          ? { label: t('reopen.action'), ...reopenAction }
-          : { label: t('pay.action'), ...payAction }
-      }
+      secondary={{ label: t('pay.action'), ...payAction }}
       primary={{ label: t('documents.share'), onPress: onShare }}
     />
   );
 }
 
+export function PaidActions({ onShare }) {
+  const { t } = useTranslation('invoices');
+  const isOnline = useIsOnline();
+  return <Button label={t('documents.share')} disabled={!isOnline} onPress={onShare} />;
+}
+
 const styles = StyleSheet.create({
-  secondary: { flexGrow: 2, paddingHorizontal: 8 },
-  primary: { flexGrow: 3, paddingHorizontal: 8 },
+  secondary: { flexGrow: 2, flexShrink: 1, paddingHorizontal: 8 },
+  primary: { flexGrow: 3, flexShrink: 1, paddingHorizontal: 8 },
 });

@@ -8,14 +8,16 @@ function AmountRow({ title, subtitle, amount, isTotal = false }) {
   return (
     <Row gap={12} style={styles.row}>
       <Column fill gap={1}>
-        <AppText variant={isTotal ? 'header' : 'item'}>{title}</AppText>
+        <AppText variant={isTotal ? 'header' : 'item'} maxFontSizeMultiplier={1.4}>
+          {title}
+        </AppText>
         {Boolean(subtitle) && (
           <AppText variant="meta" isTabular>
             {subtitle}
           </AppText>
         )}
       </Column>
-      <AppText variant={isTotal ? 'header' : 'label'} isTabular>
+      <AppText variant={isTotal ? 'header' : 'label'} isTabular maxFontSizeMultiplier={1.4}>
         {amount}
       </AppText>
     </Row>

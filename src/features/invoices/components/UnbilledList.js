@@ -53,7 +53,7 @@ function UnbilledProjectCard({ project, onGenerate }) {
         </Row>
       </Touchable>
       <Row wrap justify="space-between" style={styles.line}>
-        <AppText variant="meta" style={styles.name}>
+        <AppText variant="meta" style={styles.dates}>
           {formatDateRange(project.firstDate, project.lastDate)}
         </AppText>
         <Button
@@ -151,5 +151,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 2 },
   summary: { minHeight: MIN_TOUCH_SIZE, gap: 1 },
   line: { rowGap: 0 },
+  dates: { flexGrow: 1, flexBasis: 120 },
   name: { flexShrink: 1 },
 });

@@ -24,7 +24,7 @@ import { useIsOnline } from '../../../store';
 import { radii, useTheme } from '../../../theme';
 import { PeriodCard } from '../../reports';
 import { changeDraftPeriod } from '../api/invoicesApi';
-import { DraftActions, IssuedActions } from '../components/InvoiceActions';
+import { DraftActions, IssuedActions, PaidActions } from '../components/InvoiceActions';
 import { InvoiceDetails } from '../components/InvoiceDetails';
 import { InvoiceLines } from '../components/InvoiceLines';
 import { InvoiceMenu } from '../components/InvoiceMenu';
@@ -32,7 +32,7 @@ import { InvoiceStatusPill } from '../components/InvoiceStatusPill';
 import { ShareDocumentSheet } from '../components/ShareDocumentSheet';
 import { useInvoice, useInvoiceMutation } from '../hooks/useInvoices';
 
-const ACTIONS_BY_STATUS = { draft: DraftActions, issued: IssuedActions, paid: IssuedActions };
+const ACTIONS_BY_STATUS = { draft: DraftActions, issued: IssuedActions, paid: PaidActions };
 
 function InvoiceHero({ invoice }) {
   const { t } = useTranslation('invoices');

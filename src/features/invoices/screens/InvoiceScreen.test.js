@@ -75,6 +75,7 @@ test('marking an invoice paid can be undone', async () => {
 test('a paid invoice can be marked unpaid', async () => {
   await openInvoice(buildInvoice({ ...ISSUED_FIELDS, status: 'paid' }));
 
+  await pressButton('More actions');
   await pressButton('Mark unpaid');
 
   await waitFor(async () =>

@@ -14,10 +14,6 @@ export function ProjectCard({ project, hasClientName = false }) {
   const navigation = useNavigation();
   const { formatDuration } = useFormat();
   const isClosed = project.status === 'closed';
-  const totals = [
-    t('logged', { duration: formatDuration(project.loggedMinutes) }),
-    project.unbilledMinutes > 0 && t('unbilled', { duration: formatDuration(project.unbilledMinutes) }),
-  ];
 
   return (
     <Card onPress={() => navigation.navigate('Project', { projectId: project.id })}>
@@ -29,11 +25,14 @@ export function ProjectCard({ project, hasClientName = false }) {
           </AppText>
           {hasClientName && <AppText numberOfLines={1}>{project.clientName ?? t('noClient')}</AppText>}
           <Row wrap style={styles.totals}>
-            {totals.filter(Boolean).map((text) => (
-              <AppText key={text} variant="meta">
-                {text}
+            <AppText variant="meta">
+              {t('logged', { duration: formatDuration(project.loggedMinutes) })}
+            </AppText>
+            {project.unbilledMinutes > 0 && (
+              <AppText variant="meta" color="brandText">
+                {t('unbilled', { duration: formatDuration(project.unbilledMinutes) })}
               </AppText>
-            ))}
+            )}
           </Row>
         </Column>
         {isClosed ? <Pill label={t('status.closed')} /> : <ChevronRight size={18} color={colors.control} />}

@@ -12,14 +12,14 @@ export function ProjectHero({ project }) {
       ? [`${t('tasksDone')}: ${t('partOfTotal', { part: project.doneTaskCount, total: project.taskCount })}`]
       : [
           t('ratePerHour', { rate: formatMoney(project.hourlyRate, project.currency) }),
-          t('unbilled', { duration: formatDuration(project.unbilledMinutes) }),
+          project.unbilledMinutes > 0 && t('unbilled', { duration: formatDuration(project.unbilledMinutes) }),
         ];
 
   return (
     <Hero>
       <Row>
         <AppText variant="label" color="onFill" numberOfLines={2} style={{ flex: 1 }}>
-          {[project.clientName, t('totalLogged')].filter(Boolean).join(' · ')}
+          {[t('totalLogged'), project.clientName].filter(Boolean).join(' · ')}
         </AppText>
         <Pill tone={project.status === 'active' ? 'green' : 'grey'} label={t(`status.${project.status}`)} />
       </Row>
@@ -27,7 +27,7 @@ export function ProjectHero({ project }) {
         {formatDuration(project.loggedMinutes)}
       </AppText>
       <Row wrap style={{ columnGap: 16, rowGap: 0 }}>
-        {details.map((text) => (
+        {details.filter(Boolean).map((text) => (
           <AppText key={text} color="onFill">
             {text}
           </AppText>

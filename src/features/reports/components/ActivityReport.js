@@ -26,7 +26,7 @@ function ActivityCard({ member }) {
       <Row gap={12}>
         <MemberAvatar memberId={memberId} name={name} />
         <Column fill gap={1}>
-          <AppText variant="cardTitle" numberOfLines={1}>
+          <AppText variant="cardTitle" numberOfLines={2}>
             {name}
           </AppText>
           <AppText color={taskId ? 'body' : 'muted'} numberOfLines={2}>

@@ -47,22 +47,18 @@ export function PeriodSheet({
           />
         ))}
       </Row>
-      <Row gap={10} style={styles.dates}>
-        <DateField
-          control={form.control}
-          name="periodFrom"
-          rules={{ deps: 'periodTo' }}
-          label={t('period.from')}
-          style={styles.date}
-        />
-        <DateField
-          control={form.control}
-          name="periodTo"
-          rules={{ validate: validateEnd }}
-          label={t('period.to')}
-          style={styles.date}
-        />
-      </Row>
+      <DateField
+        control={form.control}
+        name="periodFrom"
+        rules={{ deps: 'periodTo' }}
+        label={t('period.from')}
+      />
+      <DateField
+        control={form.control}
+        name="periodTo"
+        rules={{ validate: validateEnd }}
+        label={t('period.to')}
+      />
       <SubmitButton
         form={form}
         onSubmit={submitPeriod}
@@ -73,8 +69,4 @@ export function PeriodSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  presets: { rowGap: 0 },
-  dates: { alignItems: 'flex-start' },
-  date: { flex: 1 },
-});
+const styles = StyleSheet.create({ presets: { rowGap: 0 } });
