@@ -64,7 +64,11 @@ export function HitRow({ kind, hit, searchText }) {
             style={styles.title}
           />
           {hit.isClosed && <Pill label={t(`closed.${kind}`)} tone={kind === 'tasks' ? 'green' : 'grey'} />}
-          {hit.createdAt && <AppText variant="meta">{formatDate(hit.createdAt)}</AppText>}
+          {hit.createdAt && (
+            <AppText variant="meta" maxFontSizeMultiplier={1.2}>
+              {formatDate(hit.createdAt)}
+            </AppText>
+          )}
         </Row>
         {details !== '' && (
           <HighlightedText variant="meta" text={details} searchText={searchText} numberOfLines={1} />
