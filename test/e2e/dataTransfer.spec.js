@@ -30,6 +30,17 @@ test('a column with an unknown heading is assigned in the preview', async ({ pag
   await expect(page.getByText('Added: 1 client, 1 contact.')).toBeVisible();
 });
 
+test('a list without headings keeps its first client', async ({ page, workspace }) => {
+  await openTransferRow(page, workspace.admin, 'Clients from a spreadsheet');
+  await chooseImportFile(page, buildCsvFile('Acme\nZerno'));
+
+  await page.getByRole('switch', { name: 'Columns have headings' }).click();
+  await chooseOption(page, 'Column 1', 'Client');
+  await clickButton(page, 'Import clients');
+
+  await expect(page.getByText('Added: 2 clients, 0 contacts.')).toBeVisible();
+});
+
 test('the exported XLSX imports back', async ({ page, workspace }) => {
   const client = await workspace.admin.fetchJson('POST', '/clients', { name: 'Żuraw Logistics' });
   const downloadPromise = page.waitForEvent('download');

@@ -124,5 +124,28 @@ async def test_columns_can_be_reassigned(workspace):
     assert (client["name"], client["contacts"]) == ("Acme", [("Lena", None, None, None)])
 
 
+async def test_list_without_a_header_keeps_its_first_rows(workspace):
+    content = "Acme,\nZerno,+380 50 123 4567\nŻuraw,"
+
+    preview = await preview_clients(workspace.admin, content, columns=["client", "phone"])
+
+    assert [client["name"] for client in preview["clients"]] == ["Acme", "Zerno", "Żuraw"]
+
+
+async def test_list_without_a_header_is_reported_with_its_columns(workspace):
+    response = await post_clients(workspace.admin, "Acme,lena@acme.example")
+
+    assert response.json()["serverRecord"]["hasHeader"] is False
+
+
+async def test_header_can_be_declared_absent(workspace):
+    await import_clients(workspace.admin, "Acme\nZerno", columns=["client"], hasHeader=False)
+
+    assert [client["name"] for client in await list_clients_with_contacts(workspace.admin)] == [
+        "Acme",
+        "Zerno",
+    ]
+
+
 async def test_manager_cannot_import_clients(workspace):
     assert (await post_clients(workspace.manager)).status_code == 403

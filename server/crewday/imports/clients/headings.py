@@ -14,7 +14,7 @@ HEADINGS = {
     ColumnField.EMAIL: Translations("Email", "Ел. пошта", "E-mail"),
     ColumnField.POSITION: Translations("Position", "Посада", "Stanowisko"),
     ColumnField.NOTES: Translations("Notes", "Нотатки", "Notatki"),
-    ColumnField.LEGAL_NAME: Translations("Legal name", "Юридична назва", "Nazwa prawna"),
+    ColumnField.LEGAL_NAME: Translations("Legal name", "Юридична назва", "Pełna nazwa firmy"),
     ColumnField.TAX_ID: Translations("Tax ID", "Податковий номер", "NIP"),
     ColumnField.ADDRESS: Translations("Address", "Адреса", "Adres"),
     ColumnField.ARCHIVED: Translations("Archived", "В архіві", "W archiwum"),
@@ -43,7 +43,7 @@ SYNONYMS = {
         "note, remarks, comment, comments, description, нотатка, примітки, примітка, коментар, опис, "
         "notatka, uwagi, komentarz, opis"
     ),
-    ColumnField.LEGAL_NAME: "повна назва, pełna nazwa",
+    ColumnField.LEGAL_NAME: "повна назва, pełna nazwa, nazwa prawna",
     ColumnField.TAX_ID: "vat id, vat number, єдрпоу, код єдрпоу, іпн",
 }
 FIELDS_BY_HEADING_KEY = {

@@ -103,9 +103,10 @@ class ClientPlan:
         self.columns = describe_columns(table, fields)
         if ColumnField.CLIENT not in fields:
             raise ClientColumnMissingError(
-                f"No column of header row {table.header.number} is assigned to the field 'client'",
-                server_record=SourceColumns(columns=self.columns),
+                "No column is assigned to the field 'client'",
+                server_record=SourceColumns(columns=self.columns, has_header=table.has_header),
             )
+        self.has_header = table.has_header
         self.existing = existing
         self.clients_by_name_key: dict[str, PlannedClient] = {}
         self.seen_contacts: set[tuple[str | None, ...]] = set()

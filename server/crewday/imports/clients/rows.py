@@ -15,7 +15,11 @@ SCIENTIFIC_NOTATION = re.compile(r"\d[.,]\d+E\+\d+", re.IGNORECASE)
 ERROR_VALUE = re.compile(r"#(N/A|NAME\?|(ERROR|VALUE|REF|NUM|NULL|DIV/0)!)")
 # The two ways to protect a number's leading plus or zero in a CSV: ="0501" and '0501.
 PROTECTED_NUMBER = re.compile(r"""="(.*)"|'(.*)""")
+PLACEHOLDER = re.compile(r"[-–—_=.?*`\s]*")
 NUMBER_FIELDS = (ColumnField.PHONE, ColumnField.TAX_ID)
+MULTILINE_FIELDS = (ColumnField.NOTES, ColumnField.ADDRESS)
+# Line breaks, tabs and no-break spaces, which a search for the same words would not match.
+IRREGULAR_WHITESPACE = re.compile(r"[^\S ]+")
 TRUE_VALUES = {"yes", "так", "tak", "true", "1", "x"}
 FALSE_VALUES = {"no", "ні", "nie", "false", "0", ""}
 
@@ -35,6 +39,8 @@ class ParsedRow:
 
 
 def parse_cell(field: ColumnField, cell: str) -> str:
+    if field not in MULTILINE_FIELDS:
+        cell = IRREGULAR_WHITESPACE.sub(" ", cell)
     is_number = field in NUMBER_FIELDS
     if ERROR_VALUE.fullmatch(cell) or (is_number and SCIENTIFIC_NOTATION.fullmatch(cell)):
         raise InvalidRowError(RowProblem.CORRUPTED_VALUE, cell)
@@ -43,10 +49,15 @@ def parse_cell(field: ColumnField, cell: str) -> str:
     return cell
 
 
+def has_value(field: ColumnField, cell: str) -> bool:
+    """Outside the notes, a dash or a ruled line is a placeholder for no value."""
+    return bool(cell) if field is ColumnField.NOTES else PLACEHOLDER.fullmatch(cell) is None
+
+
 def collect_values(row: SourceRow, fields: list[ColumnField]) -> dict[ColumnField, str]:
     values = dict.fromkeys(ColumnField, "")
     for field, cell in zip(fields, row.cells, strict=False):
-        if not cell or field is ColumnField.IGNORED:
+        if field is ColumnField.IGNORED or not has_value(field, cell):
             continue
         if not values[field]:
             values[field] = parse_cell(field, cell)
@@ -91,8 +102,7 @@ def parse_row(row: SourceRow, fields: list[ColumnField]) -> ParsedRow:
     if len(row.cells) > len(fields):
         raise InvalidRowError(RowProblem.EXTRA_CELLS, row.cells[-1])
     values = collect_values(row, fields)
-    # A dash or a ruled line is a placeholder, not a name.
-    if not any(map(str.isalnum, values[ColumnField.CLIENT])):
+    if not values[ColumnField.CLIENT]:
         raise InvalidRowError(RowProblem.MISSING_CLIENT, next(filter(None, row.cells)))
     try:
         return ParsedRow(

@@ -24,6 +24,9 @@ class ClientImportParameters(ImportParameters):
     columns: list[ColumnField] = Field(
         default=[], description="The field of each column, in order. Defaults to the recognised headings."
     )
+    has_header: bool | None = Field(
+        default=None, description="False reads every row as data. By default the content decides."
+    )
 
 
 class SourceColumn(Schema):
@@ -34,6 +37,7 @@ class SourceColumn(Schema):
 
 class SourceColumns(Schema):
     columns: list[SourceColumn]
+    has_header: bool
 
 
 class RowProblem(StrEnum):

@@ -20,7 +20,7 @@ MAX_SPREADSHEET_BYTES = 20 * 1024 * 1024
 async def build_plan(
     session: AsyncSession, caller: Caller, source: SourceFile, parameters: ClientImportParameters
 ) -> ClientPlan:
-    table = await asyncio.to_thread(read_table, source)
+    table = await asyncio.to_thread(read_table, source, parameters.has_header)
     existing = await load_existing_records(session, caller.workspace_id)
     return await asyncio.to_thread(ClientPlan, table, parameters.columns, existing)
 
@@ -40,6 +40,7 @@ async def preview_clients(
     existing_client_count = sum(client.is_existing for client in clients)
     return ClientImportPreview(
         columns=plan.columns,
+        has_header=plan.has_header,
         new_client_count=len(clients) - existing_client_count,
         existing_client_count=existing_client_count,
         new_contact_count=sum(client.new_contact_count for client in clients),

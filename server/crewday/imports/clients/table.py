@@ -1,5 +1,6 @@
 """Finds the header and the data rows of a client list."""
 
+import re
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
@@ -22,12 +23,18 @@ MAX_ROW_COUNT = 20_000
 HEADER_SEARCH_ROW_COUNT = 30
 ZIP_SIGNATURE = b"PK\x03\x04"
 CSV_SUFFIXES = ("", ".csv", ".tsv", ".txt")
+EMAIL_OR_PHONE = re.compile(r"[^@\s]+@[^@\s]+|\+?(?:[ ()-]*\d){7,}")
 
 
 @dataclass(frozen=True)
 class Table:
+    # Row 0, with empty cells, if the file has no header.
     header: SourceRow
     rows: list[SourceRow]
+
+    @property
+    def has_header(self) -> bool:
+        return self.header.number > 0
 
 
 def count_filled_cells(row: SourceRow) -> int:
@@ -49,9 +56,15 @@ def find_header(read_rows: RowReader) -> SourceRow:
     return max(first_rows, key=score_header, default=SourceRow(0, []))
 
 
+def is_data_row(row: SourceRow) -> bool:
+    """Tell whether the likeliest header is a client's row, as it is in a file without headings."""
+    has_client_heading = ColumnField.CLIENT in recognize_fields(row.cells)
+    return not has_client_heading and any(map(EMAIL_OR_PHONE.fullmatch, row.cells))
+
+
 def trim_row(row: SourceRow) -> SourceRow:
     cells = list(row.cells)
-    while not cells[-1]:
+    while cells and not cells[-1]:
         cells.pop()
     return SourceRow(row.number, cells)
 
@@ -72,14 +85,16 @@ def collect_data_rows(rows: Iterator[SourceRow], header: SourceRow) -> list[Sour
     return data_rows
 
 
-def read_table(source: SourceFile) -> Table:
-    """Blocks while it parses: call it from a thread."""
+def read_table(source: SourceFile, has_header: bool | None) -> Table:
+    """With `has_header` None, the content decides. Blocks while it parses: call it from a thread."""
     is_workbook = source.content.startswith(ZIP_SIGNATURE)
     if not is_workbook and PurePosixPath(source.name).suffix.lower() not in CSV_SUFFIXES:
         raise NotSpreadsheetError(f"File {source.name!r} is neither CSV nor XLSX")
     with (open_workbook if is_workbook else open_csv)(source.content) as readers:
         candidates = [(find_header(read_rows), read_rows) for read_rows in readers]
         header, read_rows = max(candidates, key=lambda candidate: score_header(candidate[0]))
+        if has_header is False or (has_header is None and is_data_row(header)):
+            header = SourceRow(0, [""] * len(header.cells))
         rows = collect_data_rows(read_rows(), header)
     if not rows:
         raise NoRowsError("File has no data rows below a header")

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup, SectionHeader } from '../../../components';
+import { RowGroup, SectionHeader, SwitchRow } from '../../../components';
 import { assignField, COLUMN_FIELDS } from '../lib/columnFields';
 import { ChoiceRow } from './ChoiceRow';
 
-export function ColumnAssignments({ columns, disabled, onChange }) {
+/** `layout` is `{columns, hasHeader}`, and `onChange` receives the one that changed. */
+export function ColumnAssignments({ layout: { columns, hasHeader }, disabled, onChange }) {
   const { t } = useTranslation('dataTransfer');
   const options = COLUMN_FIELDS.map((field) => ({ value: field, label: t(`clients.fields.${field}`) }));
   const filledColumns = columns
@@ -14,6 +15,13 @@ export function ColumnAssignments({ columns, disabled, onChange }) {
     <>
       <SectionHeader title={t('clients.columns')} />
       <RowGroup>
+        <SwitchRow
+          title={t('clients.hasHeader')}
+          subtitle={t('clients.hasHeaderHint')}
+          value={hasHeader}
+          disabled={disabled}
+          onChange={(value) => onChange({ hasHeader: value })}
+        />
         {filledColumns.map(({ heading, example, field, index }) => (
           <ChoiceRow
             key={index}
@@ -23,7 +31,7 @@ export function ColumnAssignments({ columns, disabled, onChange }) {
             value={field}
             isUnset={field === 'ignored'}
             disabled={disabled}
-            onChange={(newField) => onChange(assignField(columns, index, newField))}
+            onChange={(newField) => onChange({ columns: assignField(columns, index, newField) })}
           />
         ))}
       </RowGroup>

@@ -11,18 +11,23 @@ import { useImportDraft } from '../hooks/useImportDraft';
 
 const APPEARANCE = { icon: FileSpreadsheet, tone: 'green' };
 
-const buildParams = (columns) => ({ columns: columns.map((column) => column.field) });
+const buildParams = ({ columns, hasHeader }) => ({
+  columns: columns.map((column) => column.field),
+  hasHeader,
+});
 
 export function ClientImportScreen() {
   const { t } = useTranslation('dataTransfer');
   const draft = useImportDraft('clients');
-  const { preview } = draft;
-  // A file without a client column is refused together with its columns.
-  const columns = draft.choices.columns ?? preview?.columns ?? draft.error?.serverRecord?.columns;
+  const { preview, error } = draft;
+  // A file without a client column is refused together with its layout.
+  const refusedLayout = error?.code === 'import_client_column_missing' ? error.serverRecord : undefined;
+  const layout = preview ?? refusedLayout ?? draft.choices.layout;
 
-  function changeColumns(newColumns) {
-    draft.updateChoices({ columns: newColumns });
-    draft.requestPreview(buildParams(newColumns));
+  function changeLayout(changes) {
+    const newLayout = { columns: layout.columns, hasHeader: layout.hasHeader, ...changes };
+    draft.updateChoices({ layout: newLayout });
+    draft.requestPreview(buildParams(newLayout));
   }
 
   return (
@@ -33,9 +38,9 @@ export function ClientImportScreen() {
       guide={<ImportGuide source="clients" {...APPEARANCE} />}
       submitLabel={t('clients.submit')}
       hasNewRecords={preview?.newClientCount > 0 || preview?.newContactCount > 0}
-      onSubmit={() => draft.submitImport(buildParams(columns))}
+      onSubmit={() => draft.submitImport(buildParams(layout))}
     >
-      {columns && (
+      {layout && (
         <>
           {draft.isPreviewing && (
             <SkeletonGroup>
@@ -44,7 +49,7 @@ export function ClientImportScreen() {
           )}
           {preview && <ClientCounts preview={preview} />}
           {preview && <BadRows rows={preview.badRows} />}
-          <ColumnAssignments columns={columns} disabled={draft.isSubmitting} onChange={changeColumns} />
+          <ColumnAssignments layout={layout} disabled={draft.isSubmitting} onChange={changeLayout} />
           {preview && <PreviewClients clients={preview.clients} />}
         </>
       )}

@@ -7,6 +7,7 @@ import { openSection, pressButton, renderSignedInApp } from '../../../../test/su
 
 const PREVIEW = {
   columns: [{ heading: 'Firma', example: 'Zerno', field: 'client' }],
+  hasHeader: true,
   newClientCount: 1,
   existingClientCount: 0,
   newContactCount: 0,
