@@ -86,6 +86,12 @@ async def revoke_auth_sessions(session: AsyncSession, *conditions: ColumnElement
     await session.execute(delete(AuthSession).where(*conditions))
 
 
+async def lock_password(session: AsyncSession, account: Account) -> bool:
+    """Block a password change until commit, so that it revokes the new session. False if one came first."""
+    statement = select(Account.id).filter_by(id=account.id, password_hash=account.password_hash)
+    return await session.scalar(statement.with_for_update(read=True)) is not None
+
+
 async def sign_in(session: AsyncSession, body: LoginRequest, client_address: str) -> LoginResponse:
     limits = build_sign_in_limits(body.email, client_address)
     await record_attempt(limits)
@@ -93,7 +99,7 @@ async def sign_in(session: AsyncSession, body: LoginRequest, client_address: str
     async with begin_transaction() as lookup_session:
         account = await lookup_session.scalar(select(Account).where(Account.email == body.email))
     is_password_correct = await verify_password(body.password, account.password_hash if account else None)
-    if account is None or not is_password_correct:
+    if account is None or not is_password_correct or not await lock_password(session, account):
         raise InvalidCredentialsError("The email or password is incorrect")
     await refund_attempt(session, limits)
 

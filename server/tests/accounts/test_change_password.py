@@ -1,3 +1,5 @@
+from crewday.auth import service as auth_service
+from crewday.auth.passwords import verify_password
 from tests.accounts.factories import NEW_PASSWORD, sign_in
 from tests.support.workspace import PASSWORD
 
@@ -22,6 +24,18 @@ async def test_other_sessions_end_and_this_one_stays(workspace, anonymous_client
     other_headers = {"Authorization": f"Bearer {other_session['accessToken']}"}
     assert (await anonymous_client.get("/me", headers=other_headers)).status_code == 401
     assert (await workspace.member.get("/me")).status_code == 200
+
+
+async def test_sign_in_that_was_checking_the_old_password_is_refused(
+    workspace, anonymous_client, monkeypatch
+):
+    async def verify_during_change(password, password_hash):
+        await change_password(workspace.member)
+        return await verify_password(password, password_hash)
+
+    monkeypatch.setattr(auth_service, "verify_password", verify_during_change)
+
+    assert (await sign_in(anonymous_client, workspace.member.email)).status_code == 401
 
 
 async def test_wrong_current_password_is_a_field_error(workspace):
