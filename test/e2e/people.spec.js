@@ -1,10 +1,8 @@
-const { createTask, openSection, signIn, submitCredentials } = require('./support/actions');
+const { clickButton, createTask, openSection, signIn, submitCredentials } = require('./support/actions');
 const { expect, test } = require('./support/fixtures');
 const { receiveLink } = require('./support/mail');
 
 const NEW_PASSWORD = 'a password chosen later';
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('a forgotten password is reset from Sign-in', async ({ page, workspace }) => {
   const { email } = workspace.member;
@@ -65,6 +63,20 @@ test('an Admin creates a department and moves a promoted member into it', async 
   await page.goto('/people');
   await page.getByRole('tab', { name: 'Support' }).click();
   await expect(page.getByRole('button', { name: /Anna Shevchuk.*Support.*Manager/ })).toBeVisible();
+});
+
+test('an Admin changes the role of a pending invitation', async ({ page, workspace }) => {
+  await workspace.admin.fetchJson('POST', '/invitations', { email: 'daryna@example.com' });
+  await signIn(page, workspace.admin);
+  await page.goto('/invitations');
+
+  await clickButton(page, 'Edit invitation: daryna@example.com');
+  await clickButton(page, 'Role: Member');
+  await page.getByRole('radio', { name: /^Manager/ }).click();
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Manager', { exact: true }).filter({ visible: true })).toBeVisible();
 });
 
 test('an Admin renames the workspace', async ({ page, workspace }) => {

@@ -12,6 +12,11 @@ export function createInvitation(invitation) {
   return sendRequest({ method: 'POST', url: '/invitations', data: invitation });
 }
 
+/** @param {Schemas['InvitationUpdate'] & {id: string}} invitation */
+export function updateInvitation({ id, ...changes }) {
+  return sendRequest({ method: 'PATCH', url: `/invitations/${id}`, data: changes });
+}
+
 /** @returns {Promise<Schemas['InvitationRead']>} */
 export function resendInvitation(invitationId) {
   return sendRequest({ method: 'POST', url: `/invitations/${invitationId}/resend` });

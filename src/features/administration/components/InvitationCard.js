@@ -1,5 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MailX from 'lucide-react-native/icons/mail-x';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +10,7 @@ import {
   Button,
   Card,
   Column,
+  IconButton,
   IconTile,
   Pill,
   Row,
@@ -23,7 +25,7 @@ import { MIN_TOUCH_SIZE } from '../../../theme';
 import { ROLE_TONES } from '../../people';
 import { useResendInvitation, useRevokeInvitation } from '../hooks/useAdministration';
 
-export function InvitationCard({ invitation }) {
+export function InvitationCard({ invitation, onEdit }) {
   const { t } = useTranslation('administration');
   const { formatDate } = useFormat();
   const confirm = useConfirm();
@@ -66,6 +68,15 @@ export function InvitationCard({ invitation }) {
             {department && <Pill tone="sky" label={department.name} />}
           </Row>
         </Column>
+        <IconButton
+          icon={Pencil}
+          size={18}
+          color="muted"
+          label={t('invitations.edit', { email })}
+          disabled={!isOnline}
+          onPress={onEdit}
+          style={styles.editButton}
+        />
       </Row>
       <Row wrap>
         <Button
@@ -92,6 +103,7 @@ export function InvitationCard({ invitation }) {
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
+  editButton: { alignSelf: 'flex-start', margin: -10 },
   pills: { marginTop: 2 },
   button: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12 },
 });

@@ -15,6 +15,7 @@ import {
   resendInvitation,
   revokeInvitation,
   updateDepartment,
+  updateInvitation,
   updateMember,
   updateWorkspace,
 } from '../api/administrationApi';
@@ -26,6 +27,10 @@ export function useInvitations() {
 
 export function useCreateInvitation() {
   return useApiMutation(createInvitation, [administrationKeys.invitations]);
+}
+
+export function useUpdateInvitation() {
+  return useApiMutation(updateInvitation, [administrationKeys.invitations]);
 }
 
 export function useResendInvitation() {

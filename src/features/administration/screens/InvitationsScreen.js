@@ -1,14 +1,17 @@
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList, EmptyState, FloatingButton, QueryView, Screen } from '../../../components';
 import { InvitationCard } from '../components/InvitationCard';
+import { InvitationSheet } from '../components/InvitationSheet';
 import { useInvitations } from '../hooks/useAdministration';
 
 export function InvitationsScreen({ navigation }) {
   const { t } = useTranslation('administration');
   const query = useInvitations();
+  const [editedInvitation, setEditedInvitation] = useState(null);
   const openForm = () => navigation.navigate('Invite');
 
   return (
@@ -25,7 +28,9 @@ export function InvitationsScreen({ navigation }) {
           <CardList
             data={invitations}
             query={query}
-            renderItem={({ item }) => <InvitationCard key={item.id} invitation={item} />}
+            renderItem={({ item }) => (
+              <InvitationCard key={item.id} invitation={item} onEdit={() => setEditedInvitation(item)} />
+            )}
             emptyState={
               <EmptyState
                 icon={MailPlus}
@@ -38,6 +43,9 @@ export function InvitationsScreen({ navigation }) {
           />
         )}
       </QueryView>
+      {editedInvitation && (
+        <InvitationSheet invitation={editedInvitation} onClose={() => setEditedInvitation(null)} />
+      )}
     </Screen>
   );
 }
