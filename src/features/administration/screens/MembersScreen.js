@@ -3,12 +3,14 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, Screen, Segments } from '../../../components';
+import { EmptyState, IconButton, Screen, SearchField, Segments } from '../../../components';
+import { useSearchText } from '../../../lib/useSearchText';
 import { MemberList } from '../../people';
 
 export function MembersScreen({ navigation }) {
   const { t } = useTranslation('administration');
   const [status, setStatus] = useState('active');
+  const { searchText: query, fieldProps } = useSearchText();
   const options = ['active', 'deactivated'].map((value) => ({ value, label: t(`members.${value}`) }));
 
   return (
@@ -21,11 +23,16 @@ export function MembersScreen({ navigation }) {
           onPress={() => navigation.navigate('Invite')}
         />
       }
-      headerContent={<Segments options={options} value={status} onChange={setStatus} />}
+      headerContent={
+        <>
+          <SearchField {...fieldProps} placeholder={t('people:searchPlaceholder')} />
+          <Segments options={options} value={status} onChange={setStatus} />
+        </>
+      }
     >
       <MemberList
         key={status}
-        filter={{ query: '', active: status === 'active' }}
+        filter={{ query, active: status === 'active' }}
         onOpen={(memberId) => navigation.navigate('ManageMember', { memberId })}
         emptyState={
           <EmptyState icon={UserX} title={t('members.emptyTitle')} message={t('members.emptyMessage')} />
