@@ -21,18 +21,18 @@ EXPORT_READY = NotificationTemplate(
         pl="Eksport przestrzeni jest gotowy",
     ),
     body=Translations(
-        en="Download it by {date}.", uk="Завантажте його до {date}.", pl="Pobierz go do {date}."
+        en="Download it by {date}.", uk="До {date} його можна завантажити.", pl="Można go pobrać do {date}."
     ),
 )
 
 EXPORT_FAILED = NotificationTemplate(
     DATA_JOBS,
-    title=Translations(en="The export failed", uk="Експорт не вдався", pl="Eksport się nie powiódł"),
+    title=Translations(en="The export failed", uk="Не вдалося експортувати", pl="Eksport się nie powiódł"),
     body=Translations(en="Try it again.", uk="Спробуйте ще раз.", pl="Spróbuj ponownie."),
 )
 
 IMPORT_FAILED = NotificationTemplate(
     DATA_JOBS,
-    title=Translations(en="The import failed", uk="Імпорт не вдався", pl="Import się nie powiódł"),
+    title=Translations(en="The import failed", uk="Не вдалося імпортувати", pl="Import się nie powiódł"),
     body=Translations(en="Nothing was added.", uk="Нічого не додано.", pl="Niczego nie dodano."),
 )
