@@ -79,3 +79,13 @@ test('an Admin downloads the workspace as a ZIP', async ({ page, workspace }) =>
 
   expect(readFileSync(await (await downloadPromise).path()).includes('data/members.json')).toBe(true);
 });
+
+test('an Admin deletes their export', async ({ page, workspace }) => {
+  await openTransferRow(page, workspace.admin, 'Export the workspace');
+  await clickButton(page, 'Start export');
+
+  await clickButton(page, 'Delete export');
+  await clickButton(page, 'Delete');
+
+  await expect(page.getByText('Your data is yours')).toBeVisible();
+});

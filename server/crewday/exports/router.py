@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from fastapi import Response
 
 from crewday.auth.dependencies import AdminCaller
@@ -21,6 +23,11 @@ async def list_exports(session: Session, caller: AdminCaller, page: PageParamete
 @router.post("/exports", status_code=202)
 async def start_export(session: Session, caller: AdminCaller) -> ExportRead:
     return await service.start_export(session, caller)
+
+
+@router.delete("/exports/{export_id}", status_code=204)
+async def delete_export(session: Session, caller: AdminCaller, export_id: UUID) -> None:
+    await service.delete_export(session, caller, export_id)
 
 
 @router.get("/exports/clients", **describe_download(XLSX_MEDIA_TYPE))

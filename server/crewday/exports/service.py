@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -6,9 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewday.auth.caller import Caller
 from crewday.core.jobs import enqueue_job
 from crewday.core.pagination import Page, PageRequest, fetch_page
+from crewday.core.records import get_workspace_record
 from crewday.data_jobs.access import match_visible_jobs
 from crewday.data_jobs.models import UNFINISHED_STATUSES, DataJob, DataJobKind
-from crewday.data_jobs.service import JOB_LIFETIME
+from crewday.data_jobs.service import JOB_LIFETIME, delete_jobs
 from crewday.exports.jobs import run_export
 from crewday.exports.schemas import ExportRead
 from crewday.files.queries import select_file_json
@@ -43,3 +45,14 @@ async def start_export(session: AsyncSession, caller: Caller) -> ExportRead:
     await session.flush()
     enqueue_job(session, run_export, str(job.id))
     return ExportRead.model_validate((await session.execute(select_unfinished)).one())
+
+
+async def delete_export(session: AsyncSession, caller: Caller, export_id: UUID) -> None:
+    """Delete a finished export with its archive. An unfinished one belongs to its worker, and gets 404."""
+    conditions = (
+        DataJob.kind == DataJobKind.WORKSPACE_EXPORT,
+        DataJob.status.not_in(UNFINISHED_STATUSES),
+        match_visible_jobs(caller),
+    )
+    job = await get_workspace_record(session, DataJob, caller.workspace_id, export_id, *conditions)
+    await delete_jobs(session, DataJob.id == job.id)

@@ -1,3 +1,4 @@
+from tests.exports.factories import finish_export
 from tests.support.route_example import RouteExample
 
 
@@ -8,6 +9,10 @@ async def list_exports(workspace):
 
 async def start_export(workspace):
     return RouteExample("/exports")
+
+
+async def delete_export(workspace):
+    return RouteExample(f"/exports/{(await finish_export(workspace.admin))['id']}")
 
 
 async def export_clients(workspace):

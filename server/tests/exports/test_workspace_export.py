@@ -13,12 +13,12 @@ from crewday.core.database import begin_transaction
 from crewday.core.jobs import run_job
 from crewday.core.models import Model
 from crewday.data_jobs.jobs import delete_expired_data_jobs
-from crewday.exports.jobs import run_export
 from crewday.exports.tables import EXCLUDED_TABLES, EXPORTED_TABLES
 from crewday.files.models import StoredFile
 from crewday.files.storage import delete_objects
 from crewday.members.models import Member, Role
 from tests.chats.factories import create_personal_chat
+from tests.exports.factories import finish_export, list_exports
 from tests.files.factories import upload_file
 from tests.imports.factories import import_clients, import_trello, load_trello_board
 from tests.messages.factories import send_message
@@ -26,15 +26,6 @@ from tests.notifications.factories import list_notifications
 from tests.support.workspace import UUID_PATTERN
 
 SECRET_COLUMN_PATTERN = re.compile("token|hash|password|secret|credential")
-
-
-async def list_exports(admin):
-    return (await admin.fetch_json("GET", "/exports"))["items"]
-
-
-async def finish_export(admin):
-    await run_job(run_export, (await admin.fetch_json("POST", "/exports"))["id"])
-    return (await list_exports(admin))[0]
 
 
 async def download_export(admin):
@@ -197,3 +188,18 @@ async def test_export_expires_after_seven_days(workspace):
 
 async def test_manager_cannot_export_the_workspace(workspace):
     assert (await workspace.manager.post("/exports")).status_code == 403
+
+
+async def test_deleted_export_cannot_be_downloaded(workspace):
+    export = await finish_export(workspace.admin)
+
+    await workspace.admin.fetch_json("DELETE", f"/exports/{export['id']}")
+
+    assert (await workspace.admin.get(f"/files/{export['file']['fileKey']}")).status_code == 404
+
+
+async def test_another_admin_cannot_delete_the_export(workspace):
+    other_admin = await workspace.add_member(Role.ADMIN)
+    export = await finish_export(workspace.admin)
+
+    assert (await other_admin.delete(f"/exports/{export['id']}")).status_code == 404

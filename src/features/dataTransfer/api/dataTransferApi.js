@@ -32,3 +32,7 @@ export async function fetchExports() {
 export function startExport() {
   return sendRequest({ method: 'POST', url: '/exports' });
 }
+
+export function deleteExport(exportId) {
+  return sendRequest({ method: 'DELETE', url: `/exports/${exportId}` });
+}

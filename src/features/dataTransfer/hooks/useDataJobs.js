@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { useApiMutation } from '../../../api';
 import { fetchDirectory } from '../../../sync';
-import { fetchExports, fetchImport, startExport } from '../api/dataTransferApi';
+import { deleteExport, fetchExports, fetchImport, startExport } from '../api/dataTransferApi';
 import { dataTransferKeys } from '../api/queryKeys';
 
 const POLL_INTERVAL_MS = 1000;
@@ -43,4 +43,8 @@ export function useExports() {
 
 export function useStartExport() {
   return useApiMutation(startExport, [dataTransferKeys.exports]);
+}
+
+export function useDeleteExport() {
+  return useApiMutation(deleteExport, [dataTransferKeys.exports]);
 }

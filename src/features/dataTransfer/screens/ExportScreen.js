@@ -6,13 +6,10 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 
 import {
-  AppText,
   Button,
-  Card,
   EmptyState,
   ListRow,
   Notice,
-  Pill,
   QueryView,
   RowGroup,
   Screen,
@@ -21,9 +18,8 @@ import {
   showErrorToast,
 } from '../../../components';
 import { translateError } from '../../../i18n';
-import { useFormat } from '../../../i18n/useFormat';
 import { useIsOnline } from '../../../store';
-import { FileRow } from '../../files';
+import { ArchiveCard } from '../components/ArchiveCard';
 import { JobProgress } from '../components/JobProgress';
 import { isUnfinished, useExports, useStartExport } from '../hooks/useDataJobs';
 
@@ -37,7 +33,6 @@ const CONTENT_ROWS = [
 /** `jobs` are newest first. An earlier archive stays available until a later export is done. */
 function ExportStatus({ jobs }) {
   const { t } = useTranslation('dataTransfer');
-  const { formatDate, formatTime } = useFormat();
   const [latestJob] = jobs;
   const doneJob = jobs.find((job) => job.file);
 
@@ -54,18 +49,7 @@ function ExportStatus({ jobs }) {
       {latestJob.status === 'failed' && (
         <Notice title={t('export.failed')} message={translateError({ code: latestJob.errorCode })} />
       )}
-      {doneJob && (
-        <Card>
-          <SectionHeader title={t('export.latest')}>
-            <Pill tone="green" label={t('export.ready')} />
-          </SectionHeader>
-          <FileRow
-            file={doneJob.file}
-            detail={`${formatDate(doneJob.createdAt)}, ${formatTime(doneJob.createdAt)}`}
-          />
-          <AppText variant="meta">{t('export.expiry', { date: formatDate(doneJob.expiresAt) })}</AppText>
-        </Card>
-      )}
+      {doneJob && <ArchiveCard job={doneJob} />}
     </>
   );
 }
