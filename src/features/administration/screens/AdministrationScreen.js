@@ -48,9 +48,11 @@ export function AdministrationScreen({ navigation }) {
           <AppText variant="display" color="onFill" numberOfLines={2}>
             {workspace.name}
           </AppText>
-          <AppText variant="item" color="onFill">
-            {summary.join(' · ')}
-          </AppText>
+          {members.length > 0 && (
+            <AppText variant="item" color="onFill">
+              {summary.join(' · ')}
+            </AppText>
+          )}
         </Hero>
         <SectionHeader variant="overline" title={t('team')} />
         <RowGroup>

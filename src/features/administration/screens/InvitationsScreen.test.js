@@ -55,3 +55,12 @@ test('a refused address stays in the form with the reason', async () => {
   expect(await screen.findByText('This person is already in the workspace.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('anna@example.com')).toBeOnTheScreen();
 });
+
+test('the only department is preselected for a new colleague', async () => {
+  await server.scriptResponse('GET /workspace$', { body: { defaultLocale: 'en' } });
+  const [department] = server.directory.departments;
+
+  await pressButton('Invite');
+
+  expect(await screen.findByRole('button', { name: `Department: ${department.name}` })).toBeOnTheScreen();
+});

@@ -5,10 +5,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { buildRules, FormLoader, FormScreen, showToast, TextField } from '../../../components';
+import { useDirectory } from '../../../sync';
 import { DepartmentField, LanguageField, RoleField } from '../components/fields';
 import { useCreateInvitation, useWorkspace } from '../hooks/useAdministration';
 
-function InvitationForm({ departmentId = null, locale }) {
+function InvitationForm({ departmentId, locale }) {
   const { t } = useTranslation('administration');
   const navigation = useNavigation();
   const createInvitation = useCreateInvitation();
@@ -48,11 +49,11 @@ function InvitationForm({ departmentId = null, locale }) {
 
 export function InviteScreen({ route }) {
   const { t } = useTranslation('administration');
+  const { departments } = useDirectory();
+  const departmentId = route.params?.departmentId ?? (departments.length === 1 ? departments[0].id : null);
   return (
     <FormLoader title={t('invitations.formTitle')} query={useWorkspace()}>
-      {(workspace) => (
-        <InvitationForm departmentId={route.params?.departmentId} locale={workspace.defaultLocale} />
-      )}
+      {(workspace) => <InvitationForm departmentId={departmentId} locale={workspace.defaultLocale} />}
     </FormLoader>
   );
 }
