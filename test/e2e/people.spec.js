@@ -1,6 +1,7 @@
 const { clickButton, createTask, openSection, signIn, submitCredentials } = require('./support/actions');
 const { expect, test } = require('./support/fixtures');
 const { receiveLink } = require('./support/mail');
+const { deactivateColleagues } = require('./support/members');
 
 const NEW_PASSWORD = 'a password chosen later';
 
@@ -88,6 +89,19 @@ test('an Admin renames the workspace', async ({ page, workspace }) => {
   await clickButton(page, 'Save');
 
   await expect(page.getByText('Northern Lights').filter({ visible: true })).toBeVisible();
+});
+
+test('the last member deletes the workspace', async ({ page, workspace }) => {
+  await deactivateColleagues(workspace);
+  await signIn(page, workspace.admin);
+  await openSection(page, 'Administration');
+
+  await clickButton(page, 'Delete workspace');
+  await page.getByLabel('Current password').fill(workspace.admin.password);
+  await clickButton(page, 'Delete forever');
+
+  await expect(page.getByText('The workspace was deleted')).toBeVisible();
+  await expect(page.getByText('No workspace yet')).toBeVisible();
 });
 
 test('an edited profile shows at once', async ({ page, workspace }) => {

@@ -61,7 +61,7 @@ EXPORTED_TABLES = {
     "time_entries": ExportRule(),
     "wiki_pages": ExportRule(),
     "wiki_versions": ExportRule("page_id"),
-    "workspaces": ExportRule(),
+    "workspaces": ExportRule(omitted_columns=("deleted_at",)),
 }
 
 EXCLUDED_TABLES = {

@@ -56,6 +56,8 @@ async def erase_member(session: AsyncSession, member: Member) -> None:
     """Remove the personal data of a member whose account is being deleted. Their work stays."""
     workspace = await lock_workspace(session, member.workspace_id)
     await session.refresh(member)
+    # This waits for an invitation that is being accepted, so that the check sees its new member.
+    await revoke_sent_invitations(session, member)
     if await has_active_colleague(session, member):
         await validate_not_last_admin(session, member)
     await deactivate_member(session, member)

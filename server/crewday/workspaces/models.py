@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy.orm import Mapped
 
 from crewday.core.models import Model, PrimaryKey, Timestamp
@@ -13,3 +15,5 @@ class Workspace(Model):
     time_zone: Mapped[str]
     created_at: Mapped[Timestamp]
     updated_at: Mapped[Timestamp]
+    # Set when an Admin deletes it. A scheduled job then removes its rows and files.
+    deleted_at: Mapped[datetime | None]

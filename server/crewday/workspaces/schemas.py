@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from crewday.auth.schemas import Password
 from crewday.core.schemas import OMITTED, Locale, Name, Schema, TimeZoneName, UpdateSchema
 from crewday.mail.schemas import RecipientAddress
 
@@ -26,6 +27,10 @@ class WorkspaceUpdate(UpdateSchema):
     name: Name = OMITTED
     default_locale: Locale = OMITTED
     time_zone: TimeZoneName = OMITTED
+
+
+class WorkspaceDeletion(Schema):
+    current_password: Password
 
 
 class TimeZoneOption(Schema):

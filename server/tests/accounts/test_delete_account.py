@@ -1,5 +1,5 @@
 from tests.accounts.factories import sign_in
-from tests.members.factories import fetch_member, patch_member
+from tests.members.factories import deactivate_colleagues, fetch_member, patch_member
 from tests.support.workspace import PASSWORD
 from tests.tasks.factories import create_task
 
@@ -46,8 +46,7 @@ async def test_last_admin_of_a_team_is_refused(workspace):
 
 
 async def test_last_admin_without_colleagues_may_leave(workspace):
-    for member in (workspace.manager, workspace.member, workspace.colleague):
-        await patch_member(workspace.admin, member, active=False)
+    await deactivate_colleagues(workspace)
 
     assert (await delete_account(workspace.admin)).status_code == 204
 

@@ -68,6 +68,11 @@ export function updateWorkspace(changes) {
   return sendRequest({ method: 'PATCH', url: '/workspace', data: changes });
 }
 
+/** @param {Schemas['WorkspaceDeletion']} body */
+export function deleteWorkspace(body) {
+  return sendRequest({ method: 'POST', url: '/workspace/delete', data: body });
+}
+
 /** @returns {Promise<Schemas['TimeZoneList']>} */
 export function fetchTimeZones() {
   return sendRequest({ url: '/time-zones' });

@@ -1,8 +1,10 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Network from 'lucide-react-native/icons/network';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -20,6 +22,7 @@ import {
 } from '../../../components';
 import { useMembership } from '../../../store';
 import { useDirectory } from '../../../sync';
+import { DeleteWorkspaceSheet } from '../components/DeleteWorkspaceSheet';
 import { useInvitations } from '../hooks/useAdministration';
 
 export function AdministrationScreen({ navigation }) {
@@ -27,6 +30,7 @@ export function AdministrationScreen({ navigation }) {
   const workspace = useMembership();
   const { members, departments } = useDirectory();
   const invitationCount = useInvitations().data?.length;
+  const [isDeletionOpen, setIsDeletionOpen] = useState(false);
   const summary = [
     t('memberCount', { count: members.filter((member) => member.active).length }),
     t('departmentCount', { count: departments.length }),
@@ -92,7 +96,17 @@ export function AdministrationScreen({ navigation }) {
             <FeatureSlot name="administrationRows" separator={<Divider />} />
           </>
         </RowGroup>
+        <RowGroup>
+          <ListRow
+            icon={Trash2}
+            tone="red"
+            title={t('deletion.open')}
+            titleColor="danger"
+            onPress={() => setIsDeletionOpen(true)}
+          />
+        </RowGroup>
       </ScrollBody>
+      {isDeletionOpen && <DeleteWorkspaceSheet onClose={() => setIsDeletionOpen(false)} />}
     </Screen>
   );
 }
