@@ -2,6 +2,8 @@ import { AccountSection } from './components/AccountSection';
 import { NoWorkspaceActions, SignInLinks } from './components/WelcomeLinks';
 import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
 
+export { DeletionForm } from './components/DeletionForm';
+
 export const accountFeature = {
   order: 98,
   fullScreens: { ChangePassword: ChangePasswordScreen },
