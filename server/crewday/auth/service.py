@@ -21,13 +21,17 @@ from crewday.workspaces.models import Workspace
 SESSION_IDLE_LIFETIME = timedelta(days=90)
 
 
-def build_sign_in_limits(email: str, client_address: str) -> list[RateLimit]:
+def build_email_limits(email: str, client_address: str) -> list[RateLimit]:
     """The tight limit includes the address, so that a stranger cannot easily lock an account out."""
     return [
         RateLimit(f"sign-in:{client_address}:{email}", max_attempts=10),
         RateLimit(f"sign-in:email:{email}", max_attempts=100),
-        RateLimit(f"sign-in:address:{client_address}", max_attempts=200),
     ]
+
+
+def build_sign_in_limits(email: str, client_address: str) -> list[RateLimit]:
+    address_limit = RateLimit(f"sign-in:address:{client_address}", max_attempts=200)
+    return [*build_email_limits(email, client_address), address_limit]
 
 
 async def list_memberships(session: AsyncSession, account_id: UUID) -> list[MembershipRead]:

@@ -28,7 +28,9 @@ async def serve_reset_request(session: Session, page: CurrentPage, client_addres
 
 
 @router.api_route("/reset-password/{token}", methods=FORM_METHODS)
-async def serve_password_reset(session: Session, page: CurrentPage, token: str) -> Response:
+async def serve_password_reset(
+    session: Session, page: CurrentPage, client_address: ClientAddress, token: str
+) -> Response:
     reset = await lock_link(session, PasswordReset, token)
     if reset is None:
         return page.render_notice(
@@ -39,6 +41,6 @@ async def serve_password_reset(session: Session, page: CurrentPage, token: str) 
         return await serve_expired_link(session, page, reset, password_resets.send_reset_link)
 
     if form := page.parse_form(PasswordChoice):
-        await password_resets.reset_password(session, reset, form.password)
+        await password_resets.reset_password(session, reset, form.password, client_address)
         return page.render_template("done", "password_changed", 200, {"email": reset.email})
     return page.render_form("reset_password", email=reset.email)

@@ -3,7 +3,7 @@ from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import case, update
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -64,3 +64,8 @@ async def refund_attempt(session: AsyncSession, limits: list[RateLimit]) -> None
             .where(AttemptCounter.key == limit.key)
             .values(attempt_count=AttemptCounter.attempt_count - 1)
         )
+
+
+async def clear_attempts(session: AsyncSession, limits: list[RateLimit]) -> None:
+    for limit in limits:
+        await session.execute(delete(AttemptCounter).where(AttemptCounter.key == limit.key))

@@ -21,6 +21,15 @@ async def test_link_sets_the_password(workspace, anonymous_client, link):
     assert (await sign_in(anonymous_client, workspace.member.email, NEW_PASSWORD)).status_code == 200
 
 
+async def test_reset_lifts_the_limit_on_wrong_passwords(workspace, anonymous_client, link):
+    for _ in range(10):
+        await sign_in(anonymous_client, workspace.member.email, "a guess")
+
+    await submit_form(anonymous_client, link, password=NEW_PASSWORD)
+
+    assert (await sign_in(anonymous_client, workspace.member.email, NEW_PASSWORD)).status_code == 200
+
+
 async def test_reset_ends_every_session(workspace, anonymous_client, link):
     await submit_form(anonymous_client, link, password=NEW_PASSWORD)
 

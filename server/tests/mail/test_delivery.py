@@ -28,6 +28,14 @@ async def test_delivered_mail_leaves_the_outbox(workspace, mailbox):
     assert await count_queued_mail(email) == 0
 
 
+async def test_html_is_the_preferred_alternative(workspace, mailbox):
+    [message] = await mailbox.receive_messages((await create_invitation(workspace.admin))["email"])
+
+    content_types = [part.get_content_type() for part in message.walk() if not part.is_multipart()]
+
+    assert content_types == ["text/plain", "text/html"]
+
+
 async def test_refused_mail_is_retried_after_a_delay(workspace, mailbox):
     email = (await create_invitation(workspace.admin))["email"]
     mailbox.reply = TEMPORARY_FAILURE
