@@ -8,9 +8,9 @@ const LONG_NAME = 'Konstantynopolitańczykowianeczka-Вернигоренко Mi
 
 const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 
-async function captureWithText(page, text, name) {
+async function captureWithText(page, text, name, variantNames) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, `people/${name}`);
+  await captureScreen(page, `people/${name}`, variantNames);
 }
 
 test('directory and profiles', async ({ page }) => {
@@ -58,10 +58,10 @@ test('departments and the workspace', async ({ page }) => {
   await clickButton(page, 'Design');
   await captureWithText(page, 'Show people', 'department-actions');
   await clickButton(page, 'Delete');
-  await captureWithText(page, 'Only a department', 'department-delete');
+  await captureWithText(page, 'This department still has', 'department-in-use', ['light']);
   await page.goto('/edit-workspace');
   await clickButton(page, 'Time zone:');
-  await captureWithText(page, 'Abidjan', 'time-zones');
+  await captureWithText(page, 'Abidjan', 'time-zones', ['light', 'dark']);
   await page.goto('/administration');
   await clickButton(page, 'Delete workspace');
   await captureWithText(page, 'Other people still use', 'workspace-delete-refused');

@@ -7,7 +7,7 @@
   </head>
   {#- Mail clients drop style sheets, so every rule is inline. #}
   <body style="margin: 0; padding: 32px 16px; background: #f4f6f9; color: #374151; font: 15px/1.5 -apple-system, 'Segoe UI', Roboto, Arial, sans-serif">
-    <div style="max-width: 480px; margin: 0 auto; padding: 32px; border-radius: 20px; background: #ffffff">
+    <div style="max-width: 480px; margin: 0 auto; padding: 32px; border-radius: 20px; background: #ffffff; word-break: break-word">
       <p style="margin: 0 0 24px; color: #c2410c; font-size: 22px; font-weight: 800">Crewday</p>
       <h1 style="margin: 0 0 8px; color: #111827; font-size: 20px">{{ text.title }}</h1>
       <p style="margin: 0 0 24px">{{ text.body }}</p>

@@ -16,7 +16,7 @@ async function renderWithDirectory(buildChanges) {
 test('a finished step is ticked while the others remain', async () => {
   await renderWithDirectory(({ members }) => ({ members: members.slice(0, 1), clients: [CLIENT] }));
 
-  expect(await screen.findByRole('button', { name: /Add a client.*Done/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Add a client/ })).toHaveTextContent(/Done$/);
 });
 
 test('an Admin who joins an established team gets no steps', async () => {

@@ -52,7 +52,11 @@ export function DepartmentsScreen({ navigation }) {
   const [formProps, setFormProps] = useState(null);
   const openCreateForm = () => setFormProps({});
 
-  async function confirmAndDelete({ id, name }) {
+  async function confirmAndDelete({ id, name, memberCount }) {
+    if (memberCount > 0) {
+      showToast(t('errors:department_in_use'), { isError: true });
+      return;
+    }
     const isConfirmed = await confirm({
       title: t('departments.deleteTitle', { name }),
       message: t('departments.deleteMessage'),

@@ -55,7 +55,7 @@ function MemberForm({ member }) {
       <ListRow
         leading={<MemberAvatar memberId={member.id} name={member.name} size={52} />}
         title={member.name}
-        subtitle={member.email}
+        subtitle={member.active ? member.email : `${t('people:deactivated')} · ${member.email}`}
       />
       <RoleField control={form.control} />
       <DepartmentField control={form.control} />

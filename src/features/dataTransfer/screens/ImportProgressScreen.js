@@ -22,7 +22,7 @@ function ImportStatus({ job, navigation }) {
       <EmptyState
         icon={CircleAlert}
         title={t('progress.failed')}
-        message={`${translateError({ code: job.errorCode })} ${t('progress.nothingAdded')}`}
+        message={`${t('progress.nothingAdded')} ${translateError({ code: job.errorCode })}`}
         actionLabel={t('progress.startAgain')}
         actionIcon={RotateCw}
         onAction={() => navigation.replace(isTrello ? 'TrelloImport' : 'ClientImport')}

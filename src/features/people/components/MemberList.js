@@ -30,7 +30,7 @@ function MemberCard({ member, onPress }) {
           </AppText>
         </Column>
         <Column gap={4} style={styles.pills}>
-          {(member.role !== 'member' || !member.active) && <RolePill member={member} />}
+          {member.active && member.role !== 'member' && <RolePill member={member} />}
           <FeatureSlot name="memberStatus" memberId={member.id} />
         </Column>
       </Row>
