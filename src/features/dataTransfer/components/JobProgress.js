@@ -9,7 +9,7 @@ export function JobProgress({ job, title, message }) {
   const progress = Math.min(job.progress, 0.99);
   return (
     <Column gap={8} style={styles.container}>
-      <View role="progressbar" aria-label={title} aria-valuenow={Math.round(progress * 100)}>
+      <View accessible role="progressbar" aria-label={title} aria-valuenow={Math.round(progress * 100)}>
         <ProgressRing progress={progress} size={104} />
       </View>
       <AppText role="heading" variant="header" align="center" style={styles.title}>
