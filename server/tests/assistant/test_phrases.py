@@ -41,3 +41,12 @@ def test_example_in_the_help_text_creates_a_task_with_a_deadline(locale):
     call = parse_request(example, locale, CONTEXT)
 
     assert (call.name, set(call.arguments)) == ("create_task", {"title", "deadline"})
+
+
+@pytest.mark.parametrize(
+    "title", ["Raise prices by 5%", "Learn C++", "Fix the footer (mobile)", "#42 crashes", "Refund 50 €"]
+)
+def test_title_keeps_the_symbols_at_its_ends(title):
+    call = parse_request(f"Create a task: {title} by Friday.", Locale.EN, CONTEXT)
+
+    assert call.arguments["title"] == title

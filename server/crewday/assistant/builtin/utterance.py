@@ -10,6 +10,9 @@ NUMBER = r"\d{4}-\d\d-\d\d|\d+(?:[:.,/]\d+)*"
 TOKEN_PATTERN = re.compile(f"(?P<quotation>{QUOTATION})|{NUMBER}|{WORD_PATTERN.pattern}|(?P<dash>[-–—])|:")
 # The text of a token that holds a whole quotation, whose words are never read as a command or a date.
 QUOTATION_TOKEN = '"'
+# Not tokens, but part of a title that starts or ends with them: "#42", "C++", "50 €".
+LEADING_SYMBOLS = re.compile(r"[#@$€£(\[]*$")
+TRAILING_SYMBOLS = re.compile(r"(?: ?[%$€£₴](?!\d))?[+#)\]]*")
 
 
 @dataclass(frozen=True)
@@ -117,9 +120,14 @@ class Utterance:
     def list_content_tokens(self) -> list[Token]:
         return [token for token in self.tokens if not self.is_keyword(token)]
 
+    def get_source_text(self, first_token: Token, last_token: Token) -> str:
+        prefix = LEADING_SYMBOLS.findall(self.source, 0, first_token.start)[0]
+        suffix = TRAILING_SYMBOLS.findall(self.source, last_token.end)[0]
+        return prefix + self.source[first_token.start : last_token.end] + suffix
+
     def join_original_text(self, tokens: list[Token]) -> str:
         """Return `tokens` as they were typed, with the punctuation between adjacent ones."""
         runs = [
             list(run) for is_included, run in groupby(self.all_tokens, key=tokens.__contains__) if is_included
         ]
-        return " ".join(self.source[run[0].start : run[-1].end] for run in runs).strip(" :-–—")
+        return " ".join(self.get_source_text(run[0], run[-1]) for run in runs).strip(" :-–—")
