@@ -14,14 +14,14 @@ function DetailRow({ icon: Icon, label, value, members = [], hasLongLabel = fals
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Row gap={12} style={styles.row}>
+    <Row wrap={!hasLongLabel} style={styles.row}>
       <Row gap={10} style={[styles.label, hasLongLabel && styles.longLabel]}>
         <Icon size={18} color={colors.muted} />
         <AppText color={hasLongLabel ? 'title' : 'muted'} style={styles.text}>
           {label}
         </AppText>
       </Row>
-      <Column fill={!hasLongLabel} gap={6} style={styles.values}>
+      <Column gap={6} style={[styles.values, !hasLongLabel && styles.wideValues]}>
         {Boolean(value) && (
           <AppText variant="label" align="right" isTabular>
             {value}
@@ -73,10 +73,11 @@ export function ActionCard({ action }) {
 const useStyles = createStyles(({ colors, tones }) => ({
   card: { gap: 12, borderWidth: 1, borderColor: colors.border },
   pendingCard: { borderColor: tones.brand.text },
-  row: { alignItems: 'flex-start' },
-  label: { minHeight: AVATAR_SIZE, maxWidth: '50%' },
-  longLabel: { flex: 1, maxWidth: '100%' },
+  row: { alignItems: 'flex-start', columnGap: 12, rowGap: 2 },
+  label: { minHeight: AVATAR_SIZE, maxWidth: '100%' },
+  longLabel: { flex: 1 },
   text: { flexShrink: 1 },
   values: { minHeight: AVATAR_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+  wideValues: { flexGrow: 1, maxWidth: '100%' },
   member: { maxWidth: '100%' },
 }));

@@ -21,7 +21,7 @@ export function PendingRequest({ request }) {
           message={request.error && translateError(request.error)}
           actions={[
             { label: t('retry'), onPress: request.retryMessage },
-            { label: t('discard'), onPress: request.discardMessage },
+            { label: t('delete'), onPress: request.discardMessage },
           ]}
         />
       ) : (

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button, Chip } from '../../../components';
-import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 
 const SUGGESTION_KEYS = ['planDay', 'digest', 'overdue', 'meetings', 'loggedTime', 'away'];
 
 /** The answers to the assistant's question, or without one, common requests. */
 export function Suggestions({ lastMessage, disabled, onSend }) {
   const { t } = useTranslation('assistant');
+  const styles = useStyles();
   const renderChip = (text) => (
     <Chip key={text} label={text} disabled={disabled} onPress={() => onSend(text)} style={styles.chip} />
   );
@@ -40,10 +41,17 @@ export function Suggestions({ lastMessage, disabled, onSend }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   chip: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  choice: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14 },
+  choice: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   bar: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   barContent: { gap: 8, paddingHorizontal: spacing.gutter },
-});
+}));

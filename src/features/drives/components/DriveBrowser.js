@@ -1,22 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Lock from 'lucide-react-native/icons/lock';
 import Settings from 'lucide-react-native/icons/settings';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Breadcrumb,
-  Button,
-  IconButton,
-  OptionSheet,
-  Pill,
-  Row,
-  Screen,
-  SearchField,
-} from '../../../components';
+import { Breadcrumb, Button, IconButton, OptionSheet, Row, Screen, SearchField } from '../../../components';
 import { useSearchText } from '../../../lib/useSearchText';
 import { useMemberValue } from '../../../store';
 import { spacing } from '../../../theme';
@@ -95,16 +85,13 @@ export function DriveBrowser({ drives, drive, directoryId }) {
           currentId={directoryId}
           onSelect={openDirectory}
         />
-        <Row>
-          {!drive.canWrite && <Pill icon={Lock} label={t('readOnly')} />}
-          <Button
-            variant="link"
-            icon={ArrowUpDown}
-            label={t(`sort.${sort}`)}
-            aria-label={`${t('sort.title')}: ${t(`sort.${sort}`)}`}
-            onPress={() => setOpenSheet('sort')}
-          />
-        </Row>
+        <Button
+          variant="link"
+          icon={ArrowUpDown}
+          label={t(`sort.${sort}`)}
+          aria-label={`${t('sort.title')}: ${t(`sort.${sort}`)}`}
+          onPress={() => setOpenSheet('sort')}
+        />
       </Row>
       <DriveItemList
         key={`${drive.id}/${directoryId}/${sort}`}

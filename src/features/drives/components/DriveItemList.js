@@ -1,10 +1,20 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, EmptyState, FloatingButton, NoMatchState, QueryView, RowGroup } from '../../../components';
+import {
+  CardList,
+  EmptyState,
+  FloatingButton,
+  NoMatchState,
+  Pill,
+  QueryView,
+  Row,
+  RowGroup,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { UploadRow } from '../../files';
 import { useItems } from '../hooks/driveQueries';
@@ -45,6 +55,11 @@ export function DriveItemList({ drive, directoryId, searchText, sort, uploads, o
       ))}
     </RowGroup>
   );
+  const readOnlyPill = !drive.canWrite && (
+    <Row>
+      <Pill icon={Lock} label={t('readOnly')} />
+    </Row>
+  );
   const emptyState = searchText ? (
     <NoMatchState query={searchText} />
   ) : (
@@ -68,7 +83,7 @@ export function DriveItemList({ drive, directoryId, searchText, sort, uploads, o
             renderItem={renderItem}
             getItemType={getItemType}
             contentContainerStyle={LIST_PADDING}
-            header={uploadRows}
+            header={uploadRows || readOnlyPill}
             emptyState={uploads.length === 0 && emptyState}
           />
         )}

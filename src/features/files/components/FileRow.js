@@ -22,7 +22,7 @@ export function FileRow({ file, detail, trailing, onLongPress, style }) {
           <AppText variant="item" numberOfLines={1} ellipsizeMode="middle">
             {file.name}
           </AppText>
-          <AppText variant="meta" numberOfLines={1}>
+          <AppText variant="meta" numberOfLines={2}>
             {[formatFileSize(file.size), detail].filter(Boolean).join(' · ')}
           </AppText>
         </Column>

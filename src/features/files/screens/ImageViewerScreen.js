@@ -45,7 +45,14 @@ export function ImageViewerScreen({ navigation, route: { params: file } }) {
       {uri && <ZoomableImage uri={uri} label={file.name} />}
       <Row style={[styles.header, { paddingTop: insets.top + 6 }]}>
         <IconButton icon={X} color="onFill" label={t('close')} onPress={() => navigation.goBack()} />
-        <AppText role="heading" variant="header" color="onFill" numberOfLines={1} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="header"
+          color="onFill"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {file.name}
         </AppText>
         <IconButton

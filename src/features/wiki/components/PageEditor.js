@@ -111,7 +111,14 @@ const useStyles = createStyles(({ colors }) => ({
   surface: { flex: 1, backgroundColor: colors.surface },
   locked: { pointerEvents: 'none' },
   // A long title or a notice in large text scrolls, so that the page's text keeps its room.
-  heading: { flexGrow: 0, flexShrink: 0, maxHeight: '50%', backgroundColor: colors.surface },
+  heading: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   headingContent: { gap: 4, paddingHorizontal: spacing.gutter, paddingTop: 10, paddingBottom: 4 },
-  saveButton: { minHeight: MIN_TOUCH_SIZE, marginRight: 10, paddingHorizontal: 16 },
+  saveButton: { minHeight: MIN_TOUCH_SIZE, marginRight: 10, paddingHorizontal: 16, paddingVertical: 0 },
 }));

@@ -22,12 +22,12 @@ export function buildEditorCss({ colors, tones, isDark }, { fontScale, placehold
   return `
     body { background: ${colors.surface}; color-scheme: ${isDark ? 'dark' : 'light'}; }
     .ProseMirror {
-      box-sizing: border-box; padding: 4px ${spacing.gutter}px 32px; ${formatFont(BODY_TEXT)}
+      box-sizing: border-box; padding: ${BLOCK_GAP}px ${spacing.gutter}px 32px; ${formatFont(BODY_TEXT)}
       font-family: -apple-system, Roboto, sans-serif; color: ${colors.body}; caret-color: ${colors.brand};
     }
     .ProseMirror :is(p, h1, h2, h3, h4, h5, h6, ul, ol, blockquote) { margin: 0 0 ${BLOCK_GAP}px; }
     ${headingRules.join('')}
-    .ProseMirror :is(ul, ol) { padding-left: 28px; }
+    .ProseMirror :is(ul, ol) { padding-left: 1.75em; }
     .ProseMirror li p { margin-bottom: ${LIST_ITEM_GAP}px; }
     .ProseMirror a { color: ${colors.brandText}; }
     .ProseMirror code { padding: 0 2px; color: ${tones.violet.text}; background: ${colors.mutedSurface}; }
