@@ -121,8 +121,8 @@ class Utterance:
         return [token for token in self.tokens if not self.is_keyword(token)]
 
     def get_source_text(self, first_token: Token, last_token: Token) -> str:
-        prefix = LEADING_SYMBOLS.findall(self.source, 0, first_token.start)[0]
-        suffix = TRAILING_SYMBOLS.findall(self.source, last_token.end)[0]
+        prefix: str = LEADING_SYMBOLS.findall(self.source, 0, first_token.start)[0]
+        suffix: str = TRAILING_SYMBOLS.findall(self.source, last_token.end)[0]
         return prefix + self.source[first_token.start : last_token.end] + suffix
 
     def join_original_text(self, tokens: list[Token]) -> str:
