@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { CREDENTIALS, createFakeServer } from '../../test/support/fakeServer';
 import { createPhone } from '../../test/support/phone';
@@ -28,6 +29,16 @@ test('a 5xx is retried twice', async () => {
   await expect(sendRequest({ url: '/time-entries' })).rejects.toMatchObject({ code: 'unavailable' });
 
   expect(await countRequests('GET /time-entries')).toBe(3);
+});
+
+test('a request times out after 15 seconds, and is retried twice', async () => {
+  const adapter = jest.fn((config) =>
+    Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED, config)),
+  );
+
+  await expect(sendRequest({ url: '/time-entries', adapter })).rejects.toMatchObject({ code: 'timeout' });
+
+  expect(adapter.mock.calls.map(([config]) => config.timeout)).toEqual([15_000, 15_000, 15_000]);
 });
 
 test('a refusal is not retried', async () => {

@@ -6,7 +6,7 @@ import { selectToday } from '../store/deviceSlice';
 import { selectMembership } from '../store/sessionSlice';
 import { MUTATION_DEFINITIONS } from './mutations';
 import { listItemsToCarry } from './mutations/dayPlanMutations';
-import { mutationQueued, rejectionRemoved } from './queueSlice';
+import { mutationQueued, rejectionRemoved, rejectionRestored } from './queueSlice';
 import { selectRunningEntry, selectWorkspaceData } from './selectors';
 
 export const enqueueMutation = (type, payload) => (dispatch, getState) => {
@@ -123,3 +123,10 @@ export const reapplyRejection =
     dispatch(enqueueMutation(type, record ? { ...payload, updatedAt: record.updatedAt } : payload));
     dispatch(rejectionRemoved(id));
   };
+
+/** Undoes "Discard". Its toast can outlast a sign-out, and another account must not get the text. */
+export const restoreRejection = (rejection) => (dispatch, getState) => {
+  if (getState().session.memberships.some(({ memberId }) => memberId === rejection.memberId)) {
+    dispatch(rejectionRestored(rejection));
+  }
+};

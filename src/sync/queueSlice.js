@@ -60,6 +60,9 @@ export const queueSlice = createSlice({
     rejectionRemoved(state, { payload: mutationId }) {
       state.rejections = state.rejections.filter((rejection) => rejection.id !== mutationId);
     },
+    rejectionRestored(state, { payload: rejection }) {
+      state.rejections.push(rejection);
+    },
     fetchSettled(state, { payload: { fetchKey, errorCode } }) {
       state.fetchErrorCodes[fetchKey] = errorCode;
     },
@@ -70,5 +73,11 @@ export const queueSlice = createSlice({
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { fetchSettled, mutationQueued, mutationRejected, mutationSaved, rejectionRemoved } =
-  queueSlice.actions;
+export const {
+  fetchSettled,
+  mutationQueued,
+  mutationRejected,
+  mutationSaved,
+  rejectionRemoved,
+  rejectionRestored,
+} = queueSlice.actions;

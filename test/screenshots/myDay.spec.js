@@ -72,8 +72,6 @@ test('my day with a running timer', async ({ page, workspace }) => {
   await signIn(page, member);
   await page.getByText('Plan vs fact').waitFor();
   await captureScreen(page, 'my-day/running');
-  await page.getByTestId('plan-item').last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'my-day/running-list', ['pl-large']);
   await page.getByRole('button', { name: /^Logged/ }).click();
   await captureScreen(page, 'my-day/entries');
   await clickButton(page, 'Close');

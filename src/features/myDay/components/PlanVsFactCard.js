@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AppText, Card, Column, Pill, ProgressBar, Row, Touchable } from '../../../components';
+import { AppText, Card, Pill, ProgressBar, Row, Touchable } from '../../../components';
 import { isOverPlan } from '../../../domain/dayPlan';
 import { useFormat } from '../../../i18n/useFormat';
 import { MIN_TOUCH_SIZE, radii, useTheme } from '../../../theme';
@@ -11,38 +12,36 @@ import { useLoggedMinutes } from '../hooks/useLoggedMinutes';
 import { selectPlannedMinutes, selectTodayEntries } from '../lib/selectors';
 import { LoggedTimeSheet } from './LoggedTimeSheet';
 
-function Figure({ label, minutes, color }) {
+function Figure({ label, minutes, color, onPress }) {
   const { formatDuration } = useFormat();
+  const { colors } = useTheme();
+  const Container = onPress ? Touchable : View;
   return (
-    <Column accessible>
-      <AppText variant="meta">{label}</AppText>
+    <Container accessible onPress={onPress} style={styles.figure}>
+      <Row gap={0}>
+        <AppText variant="meta" color={onPress && 'brandText'}>
+          {label}
+        </AppText>
+        {onPress && <ChevronRight size={14} color={colors.brandText} />}
+      </Row>
       <AppText variant="header" color={color} isTabular style={{ fontSize: 16 }}>
         {formatDuration(minutes)}
       </AppText>
-    </Column>
+    </Container>
   );
 }
 
 function LoggedFigure({ minutes }) {
   const { t } = useTranslation('myDay');
-  const { colors } = useTheme();
   const hasEntries = useSelector((state) => selectTodayEntries(state).length > 0);
   const [isOpen, setIsOpen] = useState(false);
-  const figure = <Figure label={t('plan.logged')} minutes={minutes} />;
-
-  if (!hasEntries) {
-    return figure;
-  }
   return (
     <>
-      <Touchable
-        accessibilityHint={t('entries.title')}
-        onPress={() => setIsOpen(true)}
-        style={{ minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', marginVertical: -4 }}
-      >
-        {figure}
-        <ChevronRight size={18} color={colors.brandText} />
-      </Touchable>
+      <Figure
+        label={t('plan.logged')}
+        minutes={minutes}
+        onPress={hasEntries ? () => setIsOpen(true) : undefined}
+      />
       {isOpen && <LoggedTimeSheet onClose={() => setIsOpen(false)} />}
     </>
   );
@@ -88,3 +87,7 @@ export function PlanVsFactCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -3 },
+});

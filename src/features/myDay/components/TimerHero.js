@@ -5,9 +5,9 @@ import { useSelector } from 'react-redux';
 import { AppText, Column, Hero, Row, Touchable } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useToday } from '../../../store';
-import { selectTodayItems } from '../../../sync';
+import { selectTodayItems, useTask } from '../../../sync';
 import { ElapsedTime, TimerButton, useRunningTimer } from '../../timer';
-import { selectNextTask } from '../lib/selectors';
+import { selectNextItem } from '../lib/selectors';
 
 function HeroLayout({ status, task, children }) {
   const { t } = useTranslation('myDay');
@@ -48,7 +48,9 @@ function HeroLayout({ status, task, children }) {
 export function TimerHero() {
   const { t } = useTranslation('myDay');
   const timer = useRunningTimer();
-  const nextTask = useSelector(selectNextTask);
+  const { formatDuration } = useFormat();
+  const nextItem = useSelector(selectNextItem);
+  const nextTask = useTask(nextItem?.taskId);
   const hasPlan = useSelector((state) => selectTodayItems(state).length > 0);
 
   if (timer) {
@@ -78,7 +80,9 @@ export function TimerHero() {
         {nextTask?.title ?? t(`hero.${idleState}.title`)}
       </AppText>
       <AppText color="onFill" maxFontSizeMultiplier={1.4}>
-        {nextTask ? t('hero.startHint') : t(`hero.${idleState}.message`)}
+        {nextTask
+          ? t('hero.planned', { duration: formatDuration(nextItem.plannedMin) })
+          : t(`hero.${idleState}.message`)}
       </AppText>
     </HeroLayout>
   );

@@ -23,8 +23,8 @@ export const selectPlannedMinutes = createSelector([selectTodayItems], (items) =
   items.reduce((total, item) => total + item.plannedMin, 0),
 );
 
-export const selectNextTask = createSelector([selectTodayItems, selectTasksById], (items, tasks) =>
-  items.map((item) => tasks[item.taskId]).find((task) => !task.doneAt),
+export const selectNextItem = createSelector([selectTodayItems, selectTasksById], (items, tasks) =>
+  items.find((item) => !tasks[item.taskId].doneAt),
 );
 
 /** The member's entries that overlap today, the latest start first. */

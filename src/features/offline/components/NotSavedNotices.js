@@ -2,9 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Notice } from '../../../components';
+import { Notice, showToast } from '../../../components';
 import { translateError } from '../../../i18n';
-import { reapplyRejection, rejectionRemoved, selectCanReapply, selectRejections } from '../../../sync';
+import {
+  reapplyRejection,
+  rejectionRemoved,
+  restoreRejection,
+  selectCanReapply,
+  selectRejections,
+} from '../../../sync';
 import { ChangeDetails } from './ChangeDetails';
 
 function NotSavedNotice({ rejection }) {
@@ -14,6 +20,13 @@ function NotSavedNotice({ rejection }) {
   const { id, type, payload, errorCode } = rejection;
   const canReapply = useSelector((state) => selectCanReapply(state, rejection));
   const cause = errorCode === 'conflict' ? t('changedByColleague') : translateError({ code: errorCode });
+
+  function discardChange() {
+    dispatch(rejectionRemoved(id));
+    showToast(t('discarded'), {
+      action: { label: t('undo'), onPress: () => dispatch(restoreRejection(rejection)) },
+    });
+  }
 
   return (
     <Notice
@@ -25,7 +38,7 @@ function NotSavedNotice({ rejection }) {
           label: t('edit'),
           onPress: () => navigation.navigate('TaskForm', { rejectedTaskId: payload.taskId }),
         },
-        { label: t('discard'), onPress: () => dispatch(rejectionRemoved(id)) },
+        { label: t('discard'), onPress: discardChange },
       ].filter(Boolean)}
     >
       <ChangeDetails type={type} payload={payload} />

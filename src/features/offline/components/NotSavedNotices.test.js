@@ -69,3 +69,15 @@ test('an edit of a deleted task keeps its text and offers no "Apply again"', asy
   expect(screen.getByText('Your text: “Mine”')).toBeOnTheScreen();
   expect(screen.queryByText('Apply again')).toBeNull();
 });
+
+test('"Discard" can be undone', async () => {
+  app.editTask(task.id, { title: 'Mine' });
+  await server.updateTask(task.id, { title: 'Theirs' });
+  await reconnectAndRender();
+  await pressButton('Discard');
+  expect(screen.queryByText('Your text: “Mine”')).toBeNull();
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Your text: “Mine”')).toBeOnTheScreen();
+});

@@ -55,7 +55,7 @@ function NotSavedStrip({ count }) {
         <Strip isWarning icon={TriangleAlert} text={t('changesNotSaved', { count })} />
       </Touchable>
       {isOpen && (
-        <Sheet title={t('notSaved')} onClose={() => setIsOpen(false)}>
+        <Sheet title={t('reviewTitle')} onClose={() => setIsOpen(false)}>
           <NotSavedNotices />
         </Sheet>
       )}
