@@ -107,8 +107,6 @@ test('an invoice from preview to nothing to bill', async ({ page, context, works
   await signIn(page, admin);
   await openInvoicePreview(page, project);
   await captureScreen(page, 'invoices/preview');
-  await page.getByText('Total with tax').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'invoices/lines');
   await pressButton(page, 'Choose');
   await captureWithText(page, 'Tomasz Baran', 'invoices/entries');
   await logMinutes(colleague, task, 15);

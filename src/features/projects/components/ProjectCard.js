@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Column, IconTile, Pill, ProgressBar, Row } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
@@ -24,7 +23,7 @@ export function ProjectCard({ project, hasClientName = false }) {
             {project.name}
           </AppText>
           {hasClientName && <AppText numberOfLines={1}>{project.clientName ?? t('noClient')}</AppText>}
-          <Row wrap style={styles.totals}>
+          <Row wrap style={{ columnGap: 12, rowGap: 0 }}>
             <AppText variant="meta">
               {t('logged', { duration: formatDuration(project.loggedMinutes) })}
             </AppText>
@@ -51,5 +50,3 @@ export function ProjectCard({ project, hasClientName = false }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ totals: { columnGap: 12, rowGap: 0 } });

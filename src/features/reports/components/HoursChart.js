@@ -74,7 +74,7 @@ export function HoursChart({ groups, label }) {
             key={group.label}
             variant="meta"
             align="center"
-            maxFontSizeMultiplier={1.2}
+            allowFontScaling={false}
             style={hasAllLabels && styles.slotLabel}
           >
             {group.label}
