@@ -96,3 +96,10 @@ async def test_day_plan_with_a_task_that_was_completed_since_is_refused(workspac
     await patch_task(workspace.member, task, status="done")
 
     assert (await post_confirmation(workspace.member, reply)).json().get("code") == "action_outdated"
+
+
+async def test_meeting_whose_end_has_passed_is_refused(workspace, clock):
+    reply = await ask_assistant(workspace.member, "Meet Piotr today from 10:01 to 10:06")
+    clock.shift(timedelta(minutes=7))
+
+    assert (await post_confirmation(workspace.member, reply)).json().get("code") == "action_outdated"

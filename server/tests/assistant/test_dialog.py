@@ -166,3 +166,10 @@ async def test_clearing_the_history_keeps_other_members_messages(workspace):
     await workspace.member.fetch_json("DELETE", "/assistant/messages")
 
     assert [len(await list_history(client)) for client in (workspace.member, workspace.colleague)] == [0, 2]
+
+
+async def test_it_means_no_task_after_an_hour(workspace):
+    await ask_and_confirm(workspace.member, "Create a task to order paper")
+    await backdate_conversation(workspace.member, timedelta(minutes=61))
+
+    assert (await ask_assistant(workspace.member, "Mark it as done"))["text"] == "Which task do you mean?"
