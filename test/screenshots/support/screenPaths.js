@@ -56,6 +56,9 @@ async function listScreenPaths(login) {
     `lesson-form?lessonId=${course.lessons[0].id}`,
     `wiki-page?pageId=${wikiPage.id}`,
     `wiki-history?pageId=${wikiPage.id}`,
+    `wiki-version?pageId=${wikiPage.id}&number=1`,
+    `wiki-editor?pageId=${wikiPage.id}`,
+    `drive-trash?driveId=${(await fetchFirst('/drives')).id}`,
   ].map((path) => `/${path}`);
   return [...PATHS_WITHOUT_PARAMS, ...pathsWithParams];
 }
