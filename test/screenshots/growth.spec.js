@@ -29,6 +29,13 @@ test('the goals dashboard', async ({ page }) => {
   await captureScreen(page, 'goals/kpi-form-errors');
 });
 
+test('an empty dashboard', async ({ page, workspace }) => {
+  await signIn(page, workspace.admin);
+  await openSection(page, 'Goals');
+  await waitForText(page, 'Add the first KPI');
+  await captureScreen(page, 'goals/empty');
+});
+
 test('KPIs', async ({ page }) => {
   await openAdminSection(page, 'Goals');
   await clickLastButton(page, /Hours logged/);

@@ -1,4 +1,3 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useWatch } from 'react-hook-form';
@@ -17,7 +16,7 @@ import { useDirectoryRecord } from '../../../sync';
 import { useCalendarFormat } from '../hooks/useCalendarFormat';
 import { useAvailability } from '../hooks/useCalendarQueries';
 
-/** Returns a function from a member's id to `{icon, tone, text}`, which is null until `availability` loads. */
+/** Returns a function from a member's id to `{text, icon?, tone?}`, which is null until `availability` loads. */
 function useAvailabilityStatus(availability) {
   const { t } = useTranslation('calendar');
   const { formatDate, formatTimeRange } = useCalendarFormat();
@@ -38,11 +37,12 @@ function useAvailabilityStatus(availability) {
     if (busyInterval) {
       return { icon: Clock, tone: 'amber', text: t('meeting.busy', { time: formatTimeRange(busyInterval) }) };
     }
-    return { icon: CalendarCheck, tone: 'green', text: t('meeting.free') };
+    return { text: t('meeting.free') };
   };
 }
 
-const renderStatusIcon = (status) => status && <IconTile icon={status.icon} tone={status.tone} size={28} />;
+const renderStatusIcon = (status) =>
+  status?.icon && <IconTile icon={status.icon} tone={status.tone} size={28} />;
 
 export function AttendeeRow({ memberId, isOrganiser, statusText, ...rowProps }) {
   const { t } = useTranslation('calendar');

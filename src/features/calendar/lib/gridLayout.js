@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { getDayBounds } from '../../../domain/dates';
-import { MIN_TOUCH_SIZE } from '../../../theme';
+import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 
 const MINUTES_PER_DAY = 24 * 60;
 const MIN_BLOCK_MINUTES = 30;

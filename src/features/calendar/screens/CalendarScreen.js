@@ -126,7 +126,7 @@ export function CalendarScreen({ navigation, route }) {
       title={`${formatDateWith(date, { month: 'long' })} ${date.slice(0, 'YYYY'.length)}`}
       actions={<AbsencesButton />}
       headerContent={headerContent}
-      floatingButton={<NewEventButton date={date} />}
+      floatingButton={!query.isLoadingError && <NewEventButton date={date} />}
     >
       <CalendarToolbar
         period={period}

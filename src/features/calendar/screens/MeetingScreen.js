@@ -16,11 +16,20 @@ import {
   Screen,
   ScrollBody,
   SectionHeader,
+  Skeleton,
+  SkeletonList,
 } from '../../../components';
+import { radii } from '../../../theme';
 import { AttendeeRow } from '../components/AttendeesField';
 import { CancelMeetingButton, EditMeetingButton } from '../components/MeetingActions';
 import { useCalendarFormat } from '../hooks/useCalendarFormat';
 import { useCalendarEvent } from '../hooks/useCalendarQueries';
+
+const SKELETON = (
+  <SkeletonList rowCount={3}>
+    <Skeleton height={200} radius={radii.card} />
+  </SkeletonList>
+);
 
 function MeetingDetails({ meeting, occurrenceDate, onRefresh }) {
   const { t } = useTranslation('calendar');
@@ -100,7 +109,7 @@ export function MeetingScreen({ route }) {
 
   return (
     <Screen title={t('meeting.screenTitle')} actions={editButton}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={SKELETON}>
         {(meeting) => (
           <MeetingDetails meeting={meeting} occurrenceDate={occurrenceDate} onRefresh={query.refetch} />
         )}

@@ -48,7 +48,7 @@ export function LessonFooter({ course, lessonIndex }) {
   }
   return (
     <Row gap={10}>
-      <Button variant="neutral" icon={Undo2} label={t('undo')} {...buildCompletionProps(false)} />
+      <Button variant="neutral" icon={Undo2} label={t('markIncomplete')} {...buildCompletionProps(false)} />
       <Button
         label={t(nextLessonId ? 'nextLesson' : 'backToCourse')}
         onPress={goForward}

@@ -2,13 +2,29 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, RecordMenu, Screen, ScrollBody, Segments } from '../../../components';
+import {
+  Button,
+  QueryView,
+  RecordMenu,
+  Screen,
+  ScrollBody,
+  Segments,
+  Skeleton,
+  SkeletonList,
+} from '../../../components';
+import { radii } from '../../../theme';
 import { CourseCard } from '../components/CourseCard';
 import { LessonList } from '../components/LessonList';
 import { ReorderSheet } from '../components/ReorderSheet';
 import { TeamProgress } from '../components/TeamProgress';
 import { useCourse, useDeleteCourse, useReorderLessons } from '../hooks/courseQueries';
 import { isStarted } from '../lib/courseProgress';
+
+const SKELETON = (
+  <SkeletonList rowCount={3}>
+    <Skeleton height={120} radius={radii.card} />
+  </SkeletonList>
+);
 
 function CourseContent({ course, onRefresh }) {
   const { t } = useTranslation('courses');
@@ -74,7 +90,9 @@ export function CourseScreen({ navigation, route }) {
 
   return (
     <Screen title={t('course.title')} actions={menu} footer={resumeButton}>
-      <QueryView query={query}>{() => <CourseContent course={course} onRefresh={query.refetch} />}</QueryView>
+      <QueryView query={query} skeleton={SKELETON}>
+        {() => <CourseContent course={course} onRefresh={query.refetch} />}
+      </QueryView>
       {isReordering && (
         <ReorderSheet
           title={t('lesson.reorder')}

@@ -16,22 +16,19 @@ const EDGE_SPACING = 8;
 const MAX_LABELLED_POINT_COUNT = 6;
 const MAX_MARKED_POINT_COUNT = 24;
 const COMPACT_LABEL_THRESHOLD = 10_000;
-const TARGET_LINE = { type: 'dashed', thickness: 1.5, dashWidth: 5, dashGap: 4 };
 
 /** Fills the width of its parent. `baseline` is the value at the bottom edge, and `ceiling` at the top. */
 function AreaChart({
   values,
   baseline,
   ceiling,
-  target,
   color,
   height,
   axisWidth = 0,
   edgeSpacing = 0,
   ...chartProps
 }) {
-  const { colors } = useTheme();
-  const fill = colors[color];
+  const fill = useTheme().colors[color];
   const [width, setWidth] = useState(0);
   // The library's own gradient has one id for all charts.
   const gradientId = useId().replace(/\W/g, '');
@@ -66,9 +63,6 @@ function AreaChart({
               <Stop offset="1" stopColor={fill} stopOpacity={0.06} />
             </LinearGradient>
           )}
-          showReferenceLine1={target !== undefined}
-          referenceLine1Position={(target ?? baseline) - baseline}
-          referenceLine1Config={{ ...TARGET_LINE, color: colors.control, width: plotWidth }}
           {...chartProps}
         />
       )}
@@ -149,7 +143,15 @@ export function TrendChart({ points, target, color, label }) {
         yAxisTextStyle={{ fontSize: 11, color: colors.muted }}
         rulesType="solid"
         rulesColor={colors.border}
-        target={target}
+        showReferenceLine1
+        referenceLine1Position={target - ticks[0]}
+        referenceLine1Config={{
+          type: 'dashed',
+          color: colors.control,
+          thickness: 1.5,
+          dashWidth: 5,
+          dashGap: 4,
+        }}
       />
       <AxisLabels labels={labelledPoints.map((point) => point.label)} />
       <Row gap={3} justify="flex-end" style={styles.legend}>

@@ -30,6 +30,14 @@ test('a member is told who sets the goals of the company', async () => {
   expect(screen.queryByRole('button', { name: 'New objective' })).toBeNull();
 });
 
+test('an empty dashboard offers an Admin the first KPI', async () => {
+  await openGoals({ role: 'admin' });
+
+  await pressButton(/Add the first KPI/);
+
+  expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+});
+
 test('a KPI just short of its target does not round up to 100%', async () => {
   await openGoals({ role: 'member', kpis: [KPI] });
 

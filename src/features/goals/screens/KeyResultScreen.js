@@ -15,15 +15,24 @@ import {
   Row,
   Screen,
   SectionHeader,
+  Skeleton,
+  SkeletonList,
 } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useIsOnline } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
+import { radii } from '../../../theme';
 import { TrendChart } from '../components/charts';
 import { CheckInSheet } from '../components/CheckInSheet';
 import { getKeyResultColor, KeyResultProgress } from '../components/ObjectiveCard';
 import { useCheckIns, useDeleteCheckIn, useObjective } from '../hooks/goalQueries';
 import { useGoalFormat } from '../hooks/useGoalFormat';
+
+const SKELETON = (
+  <SkeletonList rowCount={3}>
+    <Skeleton height={280} radius={radii.card} />
+  </SkeletonList>
+);
 
 function CheckInCard({ checkIn, unit, canEdit, onEdit }) {
   const { t } = useTranslation('goals');
@@ -90,7 +99,7 @@ export function KeyResultScreen({ route }) {
   if (!objectiveQuery.data) {
     return (
       <Screen title={title}>
-        <QueryView query={objectiveQuery} />
+        <QueryView query={objectiveQuery} skeleton={SKELETON} />
       </Screen>
     );
   }
@@ -109,7 +118,7 @@ export function KeyResultScreen({ route }) {
   );
   return (
     <Screen title={title} footer={checkInButton}>
-      <QueryView query={checkInsQuery}>
+      <QueryView query={checkInsQuery} skeleton={SKELETON}>
         {(checkIns) => (
           <CardList
             data={checkIns}

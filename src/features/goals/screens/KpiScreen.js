@@ -15,13 +15,22 @@ import {
   Screen,
   ScrollBody,
   SectionHeader,
+  Skeleton,
+  SkeletonList,
 } from '../../../components';
 import { useIsOnline } from '../../../store';
+import { radii } from '../../../theme';
 import { TrendChart } from '../components/charts';
 import { AttainmentPill, getKpiColor, KpiFigure } from '../components/KpiCard';
 import { KpiValueSheet } from '../components/KpiValueSheet';
 import { useDeleteKpi, useDeleteKpiValue, useKpi } from '../hooks/goalQueries';
 import { useGoalFormat } from '../hooks/useGoalFormat';
+
+const SKELETON = (
+  <SkeletonList rowCount={3}>
+    <Skeleton height={320} radius={radii.card} />
+  </SkeletonList>
+);
 
 const canEnterValues = (kpi) => kpi.canEdit && kpi.source === 'manual';
 
@@ -95,7 +104,7 @@ export function KpiScreen({ navigation, route }) {
 
   return (
     <Screen title={t('kpi.title')} actions={menu} footer={valueButton}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={SKELETON}>
         {(kpi) => (
           <ScrollBody onRefresh={query.refetch}>
             <KpiSummary kpi={kpi} />

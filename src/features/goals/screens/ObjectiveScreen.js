@@ -18,12 +18,21 @@ import {
   Screen,
   ScrollBody,
   SectionHeader,
+  Skeleton,
+  SkeletonList,
 } from '../../../components';
 import { useIsOnline } from '../../../store';
+import { radii } from '../../../theme';
 import { CheckInSheet } from '../components/CheckInSheet';
 import { KeyResultProgress } from '../components/ObjectiveCard';
 import { useDeleteObjective, useObjective } from '../hooks/goalQueries';
 import { useGoalFormat } from '../hooks/useGoalFormat';
+
+const SKELETON = (
+  <SkeletonList rowCount={3}>
+    <Skeleton height={100} radius={radii.card} />
+  </SkeletonList>
+);
 
 function KeyResultCard({ keyResult, canCheckIn, onOpenHistory }) {
   const { t } = useTranslation('goals');
@@ -68,7 +77,7 @@ export function ObjectiveScreen({ navigation, route }) {
 
   return (
     <Screen title={t('objective.title')} actions={menu}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={SKELETON}>
         {(objective) => (
           <ScrollBody onRefresh={query.refetch}>
             <Card>
