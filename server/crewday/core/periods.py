@@ -1,5 +1,7 @@
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import cache
+from importlib.resources import files
 from typing import Annotated
 
 from fastapi import Depends, Query
@@ -8,14 +10,6 @@ from sqlalchemy import ColumnElement, Date, SQLColumnExpression, and_, cast, fun
 from crewday.core.clock import get_day_start
 from crewday.core.errors import FieldCode, InvalidInputError
 from crewday.core.schemas import MAX_YEAR, MIN_YEAR, CalendarDate
-
-# PostgreSQL reads these IANA names as abbreviations with a fixed offset, which ignores summer time.
-ZONES_BY_AMBIGUOUS_NAME = {
-    "CET": "Europe/Brussels",
-    "EET": "Europe/Athens",
-    "MET": "Europe/Brussels",
-    "WET": "Europe/Lisbon",
-}
 
 
 @dataclass(frozen=True)
@@ -49,5 +43,17 @@ async def parse_period(
 PeriodParameters = Annotated[Period, Depends(parse_period)]
 
 
-def convert_to_local_date(instant: SQLColumnExpression[datetime], time_zone: str) -> ColumnElement[date]:
-    return cast(func.timezone(ZONES_BY_AMBIGUOUS_NAME.get(time_zone, time_zone), instant), Date)
+@cache
+def load_zone_names_by_alias() -> dict[str, str]:
+    """Read the IANA database's links, whose lines are `L <zone name> <alias>`."""
+    lines = (files("tzdata") / "zoneinfo" / "tzdata.zi").read_text(encoding="utf-8").splitlines()
+    links = [line.split() for line in lines if line.startswith("L ")]
+    return {alias: zone_name for _, zone_name, alias in links}
+
+
+def convert_to_local_date(
+    instant: SQLColumnExpression[datetime | None], time_zone: str
+) -> ColumnElement[date]:
+    # PostgreSQL may lack an alias such as Europe/Kiev, and reads CET as an offset without summer time.
+    zone_name = load_zone_names_by_alias().get(time_zone, time_zone)
+    return cast(func.timezone(zone_name, instant), Date)

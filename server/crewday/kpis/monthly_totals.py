@@ -6,11 +6,12 @@ from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Date, DateTime, Label, Select, SQLColumnExpression, cast, func, literal, select
+from sqlalchemy import ARRAY, DateTime, Label, Select, SQLColumnExpression, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.boards.models import Board
 from crewday.core.clock import get_day_start, get_today
+from crewday.core.periods import convert_to_local_date
 from crewday.kpis.models import KpiSource
 from crewday.kpis.schemas import KpiPoint
 from crewday.members.models import Member
@@ -85,7 +86,7 @@ def select_time_totals(workspace: Workspace, month_starts: list[datetime]) -> Se
 
 def select_task_totals(workspace: Workspace, month_starts: list[datetime]) -> Select[*tuple[Any, ...]]:
     month_number = label_month_number(Task.done_at, month_starts)
-    done_date = cast(func.timezone(workspace.time_zone, Task.done_at), Date)
+    done_date = convert_to_local_date(Task.done_at, workspace.time_zone)
     return (
         select(
             Board.department_id,
