@@ -1,3 +1,4 @@
+from statistics import mode
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -15,8 +16,11 @@ from crewday.members.access import get_active_member, get_member
 from crewday.members.errors import AccountDeletedError
 from crewday.members.lifecycle import deactivate_member, revoke_sent_invitations, validate_not_last_admin
 from crewday.members.models import Role
+from crewday.members.notification_kinds import TASKS_REASSIGNED
 from crewday.members.queries import match_open_tasks, read_member
 from crewday.members.schemas import MemberDetail, MemberUpdate, TaskReassignment
+from crewday.notifications.schemas import NotificationTarget
+from crewday.notifications.service import notify_members
 from crewday.tasks.models import Task
 from crewday.workspaces.access import lock_workspace
 
@@ -48,15 +52,28 @@ async def update_member(
 async def reassign_open_tasks(
     session: AsyncSession, caller: Caller, member_id: UUID, body: TaskReassignment
 ) -> MemberDetail:
-    await get_member(session, caller, member_id)
+    member = await get_member(session, caller, member_id)
     if body.performer_id:
         await get_active_member(session, caller, body.performer_id, field="performerId")
-    board_ids = await session.scalars(
+    result = await session.scalars(
         update(Task)
         .where(match_open_tasks(member_id))
         .values(performer_id=body.performer_id, updated_at=get_now())
         .returning(Task.board_id)
     )
+    board_ids = result.all()
     for board in await session.scalars(select(Board).where(Board.id.in_(set(board_ids)))):
         emit_board_changed(session, board)
+    if board_ids:
+        # The board that has most of the tasks.
+        target = NotificationTarget(screen="Board", params={"boardId": mode(board_ids)})
+        values = {"actor": caller.name, "member": member.name, "count": str(len(board_ids))}
+        await notify_members(
+            session,
+            TASKS_REASSIGNED,
+            [body.performer_id],
+            target=target,
+            values=values,
+            actor_id=caller.member_id,
+        )
     return await read_member(session, caller, member_id)

@@ -4,6 +4,7 @@ import pytest
 
 from crewday.members.models import Role
 from tests.members.factories import fetch_member, patch_member
+from tests.notifications.factories import list_notifications
 from tests.tasks.factories import create_task
 
 
@@ -61,6 +62,18 @@ async def test_only_open_tasks_are_reassigned(workspace):
 
     stored_tasks = [await workspace.admin.fetch_json("GET", f"/tasks/{task['id']}") for task in tasks]
     assert [task["performerId"] for task in stored_tasks] == [workspace.colleague.id, workspace.member.id]
+
+
+async def test_new_performer_gets_one_notification(workspace):
+    for _ in range(2):
+        await create_task(workspace.admin, performerId=workspace.member.id)
+
+    await workspace.admin.fetch_json(
+        "POST", f"/members/{workspace.member.id}/reassign-tasks", {"performerId": workspace.colleague.id}
+    )
+
+    [notification] = await list_notifications(workspace.colleague)
+    assert notification["body"] == "Anna Shevchuk · open tasks: 2"
 
 
 async def test_tasks_cannot_go_to_a_deactivated_member(workspace):
