@@ -54,7 +54,7 @@ test('departments and the workspace', async ({ page }) => {
   await page.getByLabel('Department name').press('Enter');
   await page.getByRole('dialog').getByRole('alert').waitFor();
   await captureScreen(page, 'people/department-errors');
-  await clickButton(page, 'Close');
+  await page.reload();
   await clickButton(page, 'Design');
   await captureWithText(page, 'Show people', 'department-actions');
   await clickButton(page, 'Delete');

@@ -41,7 +41,7 @@ export function ProfileCard({ member }) {
       <Row gap={14}>
         <MemberAvatar memberId={member.id} name={member.name} size={72} />
         <Column fill gap={2}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {member.name}
           </AppText>
           {Boolean(member.position) && <AppText color="muted">{member.position}</AppText>}
