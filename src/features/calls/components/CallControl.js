@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText, Touchable } from '../../../components';
 import { createStyles, radii, useTheme } from '../../../theme';
+import { MAX_FONT_SCALE } from '../lib/fontScale';
 
 /** A round button with its label below. `fill` names a theme colour; `isOn` makes it a switch. */
 export function CallControl({ icon: Icon, label, fill, isOn, ...touchableProps }) {
@@ -23,7 +24,7 @@ export function CallControl({ icon: Icon, label, fill, isOn, ...touchableProps }
         color="onFill"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -11,6 +11,7 @@ import { useSocket } from '../../../runtime';
 import { createStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '../../../theme';
 import { useChat } from '../../chats';
 import { useCallManager, useCallState } from '../hooks/useCalls';
+import { MAX_FONT_SCALE } from '../lib/fontScale';
 import { CallStatus } from './CallStatus';
 
 function SessionStrip({ session }) {
@@ -31,10 +32,23 @@ function SessionStrip({ session }) {
         style={styles.summary}
       >
         <Icon size={17} color={colors.onFill} />
-        <AppText variant="label" color="onFill" numberOfLines={1} style={styles.title}>
+        <AppText
+          variant="label"
+          color="onFill"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {chat?.title}
         </AppText>
-        <CallStatus session={session} variant="body" color="onFill" numberOfLines={1} style={styles.status} />
+        <CallStatus
+          session={session}
+          variant="body"
+          color="onFill"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.status}
+        />
       </Touchable>
       {!isEnded && (
         <IconButton
@@ -80,5 +94,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: spacing.gutter,
   },
   title: { flexShrink: 1 },
-  status: { flexShrink: 1 },
+  status: { maxWidth: '60%' },
 }));

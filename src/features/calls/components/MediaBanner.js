@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Row, Touchable } from '../../../components';
 import { useServices } from '../../../runtime';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../../theme';
+import { MAX_FONT_SCALE } from '../lib/fontScale';
 
 function getMessageKey({ audio, video }) {
   if (audio && video) {
@@ -26,16 +27,18 @@ export function MediaBanner({ failures }) {
   return (
     <Row role="alert" gap={10} style={styles.banner}>
       <Icon size={20} color={tones.notice.text} />
-      <AppText color="title" style={styles.message}>
-        {t(`banner.${getMessageKey(failures)}`)}
-      </AppText>
-      {Object.values(failures).includes('refused') && (
-        <Touchable onPress={callMedia.openSettings} style={styles.action}>
-          <AppText variant="label" style={styles.actionLabel}>
-            {t('banner.settings')}
-          </AppText>
-        </Touchable>
-      )}
+      <Row gap={0} style={styles.content}>
+        <AppText color="title" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
+          {t(`banner.${getMessageKey(failures)}`)}
+        </AppText>
+        {Object.values(failures).includes('refused') && (
+          <Touchable onPress={callMedia.openSettings} style={styles.action}>
+            <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.actionLabel}>
+              {t('banner.settings')}
+            </AppText>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }
@@ -48,7 +51,9 @@ const useStyles = createStyles(({ tones }) => ({
     borderRadius: radii.card,
     backgroundColor: tones.notice.fill,
   },
-  message: { flex: 1, paddingVertical: 10 },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  // The action moves below the message if the two do not fit side by side.
+  content: { flex: 1, flexWrap: 'wrap', justifyContent: 'flex-end' },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: 10 },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: 10 },
   actionLabel: { color: tones.notice.text },
 }));

@@ -28,7 +28,7 @@ export function OngoingCallBanner({ chat }) {
   return (
     <Row gap={10} style={styles.banner}>
       <IconTile icon={call.kind === 'video' ? Video : Phone} tone="green" />
-      <Column fill>
+      <Column style={styles.summary}>
         <AppText variant="label">{t('ongoing.title')}</AppText>
         <AppText variant="meta">
           {isFull ? t('status.full') : t('ongoing.participants', { count: participants.length })}
@@ -46,11 +46,15 @@ export function OngoingCallBanner({ chat }) {
 
 const useStyles = createStyles(({ colors }) => ({
   banner: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.gutter,
     paddingVertical: 8,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // The button moves below the text if the two do not fit side by side.
+  summary: { flexGrow: 1, flexShrink: 1 },
   button: { minHeight: MIN_TOUCH_SIZE, borderRadius: radii.round, backgroundColor: colors.callFill },
 }));

@@ -7,18 +7,26 @@ import { useServices } from '../../../runtime';
 import { useMembership } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { createStyles, radii, useTheme } from '../../../theme';
+import { MAX_FONT_SCALE } from '../lib/fontScale';
 
 const MAX_SINGLE_COLUMN_COUNT = 2;
 
 /** A name over a picture, with an icon while that person is muted. */
-export function NameTag({ label, isMuted, style }) {
+export function NameTag({ label, isMuted, ellipsizeMode, style }) {
   const { t } = useTranslation('calls');
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Row gap={5} style={[styles.tag, style]}>
       {isMuted && <MicOff size={14} color={colors.onFill} aria-label={t('muted')} />}
-      <AppText variant="meta" color="onFill" numberOfLines={1} style={styles.tagLabel}>
+      <AppText
+        variant="meta"
+        color="onFill"
+        numberOfLines={1}
+        ellipsizeMode={ellipsizeMode}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.tagLabel}
+      >
         {label}
       </AppText>
     </Row>
@@ -46,7 +54,11 @@ function ParticipantTile({
       ) : (
         <MemberAvatar memberId={memberId} size={72} />
       )}
-      {!isConnected && <AppText color="onCallMuted">{t(`status.${status}`)}</AppText>}
+      {!isConnected && (
+        <AppText color="onCallMuted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t(`status.${status}`)}
+        </AppText>
+      )}
       <NameTag label={label ?? member?.name} isMuted={isMuted} style={styles.tileTag} />
     </View>
   );

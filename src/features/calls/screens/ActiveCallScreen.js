@@ -16,6 +16,7 @@ import { MediaBanner } from '../components/MediaBanner';
 import { NameTag, ParticipantGrid } from '../components/ParticipantGrid';
 import { useCallManager } from '../hooks/useCalls';
 import { getSessionStatus } from '../lib/callState';
+import { MAX_FONT_SCALE } from '../lib/fontScale';
 
 const SCRIM_LOCATIONS = [0, 0.11, 0.26, 0.66, 0.84, 1];
 
@@ -44,10 +45,22 @@ function TopBar({ chat, session, hasTitle }) {
       <Column fill>
         {hasTitle && (
           <>
-            <AppText variant="header" color="onFill" align="center" role="heading" numberOfLines={1}>
+            <AppText
+              variant="header"
+              color="onFill"
+              align="center"
+              role="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {chat?.title}
             </AppText>
-            <CallStatus session={session} variant="body" color="onFill" />
+            <CallStatus
+              session={session}
+              variant="body"
+              color="onFill"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            />
           </>
         )}
       </Column>
@@ -75,7 +88,12 @@ export function ActiveCallScreen({ session, isSpeakerOn }) {
   const { peers, localMedia } = session;
   const layout = chooseLayout(chat, peers);
   const mutedTag = peers[0]?.isMuted && (
-    <NameTag isMuted label={t('peerMuted', { name: chat?.title })} style={styles.mutedTag} />
+    <NameTag
+      isMuted
+      ellipsizeMode="middle"
+      label={t('peerMuted', { name: chat?.title })}
+      style={styles.mutedTag}
+    />
   );
 
   return (

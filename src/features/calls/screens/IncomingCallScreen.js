@@ -56,7 +56,9 @@ export function IncomingCallScreen({ call }) {
       <CallIdentity chat={chat} isPulsing>
         <StatusText role="alert">{t(`incoming.${call.kind}`)}</StatusText>
         {initiator && chat?.kind !== 'personal' && (
-          <StatusText>{t('incoming.from', { name: initiator.name })}</StatusText>
+          <StatusText numberOfLines={2} ellipsizeMode="middle">
+            {t('incoming.from', { name: initiator.name })}
+          </StatusText>
         )}
       </CallIdentity>
     </CallLayout>

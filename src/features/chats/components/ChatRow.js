@@ -51,7 +51,7 @@ export function ChatRow({ chat, onOpenActions }) {
             {chat.title}
           </AppText>
           {chat.isMuted && <BellOff aria-label={t('muted')} size={14} color={colors.muted} />}
-          <AppText variant="meta" isTabular style={styles.time}>
+          <AppText variant="meta" isTabular maxFontSizeMultiplier={1.3} style={styles.time}>
             <ActivityTime instant={chat.lastActivityAt} />
           </AppText>
         </Row>
