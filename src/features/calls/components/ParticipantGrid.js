@@ -18,7 +18,11 @@ export function NameTag({ label, isMuted, ellipsizeMode, style }) {
   const { colors } = useTheme();
   return (
     <Row gap={5} style={[styles.tag, style]}>
-      {isMuted && <MicOff size={14} color={colors.onFill} aria-label={t('muted')} />}
+      {isMuted && (
+        <View accessible role="img" aria-label={t('muted')}>
+          <MicOff size={14} color={colors.onFill} />
+        </View>
+      )}
       <AppText
         variant="meta"
         color="onFill"

@@ -121,7 +121,7 @@ export function ActiveCallScreen({ session, isSpeakerOn }) {
             </CallIdentity>
           )}
           {layout !== 'grid' && localMedia.videoTrack && (
-            <View role="img" aria-label={t('selfView')} style={styles.selfView}>
+            <View accessible role="img" aria-label={t('selfView')} style={styles.selfView}>
               <VideoView
                 isOnTop
                 track={localMedia.videoTrack}

@@ -56,9 +56,7 @@ export function IncomingCallScreen({ call }) {
       <CallIdentity chat={chat} isPulsing>
         <StatusText role="alert">{t(`incoming.${call.kind}`)}</StatusText>
         {initiator && chat?.kind !== 'personal' && (
-          <StatusText numberOfLines={2} ellipsizeMode="middle">
-            {t('incoming.from', { name: initiator.name })}
-          </StatusText>
+          <StatusText numberOfLines={2}>{t('incoming.from', { name: initiator.name })}</StatusText>
         )}
       </CallIdentity>
     </CallLayout>

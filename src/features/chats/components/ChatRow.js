@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Column, CountBadge, Row } from '../../../components';
 import { addDays, convertToCalendarDate } from '../../../domain/dates';
@@ -50,7 +50,11 @@ export function ChatRow({ chat, onOpenActions }) {
           <AppText variant="cardTitle" numberOfLines={1} style={styles.title}>
             {chat.title}
           </AppText>
-          {chat.isMuted && <BellOff aria-label={t('muted')} size={14} color={colors.muted} />}
+          {chat.isMuted && (
+            <View accessible role="img" aria-label={t('muted')}>
+              <BellOff size={14} color={colors.muted} />
+            </View>
+          )}
           <AppText variant="meta" isTabular maxFontSizeMultiplier={1.3} style={styles.time}>
             <ActivityTime instant={chat.lastActivityAt} />
           </AppText>
