@@ -29,3 +29,12 @@ test('a tap beside a sheet keeps its typed text until the member discards it', a
 
   await expect(page.getByRole('textbox')).toHaveValue('Marketing');
 });
+
+test('a sheet opens with reduced motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+
+  await clickButton(page, 'New department');
+
+  await expect(page.getByRole('textbox')).toBeInViewport();
+});

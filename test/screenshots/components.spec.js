@@ -37,6 +37,13 @@ test('a sheet with input', async ({ page, workspace }) => {
   await captureScreen(page, 'components/discard-sheet');
 });
 
+test('an action sheet', async ({ page, workspace }) => {
+  await signIn(page, workspace.admin);
+  await page.goto('/departments');
+  await page.getByRole('button', { name: /^Design/ }).click();
+  await captureScreen(page, 'components/action-sheet');
+});
+
 test('a record that is gone', async ({ page, workspace }) => {
   await signIn(page, workspace.member);
   await page.goto(`/client?clientId=${crypto.randomUUID()}`);

@@ -9,6 +9,7 @@ import { useIsOnline } from '../../store/hooks';
 import { createStyles, spacing } from '../../theme';
 import { Screen } from '../screen/Screen';
 import { useConfirmDiscard } from '../sheets/useConfirm';
+import { showErrorToast } from '../toast';
 import { ScrollToFieldContext } from './FieldFrame';
 import { SubmitButton } from './SubmitButton';
 
@@ -40,6 +41,12 @@ export function FormScreen({ form, onSubmit, submitLabel, worksOffline = false, 
     isSavingRef.current = true;
     try {
       await onSubmit(values);
+    } catch (error) {
+      // A member who left during the save cannot see the form's own error.
+      if (!navigation.isFocused()) {
+        showErrorToast(error);
+      }
+      throw error;
     } finally {
       isSavingRef.current = false;
     }
