@@ -1,9 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useStore } from 'react-redux';
 
 import { translateError } from '../i18n';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../theme';
@@ -30,10 +32,27 @@ export function showErrorToast(error) {
   showToast(translateError(error), { isError: true });
 }
 
+/** An action such as Undo belongs to the workspace that was open when its toast appeared. */
+function useHideOnWorkspaceChange(action) {
+  const store = useStore();
+  useEffect(() => {
+    if (!action) {
+      return undefined;
+    }
+    const { workspaceId } = store.getState().session;
+    return store.subscribe(() => {
+      if (store.getState().session.workspaceId !== workspaceId) {
+        Toast.hide();
+      }
+    });
+  }, [action, store]);
+}
+
 function ToastMessage({ message, action, isError }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const Icon = isError ? CircleAlert : CircleCheck;
+  useHideOnWorkspaceChange(action);
 
   function runAction() {
     Toast.hide();
