@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, useRef } from 'react';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, useTheme } from '../theme';
@@ -21,14 +21,18 @@ export function Breadcrumb({ segments, currentId, onSelect }) {
       contentContainerStyle={styles.content}
     >
       {segments.map(({ id, name }, index) => (
-        <Fragment key={String(id)}>
-          {index > 0 && <ChevronRight size={14} color={colors.control} />}
-          <Touchable role="link" onPress={() => onSelect(id)} style={styles.segment}>
-            <AppText variant="label" color={id === currentId ? 'title' : 'brandText'} numberOfLines={1}>
-              {name}
-            </AppText>
-          </Touchable>
-        </Fragment>
+        <Touchable key={String(id)} role="link" onPress={() => onSelect(id)} style={styles.segment}>
+          <AppText
+            variant="label"
+            color={id === currentId ? 'title' : 'brandText'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+          {index < segments.length - 1 && <ChevronRight size={14} color={colors.control} />}
+        </Touchable>
       ))}
     </ScrollView>
   );
@@ -37,5 +41,13 @@ export function Breadcrumb({ segments, currentId, onSelect }) {
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 1 },
   content: { alignItems: 'center', gap: 4 },
-  segment: { minWidth: MIN_TOUCH_SIZE, maxWidth: 200, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  segment: {
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: 220,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+  name: { flexShrink: 1 },
 });

@@ -7,6 +7,8 @@ import { IconTile } from './IconTile';
 import { Column } from './Row';
 import { Touchable } from './Touchable';
 
+const MAX_VALUE_FONT_SCALE = 1.4;
+
 /** `icon` is drawn plain, or in a tile if `tone` is set. A row with `onPress` ends in a chevron by default. */
 export function ListRow({
   icon: Icon,
@@ -23,6 +25,8 @@ export function ListRow({
 }) {
   const { colors } = useTheme();
   const Container = onPress ? Touchable : View;
+  // A label keeps its width beside its value, so that large text never breaks it inside a word.
+  const isLabel = Boolean(value) && !subtitle;
   const chevron = onPress && <ChevronRight size={18} color={colors.control} />;
 
   return (
@@ -34,8 +38,13 @@ export function ListRow({
           <Icon size={19} color={colors[titleColor ?? 'muted']} />
         ))}
       {leading}
-      <Column gap={1} style={styles.text}>
-        <AppText variant="item" color={titleColor} numberOfLines={3}>
+      <Column gap={1} style={isLabel ? styles.label : styles.text}>
+        <AppText
+          variant="item"
+          color={titleColor}
+          numberOfLines={3}
+          maxFontSizeMultiplier={isLabel ? MAX_VALUE_FONT_SCALE : 2}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (
@@ -49,8 +58,8 @@ export function ListRow({
           variant="label"
           align="right"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.value}
+          maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+          style={isLabel ? styles.labelledValue : styles.value}
         >
           {value}
         </AppText>
@@ -63,5 +72,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
   text: { flex: 1, minWidth: 88 },
+  label: { maxWidth: '50%' },
+  labelledValue: { flex: 1 },
   value: { flexShrink: 1, maxWidth: '55%' },
 });

@@ -32,16 +32,17 @@ test('a save that succeeds after its form was left keeps the tabs', async ({ pag
 });
 
 test('a form scrolls to the picker that the server refused', async ({ page, workspace }) => {
-  const error = { code: 'invalid_input', message: 'Scripted', fields: { departmentId: 'invalid' } };
+  const error = { code: 'invalid_input', message: 'Scripted', fields: { currency: 'invalid' } };
+  const currencyPicker = page.getByRole('button', { name: /^Currency/ });
   await signIn(page, workspace.admin);
   await page.setViewportSize({ width: 360, height: 360 });
-  await page.goto(`/board-form?departmentId=${workspace.departmentId}`);
-  await page.getByRole('textbox').first().fill('Sales');
-  await page.getByRole('button', { name: 'Add column' }).scrollIntoViewIfNeeded();
-  await expect(page.getByRole('button', { name: /^Department/ })).not.toBeInViewport();
-  await page.route('**/boards', (route) => route.fulfill({ status: 422, json: error }));
+  await page.goto('/project-form');
+  await page.getByRole('textbox').nth(1).fill('40');
+  await page.getByRole('textbox').first().fill('Online shop');
+  await expect(currencyPicker).not.toBeInViewport();
+  await page.route('**/projects', (route) => route.fulfill({ status: 422, json: error }));
 
   await page.getByRole('button', { name: /^(Save|Create)/ }).click();
 
-  await expect(page.getByRole('button', { name: /^Department/ })).toBeInViewport();
+  await expect(page.getByText('This is not valid.')).toBeInViewport();
 });

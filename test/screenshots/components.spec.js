@@ -1,5 +1,5 @@
 const logins = require('../../dev/logins.json');
-const { clickButton, signIn } = require('../e2e/support/actions');
+const { clickButton, createTask, signIn } = require('../e2e/support/actions');
 const { test } = require('../e2e/support/fixtures');
 const { captureScreen } = require('./support/capture');
 
@@ -42,6 +42,20 @@ test('an action sheet', async ({ page, workspace }) => {
   await page.goto('/departments');
   await page.getByRole('button', { name: /^Design/ }).click();
   await captureScreen(page, 'components/action-sheet');
+});
+
+test('rows with values, and a breadcrumb', async ({ page, workspace }) => {
+  const task = await createTask(workspace, workspace.admin, {
+    title: 'Basket',
+    performerId: workspace.admin.id,
+  });
+  await signIn(page, workspace.admin);
+  await page.goto(`/task?taskId=${task.id}`);
+  await page.getByRole('button', { name: /^Deadline/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'components/value-rows');
+  await page.goto('/drives');
+  await page.getByRole('link').first().waitFor();
+  await captureScreen(page, 'components/breadcrumb', ['uk', 'pl-large']);
 });
 
 test('a record that is gone', async ({ page, workspace }) => {
