@@ -1,2 +1,3 @@
 export { useRuntime, useServices } from './RuntimeContext';
 export { useSocket, useSocketEvent } from './SocketProvider';
+export { useRefetchOnTaskChange } from './useRefetchOnTaskChange';

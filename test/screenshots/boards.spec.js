@@ -1,5 +1,6 @@
 const logins = require('../../dev/logins.json');
 const { createTask, signIn } = require('../e2e/support/actions');
+const { createLoggedProject } = require('../e2e/support/billing');
 const {
   chooseBoardAction,
   findCard,
@@ -79,6 +80,15 @@ test('archived and deleted boards', async ({ page, workspace }) => {
   await manager.fetchJson('DELETE', `/boards/${boardId}/permanent`);
   await page.getByText('This board is gone').waitFor();
   await captureScreen(page, 'boards/missing');
+});
+
+test('a deleted task with time', async ({ page, workspace }) => {
+  const { task } = await createLoggedProject(workspace, [30, 90]);
+  await workspace.member.fetchJson('DELETE', `/tasks/${task.id}`);
+  await signIn(page, workspace.member);
+  await page.goto(`/task?taskId=${task.id}`);
+  await page.getByText('This task is gone').waitFor();
+  await captureScreen(page, 'tasks/deleted');
 });
 
 test('a queued change on a card', async ({ page, context, workspace }) => {

@@ -12,7 +12,6 @@ export { LinkedTaskList } from './components/LinkedTaskList';
 export { ProjectCard } from './components/ProjectCard';
 export { ProjectList } from './components/ProjectList';
 export { useProjects } from './hooks/useProjects';
-export { useRefetchOnTaskChange } from './hooks/useRefetchOnTaskChange';
 
 export const projectsFeature = {
   order: 45,

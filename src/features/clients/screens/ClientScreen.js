@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipBar, QueryView, Screen } from '../../../components';
+import { useRefetchOnTaskChange } from '../../../runtime';
 import { useRole } from '../../../store';
 import { useDirectoryRecord } from '../../../sync';
 import { spacing } from '../../../theme';
 import { InvoiceList } from '../../invoices';
-import { LinkedTaskList, projectKeys, ProjectList, useRefetchOnTaskChange } from '../../projects';
+import { LinkedTaskList, projectKeys, ProjectList } from '../../projects';
 import { clientKeys } from '../api/queryKeys';
 import { ClientHeader } from '../components/ClientHeader';
 import { ClientOverview } from '../components/ClientOverview';

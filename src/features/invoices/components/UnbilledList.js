@@ -20,9 +20,11 @@ import {
   Touchable,
 } from '../../../components';
 import { formatHoursAndMinutes, useFormat } from '../../../i18n/useFormat';
+import { useRefetchOnTaskChange } from '../../../runtime';
 import { useIsOnline } from '../../../store';
 import { useDirectory } from '../../../sync';
 import { MIN_TOUCH_SIZE } from '../../../theme';
+import { invoiceKeys } from '../api/queryKeys';
 import { useUnbilledReport } from '../hooks/useInvoices';
 import { GenerateInvoiceSheet } from './GenerateInvoiceSheet';
 
@@ -78,7 +80,7 @@ function UnassignedTaskCard({ task }) {
         title={task.title}
         subtitle={task.isDeleted && t('reports:deletedTask')}
         value={formatHoursAndMinutes(task.minutes)}
-        onPress={task.isDeleted ? undefined : () => navigation.navigate('Task', { taskId: task.taskId })}
+        onPress={() => navigation.navigate('Task', { taskId: task.taskId })}
       />
     </RowGroup>
   );
@@ -98,6 +100,7 @@ export function UnbilledList() {
   const { projects } = useDirectory();
   const query = useUnbilledReport();
   const [billedProject, setBilledProject] = useState(null);
+  useRefetchOnTaskChange([invoiceKeys.unbilled]);
 
   function renderItem({ item }) {
     if (item.type === 'project') {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipBar, IconButton, QueryView, Screen, Skeleton, SkeletonList } from '../../../components';
+import { useRefetchOnTaskChange } from '../../../runtime';
 import { useDirectoryRecord } from '../../../sync';
 import { radii } from '../../../theme';
 import { GenerateInvoiceButton, InvoiceList } from '../../invoices';
@@ -13,7 +14,6 @@ import { LinkedTaskList } from '../components/LinkedTaskList';
 import { ProjectActionSheet } from '../components/ProjectActionSheet';
 import { ProjectHero } from '../components/ProjectHero';
 import { useProject } from '../hooks/useProjects';
-import { useRefetchOnTaskChange } from '../hooks/useRefetchOnTaskChange';
 
 export function ProjectScreen({ navigation, route }) {
   const { projectId } = route.params;

@@ -1,4 +1,5 @@
 export const reportKeys = {
+  all: ['reports'],
   projects: ['reports', 'project'],
   project: (projectId, params) => ['reports', 'project', projectId, params],
   week: (params) => ['reports', 'week', params],

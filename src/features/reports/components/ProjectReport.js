@@ -69,7 +69,7 @@ function Breakdown({ report }) {
     subtitle: isDeleted && t('deletedTask'),
     value: formatHoursAndMinutes(minutes),
     progress: minutes / report.byTask[0].minutes,
-    onPress: isDeleted ? undefined : () => navigation.navigate('Task', { taskId }),
+    onPress: () => navigation.navigate('Task', { taskId }),
   }));
   return (
     <>

@@ -116,7 +116,7 @@ export function WeekReport({ date, onDateChange }) {
       value: hasPlan ? t('partOfTotal', { part, total }) : part,
       progress: task.loggedMinutes / task.plannedMinutes,
       color: getFactColor(task),
-      onPress: task.isDeleted ? undefined : () => navigation.navigate('Task', { taskId: task.taskId }),
+      onPress: () => navigation.navigate('Task', { taskId: task.taskId }),
     };
   }
 

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipBar, Screen, Segments } from '../../../components';
+import { useRefetchOnTaskChange } from '../../../runtime';
 import { useRole, useToday } from '../../../store';
 import { useDirectory } from '../../../sync';
+import { reportKeys } from '../api/queryKeys';
 import { ACTIVITY_REPORT_URL, DEPARTMENT_REPORT_URL, WEEK_REPORT_URL } from '../api/reportsApi';
 import { ActivityReport } from '../components/ActivityReport';
 import { DepartmentReport } from '../components/DepartmentReport';
@@ -22,6 +24,7 @@ export function ReportsScreen() {
   const [date, setDate] = useState(getMonday(today));
   const [period, setPeriod] = useState(getPresetPeriod('thisMonth', today));
   const [departmentId, setDepartmentId] = useState(null);
+  useRefetchOnTaskChange([reportKeys.all]);
 
   const exportRequest = {
     week: { url: WEEK_REPORT_URL, params: { date } },

@@ -1,15 +1,12 @@
-import FileX from 'lucide-react-native/icons/file-x';
-import { useTranslation } from 'react-i18next';
-
-import { EmptyState, ErrorState, Screen, Skeleton, SkeletonList } from '../../../components';
+import { ErrorState, Screen, Skeleton, SkeletonList } from '../../../components';
 import { fetchTask, getTaskFetchName, useTask } from '../../../sync';
 import { radii } from '../../../theme';
 import { useTaskFetch } from '../hooks/useTaskFetch';
+import { DeletedTask } from './DeletedTask';
 
-function MissingTask({ isFetched, error, refetch }) {
-  const { t } = useTranslation('tasks');
+function MissingTask({ taskId, isFetched, error, refetch }) {
   if (isFetched) {
-    return <EmptyState icon={FileX} title={t('missing.title')} message={t('missing.message')} />;
+    return <DeletedTask taskId={taskId} />;
   }
   return error ? (
     <ErrorState error={error} onRetry={refetch} />
@@ -29,7 +26,7 @@ export function TaskLoader({ taskId, title, children }) {
     children(task, taskFetch.refetch)
   ) : (
     <Screen title={title}>
-      <MissingTask {...taskFetch} />
+      <MissingTask taskId={taskId} {...taskFetch} />
     </Screen>
   );
 }

@@ -33,15 +33,27 @@ function TimeEntryRow({ entry, onEdit }) {
   );
 }
 
+export function TimeEntryRows({ entries }) {
+  const navigation = useNavigation();
+  const editEntry = ({ id: entryId, taskId }) => navigation.navigate('TimeEntryForm', { taskId, entryId });
+  return (
+    <RowGroup>
+      {entries.map((entry) => (
+        <TimeEntryRow key={entry.id} entry={entry} onEdit={() => editEntry(entry)} />
+      ))}
+    </RowGroup>
+  );
+}
+
 export function TimeEntryList({ task, entries, entriesFetch }) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
-  const openForm = (entryId) => navigation.navigate('TimeEntryForm', { taskId: task.id, entryId });
+  const addEntry = () => navigation.navigate('TimeEntryForm', { taskId: task.id });
   const cachedMinutes = entries.reduce((total, entry) => total + entry.minutes, 0);
 
   return (
     <>
-      <Button variant="soft" icon={Plus} label={t('time.add')} onPress={() => openForm()} />
+      <Button variant="soft" icon={Plus} label={t('time.add')} onPress={addEntry} />
       <TaskRecordList
         recordsFetch={entriesFetch}
         recordCount={entries.length}
@@ -50,11 +62,7 @@ export function TimeEntryList({ task, entries, entriesFetch }) {
           <EmptyState icon={Timer} title={t('time.empty.title')} message={t('time.empty.message')} />
         }
       >
-        <RowGroup>
-          {entries.map((entry) => (
-            <TimeEntryRow key={entry.id} entry={entry} onEdit={() => openForm(entry.id)} />
-          ))}
-        </RowGroup>
+        <TimeEntryRows entries={entries} />
       </TaskRecordList>
     </>
   );

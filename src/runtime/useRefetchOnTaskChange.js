@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useThrottledCallback } from 'use-debounce';
 
-import { useSocketEvent } from '../../../runtime';
+import { useSocketEvent } from './SocketProvider';
 
 const REFETCH_INTERVAL_MS = 2000;
 
