@@ -35,6 +35,26 @@ test('a member writes, edits and reads a page', async ({ page, workspace }) => {
   await expect(page.getByRole('listitem')).toHaveText('Run the tests');
 });
 
+test('saving a new page again after a lost response keeps one page, with the latest title', async ({
+  page,
+  workspace,
+}) => {
+  await signIn(page, workspace.member);
+  await page.goto('/wiki-editor');
+  await page.getByLabel('Page title').fill('Release');
+  await focusEditor(page);
+  await page.route('**/wiki-pages', (route) => route.fetch().then(() => route.fulfill({ status: 504 })));
+  await clickButton(page, 'Save');
+  await page.getByRole('alert').waitFor();
+  await page.unroute('**/wiki-pages');
+
+  await page.getByLabel('Page title').fill('Release checklist');
+  await savePage(page);
+
+  const { items } = await workspace.member.fetchJson('GET', '/wiki-pages');
+  expect(items).toMatchObject([{ title: 'Release checklist' }]);
+});
+
 test('TenTap loads and saves every kind of node unchanged', async ({ page, workspace }) => {
   const wikiPage = await createWikiPage(workspace.member, { content: editorOutput });
   await openEditor(page, workspace.member, wikiPage);

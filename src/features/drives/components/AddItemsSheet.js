@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ export function AddItemsSheet({ destination, destinationName, startUploads, onCl
   const isOnline = useIsOnline();
   const createItem = useCreateItem();
   const [isNamingDirectory, setIsNamingDirectory] = useState(false);
+  const [directoryId] = useState(randomUUID);
 
   const addUploadedFile = ({ name, fileKey }, uploadId) =>
     createItem.mutateAsync({ ...destination, id: uploadId, name, fileKey });
@@ -25,7 +27,7 @@ export function AddItemsSheet({ destination, destinationName, startUploads, onCl
         label={t('name')}
         rules={buildRules('DriveItemCreate', 'name')}
         submitLabel={t('create')}
-        onSubmit={(name) => createItem.mutateAsync({ ...destination, name, isFolder: true })}
+        onSubmit={(name) => createItem.mutateAsync({ ...destination, id: directoryId, name, isFolder: true })}
         onClose={onClose}
       />
     );

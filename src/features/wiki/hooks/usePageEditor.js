@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,6 +26,8 @@ export function usePageEditor({ page, parentId, draftId }) {
   // The editor answers asynchronously, by which time the title in a closure may be out of date.
   const valuesRef = useRef(values);
   const isClosedRef = useRef(false);
+  const [newPageId] = useState(randomUUID);
+  const hasSentNewPageRef = useRef(false);
   const [titleError, setTitleError] = useState(null);
   const [saveError, setSaveError] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -89,10 +92,19 @@ export function usePageEditor({ page, parentId, draftId }) {
     }
   }
 
+  async function sendNewPage(newParentId, fields) {
+    const isRetry = hasSentNewPageRef.current;
+    hasSentNewPageRef.current = true;
+    const newPage = await createPage.mutateAsync({ id: newPageId, parentId: newParentId, ...fields });
+    // If only the response to an earlier attempt was lost, `newPage` has that attempt's text.
+    return isRetry
+      ? updatePage.mutateAsync({ pageId: newPageId, updatedAt: newPage.updatedAt, ...fields })
+      : newPage;
+  }
+
   const saveOverVersion = (updatedAt) =>
     saveWith((fields) => updatePage.mutateAsync({ pageId: page.id, updatedAt, ...fields }));
-  const saveAsNewPage = (newParentId) =>
-    saveWith((fields) => createPage.mutateAsync({ parentId: newParentId, ...fields }));
+  const saveAsNewPage = (newParentId) => saveWith((fields) => sendNewPage(newParentId, fields));
 
   async function discardChanges() {
     if (await discardDraft()) {
