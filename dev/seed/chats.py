@@ -5,8 +5,8 @@ from uuid import UUID, uuid4
 from PIL import Image, ImageDraw
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewday.chats.creation import build_external_id
 from crewday.chats.models import Chat, ChatKind, ChatMember
-from crewday.chats.service import build_external_id
 from crewday.core.clock import get_now
 from crewday.files.service import store_file
 from crewday.messages.models import Message, MessageKind

@@ -1,6 +1,6 @@
 export { emitWithAcknowledgement } from './acknowledgements';
 export { ApiError, isTransientError } from './ApiError';
-export { fetchAllPages, REQUEST_TIMEOUT_MS, sendPublicRequest, sendRequest } from './client';
+export { fetchAllPages, sendPublicRequest, sendRequest } from './client';
 export { downloadFile, uploadFile } from './transfers';
 export { useApiMutation } from './useApiMutation';
 export { usePagedQuery } from './usePagedQuery';

@@ -16,7 +16,7 @@ export const enqueueMutation = (type, payload) => (dispatch, getState) => {
   dispatch(mutationQueued({ id: randomUUID(), type, payload, recordKey, workspaceId, memberId, createdAt }));
 };
 
-export const describeTask = (task) => ({ taskId: task.id, taskTitle: task.title });
+const describeTask = (task) => ({ taskId: task.id, taskTitle: task.title });
 
 /** Returns the new task's id. */
 export const createTask = (fields) => (dispatch) => {

@@ -8,7 +8,7 @@ import { replaceRecords, storeRecord } from './snapshot';
 export const getTaskFetchName = (taskId) => `task:${taskId}`;
 export const getCommentsFetchName = (taskId) => `comments:${taskId}`;
 export const getEntriesFetchName = (taskId) => `entries:${taskId}`;
-export const getOpenTasksFetchName = (performerId) => `openTasks:${performerId}`;
+const getOpenTasksFetchName = (performerId) => `openTasks:${performerId}`;
 
 /** @returns {Promise<import('../api/schema').components['schemas']['TaskRead'] | null>} null if deleted. */
 async function findTask(taskId, workspaceId) {

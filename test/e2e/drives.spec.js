@@ -60,7 +60,7 @@ test('a directory moves into another', async ({ page, workspace }) => {
   const child = await createDirectory(workspace.member, 'Signed');
   await openDrives(page, workspace.member);
 
-  await clickButton(page, 'Actions for Signed');
+  await clickButton(page, 'Actions: Signed');
   await clickButton(page, 'Move to…');
   await page.getByRole('dialog').getByRole('button', { name: 'Contracts' }).click();
   await clickButton(page, 'Move here');
@@ -72,7 +72,7 @@ test('a directory moves into another', async ({ page, workspace }) => {
 test('Undo restores a deleted item', async ({ page, workspace }) => {
   await createDirectory(workspace.member, 'Contracts');
   await openDrives(page, workspace.member);
-  await clickButton(page, 'Actions for Contracts');
+  await clickButton(page, 'Actions: Contracts');
   await clickButton(page, 'Delete');
   await page.getByText('Nothing here yet').waitFor();
 
@@ -146,7 +146,7 @@ test('a renamed directory keeps its new name in another sort order', async ({ pa
   await createDirectory(workspace.member, 'Contracts');
   await openDrives(page, workspace.member);
 
-  await clickButton(page, 'Actions for Contracts');
+  await clickButton(page, 'Actions: Contracts');
   await clickButton(page, 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('Agreements');
   await clickButton(page, 'Save');

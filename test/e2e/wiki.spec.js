@@ -122,11 +122,11 @@ test('a page moves under another and is restored from the trash with it', async 
   await signIn(page, workspace.member);
   await openSection(page, 'Wiki');
 
-  await clickButton(page, 'Actions for Holidays');
+  await clickButton(page, 'Actions: Holidays');
   await clickButton(page, 'Move to…');
   await page.getByRole('radio', { name: 'Handbook' }).click();
   await clickButton(page, 'Expand Handbook');
-  await clickButton(page, 'Actions for Handbook');
+  await clickButton(page, 'Actions: Handbook');
   await clickButton(page, 'Delete');
   await page.getByText('No pages yet').waitFor();
   await clickButton(page, 'Trash');

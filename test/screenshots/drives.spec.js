@@ -12,7 +12,7 @@ test('a directory and its sheets', async ({ page }) => {
   await clickButton(page, 'Brand');
   await page.getByText('Cover, day.png').waitFor();
   await captureScreen(page, 'drives/directory');
-  await clickButton(page, 'Actions for Cover, day.png');
+  await clickButton(page, 'Actions: Cover, day.png');
   await captureScreen(page, 'drives/actions');
   await clickButton(page, 'Move to…');
   await captureScreen(page, 'drives/move');
@@ -20,7 +20,7 @@ test('a directory and its sheets', async ({ page }) => {
   await clickButton(page, 'Sort by: Name');
   await captureScreen(page, 'drives/sort');
   await page.reload();
-  await clickButton(page, 'Actions for Cover, day.png');
+  await clickButton(page, 'Actions: Cover, day.png');
   await clickButton(page, 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('Cover, night.png');
   await clickButton(page, 'Save');

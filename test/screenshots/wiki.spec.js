@@ -13,7 +13,7 @@ test('wiki tree and its sheets', async ({ page }) => {
     await clickButton(page, `Expand ${title}`);
   }
   await captureScreen(page, 'wiki/tree');
-  await clickButton(page, 'Actions for Code review');
+  await clickButton(page, 'Actions: Code review');
   await captureScreen(page, 'wiki/actions');
   await clickButton(page, 'Move to…');
   await captureScreen(page, 'wiki/move');

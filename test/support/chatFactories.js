@@ -1,5 +1,5 @@
 export const CHAT_ID = 'chat-1';
-export const COLLEAGUE_ID = 'colleague';
+const COLLEAGUE_ID = 'colleague';
 
 /** Returns the message with `sequence`, which is also its text and its initial revision. */
 export function buildMessage(sequence, fields) {

@@ -17,9 +17,9 @@ from crewday.boards.columns import LAST_COLUMN_KEY
 from crewday.calendar.absences import request_absence
 from crewday.calendar.meetings import create_meeting
 from crewday.calendar.schemas import AbsenceCreate, MeetingCreate
+from crewday.chats.creation import create_chat
 from crewday.chats.models import ChatKind
 from crewday.chats.schemas import ChatCreate
-from crewday.chats.service import create_chat
 from crewday.core.clock import get_now, get_today
 from crewday.day_plan.service import plan_task
 from crewday.messages.schemas import MessageCreate

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import Depends, Query
 
 from crewday.auth.dependencies import MemberCaller
-from crewday.chats import queries, service
+from crewday.chats import creation, queries, service
 from crewday.chats.models import ChatKind
 from crewday.chats.schemas import (
     ChatCreate,
@@ -44,7 +44,7 @@ async def list_chats(
 @router.post("/chats", status_code=201)
 async def create_chat(session: Session, caller: MemberCaller, body: ChatCreate) -> ChatRead:
     """Create a chat, or return the one that the two members or the client already have."""
-    return await service.create_chat(session, caller, body)
+    return await creation.create_chat(session, caller, body)
 
 
 @router.get("/chats/{chat_id}")

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,17 +13,13 @@ from crewday.chats.access import (
     validate_chat_deletable,
     validate_chat_editable,
 )
-from crewday.chats.errors import ClientChatExistsError
 from crewday.chats.events import emit_chat_changed
 from crewday.chats.models import Chat, ChatKind, ChatMember
 from crewday.chats.queries import read_chat
-from crewday.chats.schemas import ChatCreate, ChatMembers, ChatRead, ChatUpdate
-from crewday.clients.access import get_client
+from crewday.chats.schemas import ChatMembers, ChatRead, ChatUpdate
 from crewday.core.clock import get_now
 from crewday.core.errors import (
-    FieldCode,
     ForbiddenError,
-    InvalidInputError,
     NotFoundError,
     build_conflict_error,
 )
@@ -32,10 +28,6 @@ from crewday.members.models import Member
 from crewday.messages.models import MessageKind
 from crewday.messages.notifications import mark_chat_notifications_read, withdraw_chat_notifications
 from crewday.messages.service import append_message
-
-
-def build_external_id(kind: ChatKind, *record_ids: UUID) -> str:
-    return ":".join([kind, *sorted(map(str, record_ids))])
 
 
 async def validate_active_members(session: AsyncSession, caller: Caller, member_ids: set[UUID]) -> None:
@@ -58,82 +50,6 @@ async def insert_chat_members(session: AsyncSession, chat: Chat, member_ids: set
     ]
     statement = insert(ChatMember).values(rows).on_conflict_do_nothing().returning(ChatMember.member_id)
     return list(await session.scalars(statement))
-
-
-async def release_abandoned_chat(session: AsyncSession, caller: Caller, external_id: str) -> None:
-    """Free `external_id` if no active member is left in its chat, because nobody could ever be added."""
-    has_active_member = select(ChatMember).join(Member).where(ChatMember.chat_id == Chat.id, Member.active)
-    await session.execute(
-        update(Chat)
-        .filter_by(workspace_id=caller.workspace_id, external_id=external_id)
-        .where(~has_active_member.exists())
-        .values(external_id=func.concat("abandoned:", Chat.id))
-    )
-
-
-async def build_kind_columns(
-    session: AsyncSession, caller: Caller, body: ChatCreate, member_ids: set[UUID]
-) -> dict[str, Any]:
-    """Check what `body.kind` requires, and return the columns that depend on it."""
-    if body.kind is ChatKind.PERSONAL:
-        if len(member_ids) != 2:
-            raise InvalidInputError(
-                "memberIds of a personal chat must name exactly one other member",
-                fields={"memberIds": FieldCode.INVALID},
-            )
-        return {"external_id": build_external_id(body.kind, *member_ids)}
-    if body.kind is ChatKind.TEAM:
-        if body.title is None:
-            raise InvalidInputError("A team chat requires title", fields={"title": FieldCode.REQUIRED})
-        return {"external_id": build_external_id(body.kind, body.id), "title": body.title}
-    if body.client_id is None:
-        raise InvalidInputError("A client chat requires clientId", fields={"clientId": FieldCode.REQUIRED})
-    client = await get_client(session, caller, body.client_id, field="clientId")
-    return {
-        "external_id": build_external_id(body.kind, client.id),
-        "title": client.name,
-        "client_id": client.id,
-    }
-
-
-async def read_existing_chat(session: AsyncSession, caller: Caller, external_id: str) -> ChatRead:
-    chat = await session.scalar(
-        select(Chat).filter_by(workspace_id=caller.workspace_id, external_id=external_id)
-    )
-    if chat is None:
-        raise InvalidInputError("id belongs to another chat", fields={"id": FieldCode.DUPLICATE})
-    member_ids = await list_active_chat_member_ids(session, chat.id)
-    if chat.kind is ChatKind.CLIENT and caller.member_id not in member_ids:
-        raise ClientChatExistsError(
-            f"Client {chat.client_id} already has a chat", server_record=ChatMembers(member_ids=member_ids)
-        )
-    return await read_chat(session, caller, chat.id)
-
-
-async def create_chat(session: AsyncSession, caller: Caller, body: ChatCreate) -> ChatRead:
-    """Create a chat, or return the one that the two members or the client already have."""
-    member_ids = {caller.member_id, *body.member_ids}
-    await validate_active_members(session, caller, member_ids)
-    columns = await build_kind_columns(session, caller, body, member_ids)
-    if body.kind is ChatKind.CLIENT:
-        await release_abandoned_chat(session, caller, columns["external_id"])
-    chat = await session.scalar(
-        insert(Chat)
-        .values(
-            id=body.id,
-            workspace_id=caller.workspace_id,
-            kind=body.kind,
-            creator_id=caller.member_id,
-            **columns,
-        )
-        .on_conflict_do_nothing()
-        .returning(Chat)
-    )
-    if chat is None:
-        return await read_existing_chat(session, caller, columns["external_id"])
-    await insert_chat_members(session, chat, member_ids)
-    emit_chat_changed(session, chat.id, member_ids)
-    return await read_chat(session, caller, chat.id)
 
 
 async def record_chat_change(session: AsyncSession, caller: Caller, chat: Chat, **details: Any) -> None:

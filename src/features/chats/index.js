@@ -11,7 +11,6 @@ import { ConversationScreen } from './screens/ConversationScreen';
 import { MessageContextScreen } from './screens/MessageContextScreen';
 
 export { ChatAvatar } from './components/ChatAvatar';
-export { useOpenPersonalChat } from './hooks/useChatMutations';
 export { useChat } from './hooks/useChats';
 
 export const chatsFeature = {

@@ -46,19 +46,6 @@ async function captureScreen(page, name, variantNames = Object.keys(VARIANTS)) {
   await applyVariant(page, VARIANTS.light);
 }
 
-/** Sets the phone's language and reopens the app at `appPath`, on a 360 × 640 screen. */
-async function reopenInLanguage(page, language, appPath) {
-  await page.evaluate((value) => {
-    localStorage.setItem('preferences', JSON.stringify({ version: 1, data: { language: value } }));
-  }, language);
-  // The language is not reported, so that other tests still find the demo member in English.
-  await page.route('**/me', (route) =>
-    route.request().method() === 'PATCH' ? route.fulfill({ json: {} }) : route.fallback(),
-  );
-  await page.setViewportSize({ width: 360, height: 640 });
-  await page.goto(appPath);
-}
-
 /** Makes the API requests that match `urlPattern` hang, for a loading state. */
 function stallRequests(page, urlPattern) {
   return page.route(urlPattern, () => {});
@@ -71,4 +58,4 @@ function failRequests(page, urlPattern) {
   );
 }
 
-module.exports = { captureScreen, failRequests, reopenInLanguage, stallRequests };
+module.exports = { captureScreen, failRequests, stallRequests };

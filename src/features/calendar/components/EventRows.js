@@ -44,7 +44,7 @@ function AllDayRow({ leading, title, pill, onPress }) {
   );
 }
 
-export function AbsenceRow({ absence }) {
+function AbsenceRow({ absence }) {
   const { t } = useTranslation('calendar');
   const { formatDate } = useCalendarFormat();
   const { openAbsence } = useOpenEvent();
@@ -63,7 +63,7 @@ export function AbsenceRow({ absence }) {
   );
 }
 
-export function DeadlineRow({ deadline }) {
+function DeadlineRow({ deadline }) {
   const { t } = useTranslation('calendar');
   const { openDeadline } = useOpenEvent();
   return (

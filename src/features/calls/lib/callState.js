@@ -17,7 +17,7 @@ const END_REASONS_BY_ERROR_CODE = {
   call_full: 'full',
 };
 
-export const findParticipant = (call, memberId) =>
+const findParticipant = (call, memberId) =>
   call.participants.find((participant) => participant.memberId === memberId);
 
 export const listJoinedParticipants = (call) => call.participants.filter(({ state }) => state === 'joined');

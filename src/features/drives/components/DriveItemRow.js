@@ -22,7 +22,7 @@ export function DriveItemRow({ item, locationName, onOpenDirectory, onShowAction
       icon={Ellipsis}
       size={20}
       color="muted"
-      label={t('actionsFor', { name: item.name })}
+      label={t('recordMenu.label', { name: item.name })}
       onPress={onShowActions}
       style={styles.menuButton}
     />

@@ -53,7 +53,7 @@ export function PageTreeRow({ row, isFirst, isLast, onOpen, onToggle, onShowActi
         icon={Ellipsis}
         size={20}
         color="muted"
-        label={t('actionsFor', { name: title })}
+        label={t('recordMenu.label', { name: title })}
         onPress={onShowActions}
       />
     </View>
