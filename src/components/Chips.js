@@ -17,6 +17,7 @@ export function Chip({ label, isSelected = false, isOnSurface = false, ...toucha
           variant="label"
           color={isSelected ? 'onFill' : 'body'}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
           style={styles.label}
         >
           {label}
