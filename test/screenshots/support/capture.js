@@ -21,6 +21,8 @@ async function applyVariant(page, { language, colorScheme, viewport }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await page.evaluate(async (value) => void (await window.i18n?.changeLanguage(value)), language);
+  // The browser reports the new theme and size only with its next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
