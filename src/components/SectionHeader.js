@@ -16,7 +16,7 @@ export function SectionHeader({
 }) {
   return (
     <Row style={styles.header}>
-      <AppText role="heading" variant={variant} style={styles.title}>
+      <AppText role="heading" variant={variant} numberOfLines={3} style={styles.title}>
         {title}
       </AppText>
       {children}
