@@ -1,7 +1,7 @@
 const { editorOutput } = require('../cases/wikiContent.json');
 const { clickButton, openSection, signIn } = require('./support/actions');
 const { expect, test } = require('./support/fixtures');
-const { buildContent, createWikiPage, focusEditor, getEditor } = require('./support/wiki');
+const { buildContent, createWikiPage, focusEditor, getEditor, openLinkSheet } = require('./support/wiki');
 
 async function openEditor(page, member, wikiPage) {
   await signIn(page, member);
@@ -69,8 +69,7 @@ test('TenTap loads and saves every kind of node unchanged', async ({ page, works
 
 test('the toolbar links the selected text', async ({ page, workspace }) => {
   await openEditor(page, workspace.member, await createWikiPage(workspace.member));
-  await page.keyboard.press('Control+A');
-  await page.getByRole('button', { name: 'Link', exact: true }).click({ delay: 200 });
+  await openLinkSheet(page);
 
   await page.getByLabel('Address').fill('example.com');
   await clickButton(page, 'Done');

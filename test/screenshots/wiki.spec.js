@@ -1,7 +1,7 @@
 const logins = require('../../dev/logins.json');
 const { clickButton, openSection, signIn } = require('../e2e/support/actions');
 const { test } = require('../e2e/support/fixtures');
-const { createWikiPage, focusEditor } = require('../e2e/support/wiki');
+const { createWikiPage, focusEditor, openLinkSheet } = require('../e2e/support/wiki');
 const { captureScreen, failRequests } = require('./support/capture');
 
 const LONG_TITLE = 'How we onboard new colleagues in the Warsaw and Lviv offices during their first month';
@@ -76,8 +76,7 @@ test('wiki editor for a new subpage', async ({ page, workspace }) => {
   await captureScreen(page, 'wiki/editor-new-error');
   await focusEditor(page);
   await page.keyboard.type('Our site');
-  await page.keyboard.press('Control+A');
-  await page.getByRole('button', { name: 'Link', exact: true }).click({ delay: 200 });
+  await openLinkSheet(page);
   await page.getByLabel('Address').fill('ftp://example.com');
   await clickButton(page, 'Done');
   await captureScreen(page, 'wiki/link-error');
