@@ -35,8 +35,15 @@ async function sendMessage(page, text) {
 
 const getMessage = (page, text) => page.getByTestId('message-list').getByText(text, { exact: true });
 
+async function holdUntilSheetOpens(page, locator) {
+  await locator.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+}
+
 async function chooseMessageAction(page, text, actionName) {
-  await getMessage(page, text).click({ delay: 600 });
+  await holdUntilSheetOpens(page, getMessage(page, text));
   await page.getByRole('dialog').getByRole('button', { name: actionName, exact: true }).click();
 }
 
@@ -259,7 +266,7 @@ test.describe('a personal chat removed from the list', () => {
     await postMessage(workspace.colleague, chat, 'Lunch?');
     await signIn(page, workspace.member);
     await page.getByRole('tab', { name: /Chats/ }).click();
-    await getChatRow(page).click({ delay: 800 });
+    await holdUntilSheetOpens(page, getChatRow(page));
     await clickButton(page, 'Remove from my list');
     await page.getByText('No chats yet').waitFor();
   });
